@@ -1,5 +1,6 @@
 import type { Bounds, Point } from '@buurtbaken/schemas/geo';
 import type { Neighborhood } from '@buurtbaken/schemas/neighborhoods';
+import type { RegionInfo } from '@buurtbaken/schemas/places';
 import type { MultiPolygon } from 'geojson';
 
 export interface PostcodeMatch {
@@ -9,11 +10,22 @@ export interface PostcodeMatch {
   approximate: boolean;
 }
 
+export interface Basemap extends Pick<
+  RegionInfo,
+  'minZoom' | 'maxZoom' | 'streetBounds' | 'attribution'
+> {
+  /** Changes whenever the tiles do, so that clients may keep them for good. */
+  version: string;
+}
+
 /** The server's geography: the starter region, or one that the operator installed. */
 export interface Region {
   /** Changes whenever the areas do, which tells the server to place everything again. */
   readonly id: string;
   readonly kind: 'starter' | 'installed';
+  /** False where the operator installed only some municipalities or provinces. */
+  readonly coversCountry: boolean;
+  readonly basemap: Basemap;
   neighborhood(id: string): Neighborhood | undefined;
   neighborhoods(): readonly Neighborhood[];
   /** The neighbourhood at a point, or the nearest one just offshore. Undefined abroad. */
