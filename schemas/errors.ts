@@ -52,7 +52,9 @@ export type ErrorBody = z.infer<typeof errorBody>;
 
 /** Options for `.refine()` that carry a field error, as in `.refine(check, problem('in_past'))`. */
 export function problem(code: string, limit?: number): { message: string; params: FieldError } {
-  return { message: code, params: { code, limit } };
+  const words = code.replaceAll('_', ' ');
+  const message = limit === undefined ? words : `${words} (the limit is ${limit})`;
+  return { message, params: { code, limit } };
 }
 
 function describeIssue(issue: z.core.$ZodIssue): FieldError {

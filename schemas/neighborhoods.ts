@@ -49,4 +49,7 @@ export type Neighborhood = z.infer<typeof neighborhood>;
 export const postcode = z
   .string()
   .overwrite((value) => value.replace(/\s/g, '').toUpperCase().replace(/^.{4}/, '$& '))
-  .refine((value) => /^[1-9]\d{3} (?!S[ADS])[A-Z]{2}$/.test(value), problem('postcode_format'));
+  .refine((value) => /^[1-9]\d{3} (?!S[ADS])[A-Z]{2}$/.test(value), {
+    ...problem('postcode_format'),
+    message: 'a postcode is four digits and two letters, such as 1234 AB',
+  });

@@ -1,0 +1,3 @@
+import type { SocketEvent } from './socket-event.ts';
+
+export const chatSocketEvents: readonly SocketEvent[] = [];

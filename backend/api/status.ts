@@ -1,0 +1,50 @@
+import { serverInfo } from '@buurtbaken/schemas/server-info';
+import * as z from 'zod';
+import { VERSION } from '../core/installation.ts';
+import { DEMO_RESIDENT_EMAIL } from '../services/demo/residents.ts';
+import { checkReady } from '../services/readiness.ts';
+import { publicUrl } from './route.ts';
+import type { Routes } from './route.ts';
+
+const ok = z.object({ status: z.literal('ok') });
+
+export const statusRoutes: Routes = (api, ctx) => {
+  api.get(
+    '/health',
+    {
+      config: { access: 'public' },
+      schema: { summary: 'The server is up', response: { 200: ok } },
+    },
+    async () => ({ status: 'ok' }) as const,
+  );
+
+  api.get(
+    '/ready',
+    {
+      config: { access: 'public' },
+      schema: { summary: 'The server can reach its database', response: { 200: ok } },
+    },
+    async () => {
+      await checkReady(ctx);
+      return { status: 'ok' } as const;
+    },
+  );
+
+  api.get(
+    '/server-info',
+    {
+      config: { access: 'public' },
+      schema: {
+        summary: 'What the app needs to know before sign-in',
+        response: { 200: serverInfo },
+      },
+    },
+    async (request) => ({
+      version: VERSION,
+      mode: ctx.settings.mode,
+      publicUrl: publicUrl(ctx, request),
+      printsCodes: ctx.settings.smtpUrl === undefined,
+      demoEmail: ctx.settings.mode === 'local' ? DEMO_RESIDENT_EMAIL : null,
+    }),
+  );
+};

@@ -1,0 +1,27 @@
+import { Command } from 'commander';
+import { OperatorError, Refusal } from '../core/errors.ts';
+import { VERSION } from '../core/installation.ts';
+import { feedbackCommand } from './feedback.ts';
+import { moderatorCommand } from './moderator.ts';
+import { regionCommand } from './region.ts';
+import { startCommand } from './start.ts';
+
+const program = new Command('buurtbaken')
+  .description('The Buurtbaken server. Its settings come from environment variables.')
+  .version(VERSION)
+  .addCommand(startCommand)
+  .addCommand(regionCommand)
+  .addCommand(moderatorCommand)
+  .addCommand(feedbackCommand);
+
+try {
+  await program.parseAsync();
+} catch (error) {
+  // A system error, such as a folder that cannot be written, already names its cause.
+  const isExplained =
+    error instanceof OperatorError ||
+    error instanceof Refusal ||
+    (error instanceof Error && 'syscall' in error);
+  console.error(isExplained ? error.message : error);
+  process.exit(1);
+}

@@ -1,0 +1,3 @@
+import { Command } from 'commander';
+
+export const regionCommand: Command = new Command('region');

@@ -1,0 +1,44 @@
+import type { Kysely } from 'kysely';
+import type { PgBoss } from 'pg-boss';
+import type { Logger } from 'pino';
+import type { Clock } from './clock.ts';
+import type { FileStore } from './files.ts';
+import type { Mailer } from './mail.ts';
+import type { SocketServer } from './realtime.ts';
+import type { Region } from './region.ts';
+import type { Settings } from './settings.ts';
+import type { Tables } from './tables/index.ts';
+
+/** All that a service may touch. */
+export interface Context {
+  settings: Settings;
+  db: Kysely<Tables>;
+  clock: Clock;
+  log: Logger;
+  region: Region;
+  files: FileStore;
+  mailer: Mailer;
+  queue: PgBoss;
+  sockets: SocketServer;
+  /** Made once per database, and so shared by all its servers. */
+  signingKey: string;
+  /** Runs an effect once the current transaction has committed, or at once outside one. */
+  afterCommit(effect: () => void): void;
+}
+
+/**
+ * Runs `work` in one transaction, or joins the one under way. Use only `tx` inside: the embedded
+ * database has a single connection, so the outer context would wait for ever.
+ */
+export async function transaction<Result>(
+  ctx: Context,
+  work: (tx: Context) => Promise<Result>,
+): Promise<Result> {
+  if (ctx.db.isTransaction) return work(ctx);
+  const effects: (() => void)[] = [];
+  const result = await ctx.db
+    .transaction()
+    .execute((db) => work({ ...ctx, db, afterCommit: (effect) => effects.push(effect) }));
+  for (const effect of effects) effect();
+  return result;
+}

@@ -1,0 +1,33 @@
+import { sql } from 'kysely';
+import type { Kysely } from 'kysely';
+import { Migrator } from 'kysely/migration';
+import type { Migration } from 'kysely/migration';
+import { migrations } from '../migrations/index.ts';
+import { OperatorError } from './errors.ts';
+import type { Tables } from './tables/index.ts';
+
+function asMigration(statements: readonly string[]): Migration {
+  return {
+    async up(db) {
+      for (const statement of statements) await sql.raw(statement).execute(db);
+    },
+  };
+}
+
+/** Kysely's migrator takes a lock, so servers may start together. */
+export async function migrate(db: Kysely<Tables>): Promise<void> {
+  const known = Object.entries(migrations).map(([name, steps]) => [name, asMigration(steps)]);
+  const provider = { getMigrations: async () => Object.fromEntries(known) };
+  const { error } = await new Migrator({ db: db.withoutPlugins(), provider }).migrateToLatest();
+  if (!error) return;
+
+  const applied = await sql<{ name: string }>`select name from kysely_migration`
+    .execute(db)
+    .catch(() => ({ rows: [] }));
+  if (applied.rows.some(({ name }) => !(name in migrations))) {
+    throw new OperatorError(
+      'This database was written by a newer Buurtbaken and was left unchanged. Upgrade to open it.',
+    );
+  }
+  throw error;
+}

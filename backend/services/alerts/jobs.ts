@@ -1,0 +1,3 @@
+import type { AnyJob } from '../../core/jobs.ts';
+
+export const alertJobs: readonly AnyJob[] = [];

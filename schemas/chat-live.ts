@@ -1,0 +1,2 @@
+export interface ChatServerEvents {}
+export interface ChatClientEvents {}

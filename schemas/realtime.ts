@@ -1,0 +1,14 @@
+import type { ChatClientEvents, ChatServerEvents } from './chat-live.ts';
+import type { ErrorBody } from './errors.ts';
+import type { ReportServerEvents } from './reports-live.ts';
+
+export interface ServerEvents extends ReportServerEvents, ChatServerEvents {
+  /** The user's role, suspension, subscription or home changed. */
+  'account:changed': () => void;
+}
+
+export type ClientEvents = ChatClientEvents;
+
+/** The server's answer to every event that a client sends. */
+export type Acknowledgement<Result> =
+  { ok: true; result: Result } | { ok: false; error: ErrorBody };
