@@ -1,0 +1,33 @@
+#!/usr/bin/env node
+// Plain JavaScript that Node 20 can run: an older host hands over to the Node that the package brings.
+import { fork } from 'node:child_process';
+import { existsSync } from 'node:fs';
+import { createRequire } from 'node:module';
+import { constants } from 'node:os';
+import { dirname, join } from 'node:path';
+
+const NEEDED_MAJOR = 24;
+
+function handOver() {
+  const require = createRequire(import.meta.url);
+  const manifest = require.resolve('node/package.json');
+  const execPath = join(dirname(manifest), require(manifest).bin.node);
+  if (!existsSync(execPath)) {
+    console.error(
+      `Buurtbaken needs Node ${NEEDED_MAJOR}. Use that, or allow the install script of the "node" package and install again.`,
+    );
+    process.exit(1);
+  }
+  const child = fork(import.meta.filename, process.argv.slice(2), { execPath });
+  for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => child.kill(signal));
+  child.on('exit', (code, signal) => process.exit(code ?? 128 + constants.signals[signal]));
+}
+
+if (parseInt(process.versions.node) < NEEDED_MAJOR) {
+  handOver();
+} else {
+  // Should the launcher be killed outright, the server must not live on unseen.
+  process.on('disconnect', () => process.kill(process.pid, 'SIGTERM'));
+  process.channel?.unref();
+  await import('../dist/cli/main.js');
+}
