@@ -1,1 +1,39 @@
-export interface ModerationTables {}
+import type { Flag, ModerationAction, Target } from '@buurtbaken/schemas/moderation';
+import type { Generated } from 'kysely';
+
+/** A copy of one version of flagged content. It holds its photos as holder type `flag`. */
+export interface EvidenceTable extends Target {
+  id: Generated<string>;
+  /** Changes with each edit of the content. */
+  revision: string;
+  authorId: string | null;
+  title: string | null;
+  text: string;
+  createdAt: Date;
+}
+
+export interface FlagsTable extends Target {
+  id: Generated<string>;
+  evidenceId: string;
+  reporterId: string | null;
+  reason: string;
+  status: Generated<Flag['status']>;
+  createdAt: Date;
+  decidedAt: Date | null;
+}
+
+export interface DecisionsTable extends Target {
+  id: Generated<string>;
+  /** The version that was judged; null where the content was already deleted. */
+  revision: string | null;
+  action: ModerationAction;
+  moderatorId: string | null;
+  authorId: string | null;
+  createdAt: Date;
+}
+
+export interface ModerationTables {
+  evidence: EvidenceTable;
+  flags: FlagsTable;
+  decisions: DecisionsTable;
+}
