@@ -23,8 +23,6 @@ export interface Region {
   /** Changes whenever the areas do, which tells the server to place everything again. */
   readonly id: string;
   readonly kind: 'starter' | 'installed';
-  /** False where the operator installed only some municipalities or provinces. */
-  readonly coversCountry: boolean;
   readonly basemap: Basemap;
   neighborhood(id: string): Neighborhood | undefined;
   neighborhoods(): readonly Neighborhood[];

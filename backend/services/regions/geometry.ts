@@ -39,6 +39,15 @@ export function boundsOf(shape: Shape): Bounds {
   return bounds;
 }
 
+export function overlaps(a: Bounds, b: Bounds): boolean {
+  return a[0] <= b[2] && b[0] <= a[2] && a[1] <= b[3] && b[1] <= a[3];
+}
+
+/** The box around some boxes. */
+export function joinBounds(boxes: readonly Bounds[]): Bounds {
+  return boundsOf(boxes.map((box) => [boxRing(box)]));
+}
+
 export function contains(shape: Shape, position: Position): boolean {
   return shape.some(
     ([outer = [], ...holes]) =>
@@ -76,7 +85,7 @@ export function interiorPoint(shape: Shape): Point {
   const size = ([outer = []]: Ring[]): number => Math.abs(polygonArea(outer));
   const largest = shape.reduce((best, part) => (size(part) > size(best) ? part : best));
   const scale = longitudeScale(boundsOf([largest])[1]);
-  const flat = largest.map((ring) => ring.map(([lng, lat]) => [lng * scale, lat]));
+  const flat = largest.map((ring) => ring.map(([lng, lat]): Position => [lng * scale, lat]));
   const [x, lat] = polylabel(flat, CENTER_PRECISION_DEGREES);
   return roundPoint({ lat, lng: x / scale });
 }
@@ -85,3 +94,5 @@ export function interiorPoint(shape: Shape): Point {
 export function roundPoint({ lat, lng }: Point): Point {
   return { lat: Number(lat.toFixed(6)), lng: Number(lng.toFixed(6)) };
 }
+
+export const closed = (line: readonly Position[]): Ring => [...line, ...line.slice(0, 1)];

@@ -1,8 +1,7 @@
 import type { Bounds, Point } from '@buurtbaken/schemas/geo';
 import { type Neighborhood, newsCoverageOf } from '@buurtbaken/schemas/neighborhoods';
-import { boundsOf, type Ring, roundPoint, type Shape, toPoint } from './geometry.ts';
+import { closed, boundsOf, type Ring, roundPoint, type Shape, toPoint } from './geometry.ts';
 import {
-  closed,
   corner,
   hexagon,
   lineToGlobe,

@@ -1,18 +1,17 @@
 import type { Bounds, Point } from '@buurtbaken/schemas/geo';
-import { feature } from 'topojson-client';
-import type { GeometryCollection, Topology } from 'topojson-specification';
 import {
+  closed,
   boundsOf,
   contains,
   metersToEdge,
+  overlaps,
   type Position,
   type Ring,
   type Shape,
   toPosition,
 } from '../geometry.ts';
 import { lazy } from '../lazy.ts';
-import { readPackageFile } from './package-data.ts';
-import { closed } from './town-plan.ts';
+import { openAtlas } from './package-data.ts';
 
 /** The European Netherlands with its coastal waters. */
 export const COUNTRY_BOUNDS: Bounds = [3.2, 50.7, 7.25, 53.6];
@@ -23,7 +22,7 @@ export const SURROUNDINGS: Bounds = [-3, 47, 14, 57];
 const BORDER_ERROR_METERS = 2500;
 const COAST_ERROR_METERS = 12_000;
 
-const NEARBY_COUNTRIES = new Set([
+const NEARBY_COUNTRIES = [
   'Austria',
   'Belgium',
   'Czechia',
@@ -34,29 +33,15 @@ const NEARBY_COUNTRIES = new Set([
   'Sweden',
   'Switzerland',
   'United Kingdom',
-]);
-
-export function overlaps(a: Bounds, b: Bounds): boolean {
-  return a[0] <= b[2] && b[0] <= a[2] && a[1] <= b[3] && b[1] <= a[3];
-}
+];
 
 /** Natural Earth's outlines, without overseas parts. */
 export const countryShapes = lazy((): { netherlands: Shape; abroad: Shape } => {
-  const atlas: Topology<{ countries: GeometryCollection<{ name: string }> }> = JSON.parse(
-    readPackageFile('world-atlas/countries-10m.json').toString(),
-  );
-  const shapeOf = (wanted: (name: string) => boolean): Shape =>
-    atlas.objects.countries.geometries
-      .filter(({ properties }) => properties && 'name' in properties && wanted(properties.name))
-      .flatMap((country) => {
-        if (country.type === 'Polygon') return [feature(atlas, country).geometry.coordinates];
-        return country.type === 'MultiPolygon' ? feature(atlas, country).geometry.coordinates : [];
-      })
-      .map((rings) => rings as Ring[])
-      .filter((rings) => overlaps(boundsOf([rings]), SURROUNDINGS));
+  const shapeOf = openAtlas();
+  const isNearby = (rings: Ring[]): boolean => overlaps(boundsOf([rings]), SURROUNDINGS);
   return {
-    netherlands: shapeOf((name) => name === 'Netherlands'),
-    abroad: shapeOf((name) => NEARBY_COUNTRIES.has(name)),
+    netherlands: shapeOf('Netherlands').filter(isNearby),
+    abroad: NEARBY_COUNTRIES.flatMap(shapeOf).filter(isNearby),
   };
 });
 

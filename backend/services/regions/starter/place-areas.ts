@@ -27,7 +27,7 @@ const cells = lazy(() => {
   ]);
 });
 
-const dryLand = lazy(() => clipping.difference(countryShapes().netherlands, [GREAT_LAKES]));
+export const dryLand = lazy(() => clipping.difference(countryShapes().netherlands, [GREAT_LAKES]));
 
 export function nearestPlace(point: Point): Neighborhood | undefined {
   return dutchPlaces()[cells().delaunay.find(...flatten(point))];

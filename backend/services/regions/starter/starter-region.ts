@@ -5,10 +5,19 @@ import { fingerprint } from '../fingerprint.ts';
 import { boundsOf, type Shape } from '../geometry.ts';
 import { createLocator } from '../locator.ts';
 import { SAMPLE_AREAS } from '../sample-town.ts';
+import { CREDITS } from '../tiles/credits.ts';
+import { createTileCutter } from '../tiles/tile-cutter.ts';
+import { countryFeatures } from './country-map.ts';
 import { isInCountry } from './country.ts';
 import { nearestPlace, placesAround, shapeOfPlace } from './place-areas.ts';
 import { dutchPlaces } from './places.ts';
 import { mainTownOf } from './postcode-towns.ts';
+import { townFeatures } from './town-map.ts';
+import { townLand } from './town-plan.ts';
+
+const MAX_ZOOM = 15;
+/** Raise it after changing how the map is drawn, since clients keep tiles for good. */
+const DRAWING_REVISION = 1;
 
 function matchPostcode(postcode: string): PostcodeMatch | undefined {
   const sample = SAMPLE_AREAS.find((area) => postcode.startsWith(area.postcodeDigits));
@@ -34,13 +43,12 @@ export function createStarterRegion(): Region {
   return {
     id,
     kind: 'starter',
-    coversCountry: true,
     basemap: {
-      version: id,
+      version: `${id}-${DRAWING_REVISION}`,
       minZoom: 0,
-      maxZoom: 15,
+      maxZoom: MAX_ZOOM,
       streetBounds: boundsOf(SAMPLE_AREAS.flatMap((area) => area.shape)),
-      attribution: [],
+      attribution: [CREDITS.geoNames, CREDITS.naturalEarth],
     },
     neighborhood: (neighborhoodId) => byId.get(neighborhoodId),
     neighborhoods: () => neighborhoods,
@@ -60,6 +68,6 @@ export function createStarterRegion(): Region {
       const coordinates = shapeOf(neighborhoodId);
       return coordinates && { type: 'MultiPolygon', coordinates };
     },
-    tile: async () => undefined,
+    tile: createTileCutter(() => [...countryFeatures([[townLand()]]), ...townFeatures()], MAX_ZOOM),
   };
 }

@@ -1,5 +1,5 @@
 import { METERS_PER_DEGREE, type Point } from '@buurtbaken/schemas/geo';
-import { longitudeScale, type Position, type Ring, segmentsOf } from '../geometry.ts';
+import { closed, longitudeScale, type Position, type Ring, segmentsOf } from '../geometry.ts';
 
 /*
  * Voorbeeldam is a six-sided fortress with a quarter outside each wall. It is planned in metres
@@ -61,8 +61,6 @@ export function subdivide(line: readonly Position[], step = CURVE_STEP_METERS): 
 }
 
 export const lineToGlobe = (line: readonly Position[]): Position[] => subdivide(line).map(toGlobe);
-
-export const closed = (line: readonly Position[]): Ring => [...line, ...line.slice(0, 1)];
 
 export const townLand = (): Ring => lineToGlobe(closed(SIDES.flatMap((side) => shore(side))));
 
