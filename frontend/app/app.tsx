@@ -1,0 +1,40 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { FeedbackLayer } from '@/components/ui/feedback-layer';
+import { watchConnection } from '@/services/connectivity';
+import { loadFonts } from '@/services/fonts';
+import { queryClient } from '@/services/query-client';
+import { persistQueries } from '@/services/query-persistence';
+import { restoreSession } from '@/services/session';
+import { isResident, useSession } from '@/store/session';
+import { Navigator } from './navigation/navigator';
+
+function Stage(): ReactNode {
+  const user = useSession((session) => session.user);
+  return isResident(user) ? <Navigator /> : null;
+}
+
+export function App(): ReactNode {
+  const [isReady, setIsReady] = useState(false);
+
+  useEffect(() => watchConnection(), []);
+  useEffect(() => persistQueries(), []);
+  useEffect(() => {
+    void Promise.allSettled([loadFonts(), restoreSession()]).then(() => setIsReady(true));
+  }, []);
+
+  return (
+    <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+      <QueryClientProvider client={queryClient}>
+        <View role="main" className="flex-1 bg-background">
+          {isReady && <Stage />}
+          <FeedbackLayer />
+        </View>
+        <StatusBar style="auto" />
+      </QueryClientProvider>
+    </SafeAreaProvider>
+  );
+}

@@ -1,0 +1,82 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useEffect, type ReactNode } from 'react';
+import { enableScreens } from 'react-native-screens';
+import { useLiveSession } from '@/hooks/use-live-session';
+import { useT } from '@/hooks/use-t';
+import { useTheme } from '@/hooks/use-theme';
+import type { StackParams, TabParams } from '@/lib/routes';
+import { navigationRef } from '@/services/navigation';
+import { LISTENERS, preloadScreens, SCREENS, TABS } from './features';
+import { linking } from './linking';
+import { TabBar } from './tab-bar';
+
+/** Long enough for the first screen to have the network to itself. */
+const PRELOAD_DELAY_MS = 1500;
+
+// Off by default on the web, where hidden tabs would then still take the keyboard's focus.
+enableScreens();
+
+const Stack = createNativeStackNavigator<StackParams>();
+const Tab = createBottomTabNavigator<TabParams>();
+
+function Tabs(): ReactNode {
+  const t = useT();
+  if (TABS.length === 0) return null;
+  return (
+    <Tab.Navigator tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
+      {TABS.map(({ name, screen }) => (
+        <Tab.Screen
+          key={name}
+          name={name}
+          component={screen}
+          options={{ title: t(`tabs.${name}`) }}
+        />
+      ))}
+    </Tab.Navigator>
+  );
+}
+
+function useNavigationTheme(): Theme {
+  const { scheme, colors } = useTheme();
+  const { primary, background, card, border, foreground, danger } = colors;
+  return {
+    dark: scheme === 'dark',
+    fonts: DefaultTheme.fonts,
+    colors: { primary, background, card, border, text: foreground, notification: danger },
+  };
+}
+
+/** The app for a signed-in resident. It mounts after sign-in, and only then reads the link. */
+export function Navigator(): ReactNode {
+  const t = useT();
+  useLiveSession();
+
+  useEffect(() => {
+    if (process.env.EXPO_OS !== 'web') return undefined;
+    const timer = setTimeout(preloadScreens, PRELOAD_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, []);
+
+  return (
+    <NavigationContainer
+      ref={navigationRef}
+      linking={linking}
+      theme={useNavigationTheme()}
+      documentTitle={{
+        formatter: (options) => [options?.title, t('common.appName')].filter(Boolean).join(' · '),
+      }}
+    >
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="Tabs" component={Tabs} />
+        {SCREENS.map(({ name, screen }) => (
+          <Stack.Screen key={name} name={name} component={screen} />
+        ))}
+      </Stack.Navigator>
+      {LISTENERS.map((Listener, index) => (
+        <Listener key={index} />
+      ))}
+    </NavigationContainer>
+  );
+}

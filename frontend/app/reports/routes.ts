@@ -1,0 +1,3 @@
+import type { Feature } from '@/app/navigation/feature';
+
+export const reports: Feature = {};

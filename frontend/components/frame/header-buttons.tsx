@@ -1,0 +1,19 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { IconButton } from '@/components/ui/icon-button';
+import { useAppNavigation } from '@/hooks/use-app-navigation';
+import { useT } from '@/hooks/use-t';
+
+export function HeaderButtons(): ReactNode {
+  const t = useT();
+  const navigation = useAppNavigation();
+  return (
+    <View className="flex-row">
+      <IconButton
+        icon="user"
+        label={t('profile.title')}
+        onPress={() => navigation.navigate('Profile')}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,89 @@
+import { NavigationContext } from '@react-navigation/native';
+import { use, useEffect, type ComponentRef, type ReactNode, type Ref } from 'react';
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { IconButton } from '@/components/ui/icon-button';
+import { Text } from '@/components/ui/text';
+import { useT } from '@/hooks/use-t';
+import { cn } from '@/lib/cn';
+import { StatusNotices } from './status-notices';
+
+const COLUMN = 'w-full max-w-readable self-center';
+
+interface ScreenProps {
+  title: string;
+  /** Icon buttons at the end of the header. */
+  actions?: ReactNode;
+  /** Stays in view, above the keyboard. */
+  footer?: ReactNode;
+  /** False when the content scrolls by itself; it then gets no padding. */
+  scroll?: boolean;
+  /** False while a map inside is being dragged. */
+  scrollEnabled?: boolean;
+  scrollRef?: Ref<ComponentRef<typeof ScrollView>>;
+  /** In place of going back a screen. */
+  onBack?(): void;
+  className?: string;
+  children?: ReactNode;
+}
+
+/** The frame of every screen that is not a tab. */
+export function Screen({
+  title,
+  actions,
+  footer,
+  scroll = true,
+  scrollEnabled,
+  scrollRef,
+  onBack,
+  className,
+  children,
+}: ScreenProps): ReactNode {
+  const t = useT();
+  const insets = useSafeAreaInsets();
+  const navigation = use(NavigationContext);
+  const goBack = onBack ?? navigation?.goBack;
+
+  useEffect(() => navigation?.setOptions({ title }), [navigation, title]);
+
+  return (
+    <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+      <View className="flex-1 bg-background">
+        <View className="border-b border-border bg-card" style={{ paddingTop: insets.top }}>
+          <View
+            className={cn(
+              COLUMN,
+              'min-h-14 flex-row items-center gap-1 pr-2',
+              goBack ? 'pl-1.5' : 'pl-4',
+            )}
+          >
+            {goBack && <IconButton icon="arrow-left" label={t('common.back')} onPress={goBack} />}
+            <Text variant="heading" numberOfLines={2} className="flex-1">
+              {title}
+            </Text>
+            {actions}
+          </View>
+        </View>
+        <StatusNotices />
+        {scroll ? (
+          <ScrollView
+            ref={scrollRef}
+            scrollEnabled={scrollEnabled}
+            keyboardShouldPersistTaps="handled"
+            className="flex-1"
+          >
+            <View className={cn(COLUMN, 'gap-4 p-4 pb-8', className)}>{children}</View>
+          </ScrollView>
+        ) : (
+          <View className={cn(COLUMN, 'flex-1', className)}>{children}</View>
+        )}
+        <View
+          className={footer ? 'border-t border-border bg-card' : undefined}
+          style={{ paddingBottom: insets.bottom }}
+        >
+          {footer ? <View className={cn(COLUMN, 'gap-2 px-4 py-3')}>{footer}</View> : null}
+        </View>
+      </View>
+    </KeyboardAvoidingView>
+  );
+}

@@ -1,0 +1,31 @@
+import type { ReactNode } from 'react';
+import { View, type ViewProps } from 'react-native';
+import { cn } from '@/lib/cn';
+import { Text } from './text';
+
+export const CARD_CLASSES = 'rounded-2xl border border-border bg-card';
+
+export function Card({ className, ...props }: ViewProps): ReactNode {
+  return <View className={cn(CARD_CLASSES, 'gap-3 p-4', className)} {...props} />;
+}
+
+interface SectionProps {
+  title: string;
+  /** A small control at the end of the heading's line. */
+  action?: ReactNode;
+  children: ReactNode;
+}
+
+export function Section({ title, action, children }: SectionProps): ReactNode {
+  return (
+    <View className="gap-2">
+      <View className="flex-row items-center justify-between gap-3 px-1">
+        <Text variant="subheading" role="heading" className="shrink">
+          {title}
+        </Text>
+        {action}
+      </View>
+      {children}
+    </View>
+  );
+}

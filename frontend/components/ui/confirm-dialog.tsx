@@ -1,0 +1,38 @@
+import type { ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import { useT } from '@/hooks/use-t';
+import { useConfirmation } from '@/store/confirmation';
+import { Button } from './button';
+import { Card } from './card';
+import { Overlay } from './overlay';
+import { Text } from './text';
+
+/** Shows the question of `askConfirmation`. */
+export function ConfirmDialog(): ReactNode {
+  const t = useT();
+  const { question } = useConfirmation();
+  if (!question) return null;
+  const decline = (): void => question.answer(false);
+  return (
+    <Overlay label={question.title} onClose={decline} className="justify-center px-6 py-16">
+      <Card className="w-full max-w-sm shrink gap-5 rounded-3xl p-5">
+        <ScrollView className="grow-0" contentContainerClassName="gap-2">
+          <Text variant="heading">{question.title}</Text>
+          {question.message ? <Text>{question.message}</Text> : null}
+        </ScrollView>
+        <View className="gap-2">
+          <Button
+            variant={question.destructive ? 'danger' : 'primary'}
+            label={question.confirmLabel}
+            onPress={() => question.answer(true)}
+          />
+          <Button
+            variant="outline"
+            label={question.cancelLabel ?? t('common.cancel')}
+            onPress={decline}
+          />
+        </View>
+      </Card>
+    </Overlay>
+  );
+}

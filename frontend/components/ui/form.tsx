@@ -1,0 +1,32 @@
+import type { ReactNode } from 'react';
+import { useFormState, type FieldValues } from 'react-hook-form';
+import { View } from 'react-native';
+import type { SchemaForm } from '@/hooks/use-schema-form';
+import { useT } from '@/hooks/use-t';
+import { Button, type ButtonProps } from './button';
+import { Notice } from './notice';
+
+interface SubmitButtonProps<Input extends FieldValues, Output> extends ButtonProps {
+  form: SchemaForm<Input, Output>;
+  /** For a long form, whose marked fields may be out of sight. */
+  summarize?: boolean;
+}
+
+/** Sends the form, and shows above itself any failure that belongs to no field. */
+export function SubmitButton<Input extends FieldValues, Output>({
+  form,
+  summarize,
+  loading,
+  ...button
+}: SubmitButtonProps<Input, Output>): ReactNode {
+  const t = useT();
+  const { errors, isSubmitting } = useFormState({ control: form.control });
+  const summary = summarize && Object.keys(errors).length > 0 && t('errors.invalid_input');
+  const failure = errors.root?.message ?? summary;
+  return (
+    <View className="gap-3">
+      {failure ? <Notice tone="danger" text={failure} /> : null}
+      <Button loading={isSubmitting || loading} onPress={form.submit} {...button} />
+    </View>
+  );
+}

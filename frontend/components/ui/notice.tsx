@@ -1,0 +1,74 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useTheme } from '@/hooks/use-theme';
+import { cn } from '@/lib/cn';
+import { Icon, type IconSource } from './icon';
+import { Tap } from './tap';
+import { Text } from './text';
+
+export const STATUS_ICONS = {
+  primary: 'info',
+  neutral: 'info',
+  success: 'check-circle',
+  warning: 'alert-triangle',
+  danger: 'alert-circle',
+} as const;
+
+interface NoticeProps {
+  title?: string;
+  text?: string;
+  tone?: keyof typeof STATUS_ICONS;
+  icon?: IconSource;
+  action?: { label: string; onPress(): unknown };
+  /** Beneath the text, such as a button. */
+  children?: ReactNode;
+  className?: string;
+}
+
+export function Notice({
+  title,
+  text,
+  tone = 'primary',
+  icon = STATUS_ICONS[tone],
+  action,
+  children,
+  className,
+}: NoticeProps): ReactNode {
+  const { tint, text: edge } = useTheme().tones[tone];
+  return (
+    <View
+      role={tone === 'danger' ? 'alert' : 'status'}
+      aria-live="polite"
+      className={cn('gap-3 rounded-xl px-3.5 py-2.5', className)}
+      style={{ backgroundColor: tint }}
+    >
+      <View
+        className="pointer-events-none absolute inset-0 rounded-xl border opacity-20"
+        style={{ borderColor: edge }}
+      />
+      <View className="flex-row items-center gap-3">
+        <Icon icon={icon} tone={tone} />
+        <View className="flex-1">
+          {title ? (
+            <Text tone={tone} className="font-bold">
+              {title}
+            </Text>
+          ) : null}
+          {text ? (
+            <Text tone="foreground" className="text-sm">
+              {text}
+            </Text>
+          ) : null}
+        </View>
+        {action && (
+          <Tap onPress={action.onPress} className="-my-2 max-w-[40%] justify-center">
+            <Text tone={tone} className="text-right font-bold text-sm underline">
+              {action.label}
+            </Text>
+          </Tap>
+        )}
+      </View>
+      {children}
+    </View>
+  );
+}

@@ -1,0 +1,113 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import { useCallback, useEffect, useRef, useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { useT } from '@/hooks/use-t';
+import { Button } from './button';
+import { QueryView, StaleNotice, type QueryState } from './query-view';
+
+const REFRESH_ON_RETURN_AFTER_MS = 30_000;
+const CONTENT_STYLE = { paddingHorizontal: 12, paddingTop: 10 };
+
+/** A plain query will do; an infinite one also loads further pages. */
+interface ListQuery extends QueryState {
+  dataUpdatedAt: number;
+  isFetching: boolean;
+  hasNextPage?: boolean;
+  isFetchingNextPage?: boolean;
+  fetchNextPage?(): unknown;
+}
+
+interface PagedListProps<Item> extends Omit<
+  FlashListProps<Item>,
+  'data' | 'renderItem' | 'keyExtractor'
+> {
+  query: ListQuery;
+  items: readonly Item[];
+  keyOf(item: Item): string;
+  renderItem(item: Item, index: number): ReactNode;
+  empty: ReactNode;
+  header?: ReactNode;
+  footer?: ReactNode;
+}
+
+/** Tabs stay mounted, so a list that has been out of sight is refreshed on return. */
+function useRefreshOnReturn(query: ListQuery): void {
+  const latest = useRef(query);
+  useEffect(() => {
+    latest.current = query;
+  });
+  useFocusEffect(
+    useCallback(() => {
+      const { dataUpdatedAt, isFetching, refetch } = latest.current;
+      const isOld = dataUpdatedAt > 0 && Date.now() - dataUpdatedAt > REFRESH_ON_RETURN_AFTER_MS;
+      if (isOld && !isFetching) refetch();
+    }, []),
+  );
+}
+
+export function PagedList<Item>({
+  query,
+  items,
+  keyOf,
+  renderItem,
+  empty,
+  header,
+  footer,
+  ...list
+}: PagedListProps<Item>): ReactNode {
+  const t = useT();
+  const [isPulled, setIsPulled] = useState(false);
+  useRefreshOnReturn(query);
+
+  async function refresh(): Promise<void> {
+    setIsPulled(true);
+    await query.refetch();
+    setIsPulled(false);
+  }
+
+  function loadMore(): void {
+    if (query.hasNextPage && !query.isFetching) query.fetchNextPage?.();
+  }
+
+  return (
+    <FlashList
+      data={items}
+      keyExtractor={keyOf}
+      renderItem={({ item, index }) => <View className="pb-2.5">{renderItem(item, index)}</View>}
+      refreshing={isPulled}
+      onRefresh={refresh}
+      onEndReached={query.error ? undefined : loadMore}
+      onEndReachedThreshold={1}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode={process.env.EXPO_OS === 'web' ? 'none' : 'on-drag'}
+      // Otherwise a new first item, or another filter, would start out of sight.
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={CONTENT_STYLE}
+      ListHeaderComponent={
+        <View>
+          <StaleNotice query={query} className="mb-2.5" />
+          {header ? <View className="gap-2.5 pb-2.5">{header}</View> : null}
+        </View>
+      }
+      ListEmptyComponent={
+        query.data === undefined ? <QueryView query={query}>{() => null}</QueryView> : <>{empty}</>
+      }
+      ListFooterComponent={
+        // The last card stays clear of a floating button.
+        <View className="gap-2.5 pb-24">
+          {query.hasNextPage && (
+            <Button
+              variant="ghost"
+              label={t('common.loadMore')}
+              loading={query.isFetchingNextPage}
+              onPress={loadMore}
+            />
+          )}
+          {footer}
+        </View>
+      }
+      {...list}
+    />
+  );
+}

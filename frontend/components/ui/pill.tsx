@@ -1,0 +1,33 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useTheme } from '@/hooks/use-theme';
+import { cn } from '@/lib/cn';
+import type { Tone } from '@/lib/theme';
+import { Icon, type IconSource } from './icon';
+import { Text } from './text';
+
+interface PillProps {
+  label: string;
+  /** A status always has one, so that it never rests on colour alone. */
+  icon?: IconSource;
+  tone?: Tone;
+  className?: string;
+}
+
+export function Pill({ label, icon, tone = 'neutral', className }: PillProps): ReactNode {
+  const { tint } = useTheme().tones[tone];
+  return (
+    <View
+      className={cn(
+        'max-w-full flex-row items-center gap-1 self-start rounded-full px-2.5 py-1',
+        className,
+      )}
+      style={{ backgroundColor: tint }}
+    >
+      {icon && <Icon icon={icon} size={13} tone={tone} />}
+      <Text variant="meta" tone={tone} className="shrink">
+        {label}
+      </Text>
+    </View>
+  );
+}

@@ -1,0 +1,45 @@
+import { focusManager } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { AppState } from 'react-native';
+import { queryClient } from '@/services/query-client';
+import { keepConnected, reconnect } from '@/services/socket';
+import { useConnectivity } from '@/store/connectivity';
+import { useSession } from '@/store/session';
+import { refreshMe } from './use-me';
+import { useCatchUp, useSocketEvent } from './use-socket';
+
+/** The cached user will do until the next chance; a 401 has already ended the session. */
+const checkAccount = (): void => void refreshMe().catch(() => undefined);
+
+function refreshWhenBackOnline(): () => void {
+  return useConnectivity.subscribe(({ isOnline }) => {
+    if (!isOnline) return;
+    reconnect();
+    void queryClient.invalidateQueries(undefined, { cancelRefetch: false });
+  });
+}
+
+/** What was fetched for the old home no longer applies. */
+function refreshAfterMoving(): () => void {
+  return useSession.subscribe(({ user }, previous) => {
+    const hasMoved = JSON.stringify(user?.home) !== JSON.stringify(previous.user?.home);
+    if (user && hasMoved) void queryClient.resetQueries();
+  });
+}
+
+function refreshInForeground(): () => void {
+  const subscription = AppState.addEventListener('change', (state) =>
+    focusManager.setFocused(state === 'active'),
+  );
+  return () => subscription.remove();
+}
+
+/** Keeps the socket, the user and the cache up to date while a resident is signed in. */
+export function useLiveSession(): void {
+  useSocketEvent('account:changed', checkAccount);
+  useCatchUp(checkAccount);
+  useEffect(() => keepConnected(checkAccount), []);
+  useEffect(() => refreshWhenBackOnline(), []);
+  useEffect(() => refreshAfterMoving(), []);
+  useEffect(() => refreshInForeground(), []);
+}

@@ -1,0 +1,44 @@
+import { account } from './account';
+import { alerts } from './alerts';
+import { chat } from './chat';
+import { common } from './common';
+import { errors } from './errors';
+import { events } from './events';
+import { feedback } from './feedback';
+import { game } from './game';
+import { help } from './help';
+import { moderation } from './moderation';
+import { news } from './news';
+import { privacy } from './privacy';
+import { reports } from './reports';
+import { subscription } from './subscription';
+
+export const LOCALE_FILES = [
+  account,
+  alerts,
+  chat,
+  common,
+  errors,
+  events,
+  feedback,
+  game,
+  help,
+  moderation,
+  news,
+  privacy,
+  reports,
+  subscription,
+] as const;
+
+type Plural = { one: string; other: string };
+
+type Paths<Tree> = Tree extends unknown
+  ? {
+      [Key in keyof Tree & string]: Tree[Key] extends string | Plural
+        ? Key
+        : `${Key}.${Paths<Tree[Key]>}`;
+    }[keyof Tree & string]
+  : never;
+
+/** The dotted path of a text, such as `common.cancel`. */
+export type TextKey = Paths<(typeof LOCALE_FILES)[number]['nl']>;

@@ -1,0 +1,6 @@
+import { defineTexts } from './define-texts';
+
+export const news = defineTexts({
+  nl: { news: {} },
+  en: { news: {} },
+});

@@ -1,0 +1,30 @@
+import type { Language } from '@buurtbaken/schemas/users';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { getLocales } from 'expo-localization';
+import { create } from 'zustand';
+import { createJSONStorage, persist } from 'zustand/middleware';
+
+const SPOKEN: Record<string, Language> = { nl: 'nl', fy: 'nl', en: 'en' };
+
+/** Someone who lists neither language is more likely to read English than Dutch. */
+const deviceLanguage: Language =
+  getLocales()
+    .map(({ languageCode }) => SPOKEN[languageCode ?? ''])
+    .find(Boolean) ?? 'en';
+
+/** The language picked in the profile; without one the app follows the device. */
+export const useLanguageChoice = create<{ choice: Language | null }>()(
+  persist((): { choice: Language | null } => ({ choice: null }), {
+    name: 'language',
+    storage: createJSONStorage(() => AsyncStorage),
+    skipHydration: true,
+  }),
+);
+
+export function useLanguage(): Language {
+  return useLanguageChoice(({ choice }) => choice ?? deviceLanguage);
+}
+
+export function currentLanguage(): Language {
+  return useLanguageChoice.getState().choice ?? deviceLanguage;
+}
