@@ -1,1 +1,5 @@
-export interface FeedbackTables {}
+import type { Generated } from 'kysely';
+
+export interface FeedbackTables {
+  feedback: { id: Generated<string>; userId: string; text: string; createdAt: Date };
+}

@@ -1,0 +1,90 @@
+import { LEADERBOARD_SIZE } from '@buurtbaken/schemas/game';
+import type { Leaderboard, LeaderboardScope, Standing } from '@buurtbaken/schemas/game';
+import { dayOf, mondayOf } from '@buurtbaken/schemas/time';
+import type { Day } from '@buurtbaken/schemas/time';
+import { sql } from 'kysely';
+import type { SelectQueryBuilder } from 'kysely';
+import type { Context } from '../../core/context.ts';
+import type { Tables } from '../../core/tables/index.ts';
+import { presentPerson, selectPerson } from '../accounts/people.ts';
+import type { Resident } from '../accounts/viewer.ts';
+
+type Standings = SelectQueryBuilder<Tables, 'gameStandings', object>;
+
+export async function addToStandings(
+  tx: Context,
+  userId: string,
+  day: Day,
+  score: number,
+): Promise<void> {
+  const result = { userId, score, reachedAt: tx.clock.now() };
+  await tx.db
+    .insertInto('gameStandings')
+    .values([
+      { ...result, period: 'day', startsOn: day },
+      { ...result, period: 'week', startsOn: mondayOf(day) },
+    ])
+    .onConflict((conflict) =>
+      conflict.columns(['userId', 'period', 'startsOn']).doUpdateSet({
+        score: sql`game_standings.score + excluded.score`,
+        reachedAt: result.reachedAt,
+      }),
+    )
+    .execute();
+}
+
+/** Everyone whom this resident competes with. Those they have blocked take up no rank. */
+function standingsIn(ctx: Context, resident: Resident, scope: LeaderboardScope): Standings {
+  const today = dayOf(ctx.clock.now());
+  const everyone = ctx.db
+    .selectFrom('gameStandings')
+    .where('period', '=', scope === 'today' ? 'day' : 'week')
+    .where('startsOn', '=', scope === 'today' ? today : mondayOf(today))
+    .where(sql<boolean>`user_id <> all(${resident.blockedIds}::uuid[])`);
+  if (scope !== 'neighborhood') return everyone;
+  const neighbors = ctx.db
+    .selectFrom('users')
+    .select('id')
+    .where('neighborhoodId', '=', resident.neighborhood.id);
+  return everyone.where('userId', 'in', neighbors);
+}
+
+async function bestOf(ctx: Context, standings: Standings): Promise<Standing[]> {
+  const rows = await standings
+    .select(['score', selectPerson(ctx, 'gameStandings.userId').as('player')])
+    .orderBy('score', 'desc')
+    .orderBy('reachedAt')
+    .orderBy('userId')
+    .limit(sql.lit(LEADERBOARD_SIZE))
+    .execute();
+  return rows.map(({ score, player }) => ({
+    rank: rows.findIndex((row) => row.score === score) + 1,
+    score,
+    player: presentPerson(ctx, player),
+  }));
+}
+
+async function placeOf(
+  ctx: Context,
+  standings: Standings,
+  userId: string,
+): Promise<Standing | null> {
+  const [own] = await bestOf(ctx, standings.where('userId', '=', userId));
+  if (!own) return null;
+  const { ahead } = await standings
+    .select(({ fn }) => fn.countAll<number>().as('ahead'))
+    .where('score', '>', own.score)
+    .executeTakeFirstOrThrow();
+  return { ...own, rank: ahead + 1 };
+}
+
+export async function readLeaderboard(
+  ctx: Context,
+  resident: Resident,
+  scope: LeaderboardScope,
+): Promise<Leaderboard> {
+  const standings = standingsIn(ctx, resident, scope);
+  const items = await bestOf(ctx, standings);
+  const listed = items.find(({ player }) => player?.id === resident.id);
+  return { items, nextCursor: null, me: listed ?? (await placeOf(ctx, standings, resident.id)) };
+}
