@@ -1,3 +1,35 @@
-import { Command } from 'commander';
+import { email } from '@buurtbaken/schemas/users';
+import type { User } from '@buurtbaken/schemas/users';
+import { Command, InvalidArgumentError } from 'commander';
+import { moderatorEmails, setRole } from '../services/moderation/roles.ts';
+import { withContext } from './with-context.ts';
 
-export const moderatorCommand: Command = new Command('moderator');
+function readEmail(input: string): string {
+  const parsed = email.safeParse(input);
+  if (!parsed.success) throw new InvalidArgumentError('It is not an e-mail address.');
+  return parsed.data;
+}
+
+function roleCommand(name: string, description: string, role: User['role']): Command {
+  return new Command(name)
+    .description(description)
+    .argument('<email>', 'the address that they sign in with', readEmail)
+    .action((address: string) =>
+      withContext(async (ctx) => {
+        await setRole(ctx, address, role);
+        console.log(`${address} is now a ${role}.`);
+      }),
+    );
+}
+
+const listCommand = new Command('list').description('list the moderators').action(() =>
+  withContext(async (ctx) => {
+    console.log((await moderatorEmails(ctx)).join('\n') || 'There are no moderators.');
+  }),
+);
+
+export const moderatorCommand: Command = new Command('moderator')
+  .description('grant or remove the moderator role')
+  .addCommand(roleCommand('grant', 'make a resident a moderator', 'moderator'))
+  .addCommand(roleCommand('remove', 'make a moderator a resident again', 'resident'))
+  .addCommand(listCommand);
