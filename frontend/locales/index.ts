@@ -7,9 +7,12 @@ import { events } from './events';
 import { feedback } from './feedback';
 import { game } from './game';
 import { help } from './help';
+import { map } from './map';
 import { moderation } from './moderation';
 import { news } from './news';
 import { privacy } from './privacy';
+import { reportCategories } from './report-categories';
+import { reportForm } from './report-form';
 import { reports } from './reports';
 import { subscription } from './subscription';
 
@@ -23,9 +26,12 @@ export const LOCALE_FILES = [
   feedback,
   game,
   help,
+  map,
   moderation,
   news,
   privacy,
+  reportCategories,
+  reportForm,
   reports,
   subscription,
 ] as const;

@@ -1,0 +1,48 @@
+import { defineTexts } from './define-texts';
+
+export const map = defineTexts({
+  nl: {
+    map: {
+      home: 'Naar mijn buurt',
+      myLocation: 'Naar mijn locatie',
+      zoomIn: 'Inzoomen',
+      zoomOut: 'Uitzoomen',
+      cluster: '%{count} dicht bij elkaar, inzoomen',
+      stack: '%{count} op deze plek, lijst openen',
+      outOfView: '%{count} buiten beeld',
+      failed: 'De kaart kan hier niet worden getoond.',
+      noStreets: 'Van dit gebied heeft de server nog geen straten.',
+      toSampleTown: 'Verhuis naar voorbeeldstad %{town}',
+      movedToSampleTown: 'Je woont nu in %{town}. In je profiel kun je terugverhuizen.',
+      backToSampleTown: 'Terug naar %{town}',
+      picker: 'Kaart om de plek te kiezen',
+      pin: 'Gekozen plek',
+      pickHint: 'Sleep de pin of tik op de kaart.',
+      useCurrent: 'Gebruik huidige locatie',
+      noPlace: 'Nog geen plek gekozen',
+      pinned: 'Plek op de kaart',
+    },
+  },
+  en: {
+    map: {
+      home: 'Go to my neighbourhood',
+      myLocation: 'Go to my location',
+      zoomIn: 'Zoom in',
+      zoomOut: 'Zoom out',
+      cluster: '%{count} close together, zoom in',
+      stack: '%{count} on this spot, open the list',
+      outOfView: '%{count} out of view',
+      failed: "The map can't be shown here.",
+      noStreets: 'The server has no streets for this area yet.',
+      toSampleTown: 'Move to the sample town, %{town}',
+      movedToSampleTown: 'You now live in %{town}. You can move back from your profile.',
+      backToSampleTown: 'Back to %{town}',
+      picker: 'Map for choosing the spot',
+      pin: 'Chosen spot',
+      pickHint: 'Drag the pin or tap the map.',
+      useCurrent: 'Use current location',
+      noPlace: 'No spot chosen yet',
+      pinned: 'Spot on the map',
+    },
+  },
+});
