@@ -96,3 +96,9 @@ export function roundPoint({ lat, lng }: Point): Point {
 }
 
 export const closed = (line: readonly Position[]): Ring => [...line, ...line.slice(0, 1)];
+
+export function meanPoint(points: readonly Point[]): Point {
+  const mean = (axis: keyof Point): number =>
+    points.reduce((sum, point) => sum + point[axis], 0) / points.length;
+  return { lat: mean('lat'), lng: mean('lng') };
+}

@@ -6,13 +6,9 @@ import { searchForm } from '@buurtbaken/schemas/text';
 import * as z from 'zod';
 import { readCursor, toPage } from '../../core/paging.ts';
 import type { Region } from '../../core/region.ts';
+import { meanPoint } from './geometry.ts';
+import { nameForms } from './names.ts';
 
-/** Places that go by more than one name, in search form. */
-const SYNONYMS: readonly (readonly string[])[] = [
-  ['s gravenhage', 'den haag', 'the hague'],
-  ['s hertogenbosch', 'den bosch'],
-  ['fryslan', 'friesland'],
-];
 const TOWN_CENTER_NAME = /centrum|binnenstad/i;
 const TOWN_CENTER_HEAD_START_METERS = 5000;
 
@@ -30,17 +26,12 @@ const NEIGHBORHOOD = 'N';
 const DISTRICT = 'D';
 const PROVINCE = 'P';
 
-/** CBS tells namesakes apart as in "Bergen (NH.)", and numbers districts as in "Wijk 01 Oost". */
 function nameLines(level: string, name: string): string[] {
-  const bare = searchForm(name.replace(/\s*\(.*\)$/, '').replace(/^Wijk \d+ /, ''));
-  const forms = SYNONYMS.find((names) => names.includes(bare)) ?? [bare];
-  return [...new Set([...forms, searchForm(name)])].map((form) => `${level} ${form}\n`);
+  return nameForms(name).map((form) => `${level} ${form}\n`);
 }
 
 function entriesOf(municipality: Neighborhood[]): Entry[] {
-  const mean = (axis: 'lat' | 'lng'): number =>
-    municipality.reduce((sum, { center }) => sum + center[axis], 0) / municipality.length;
-  const middle = { lat: mean('lat'), lng: mean('lng') };
+  const middle = meanPoint(municipality.map(({ center }) => center));
   const meters = ({ center, name, municipality }: Neighborhood): number =>
     name === municipality
       ? -Infinity

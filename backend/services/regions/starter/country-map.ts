@@ -2,6 +2,7 @@ import type { Neighborhood } from '@buurtbaken/schemas/neighborhoods';
 import clipping from 'polygon-clipping';
 import {
   boxRing,
+  closed,
   contains,
   type Position,
   segmentsOf,
@@ -30,7 +31,7 @@ const CITIES = new Set([
   'Breda',
 ]);
 
-/** The lakes that part Flevoland from the old land. */
+/** The mainland shore of the lakes that part Flevoland from the old land. */
 const BORDER_LAKES = parseLine(`
   5.33,52.295 5.41,52.262 5.48,52.257 5.535,52.28 5.55,52.32 5.59,52.355 5.64,52.378 5.7,52.395
   5.78,52.43 5.83,52.465 5.855,52.51 5.85,52.55 5.81,52.595`);
@@ -87,12 +88,13 @@ function borders(netherlands: Shape, abroad: Shape): MapFeature[] {
 /** Coast, borders and place names of the whole country. `islands` are made-up land in its lakes. */
 export function countryFeatures(islands: Shape = []): MapFeature[] {
   const { netherlands, abroad } = countryShapes();
+  const farShore = BORDER_LAKES.map(([lng, lat]): Position => [lng - 0.01, lat + 0.007]).reverse();
   const frame = [boxRing(SURROUNDINGS)];
   return [
     areaFeature('earth', [frame], { kind: 'earth' }),
     areaFeature('water', clipping.difference(frame, netherlands, abroad), { kind: 'ocean' }),
     areaFeature('water', [[GREAT_LAKES, ...islands.flat()]], { kind: 'lake' }),
-    lineFeature('water', [BORDER_LAKES], { kind: 'river' }),
+    areaFeature('water', [[closed([...BORDER_LAKES, ...farShore])]], { kind: 'lake' }),
     ...WATER_NAMES.map(([name, kind, at, min_zoom]) =>
       pointFeature('water', at, { kind, name, min_zoom }),
     ),

@@ -17,7 +17,7 @@ import { townLand } from './town-plan.ts';
 
 const MAX_ZOOM = 15;
 /** Raise it after changing how the map is drawn, since clients keep tiles for good. */
-const DRAWING_REVISION = 1;
+const DRAWING_REVISION = 2;
 
 function matchPostcode(postcode: string): PostcodeMatch | undefined {
   const sample = SAMPLE_AREAS.find((area) => postcode.startsWith(area.postcodeDigits));

@@ -38,8 +38,8 @@ function plot(site: Site, depth: number, width: number, shiftOut = 0, shiftAcros
 }
 
 /** The town wall, with a pointed bastion on each corner. */
-function ramparts(out: number): Ring {
-  const flank = halfWidth(out) - 105;
+function ramparts(out: number, bastionWidth: number): Ring {
+  const flank = halfWidth(out) - bastionWidth;
   return closed(
     SIDES.flatMap((side) => [
       corner(side, out + 62),
@@ -97,9 +97,9 @@ export function townGrounds(): Ground[] {
     green('playground', plot('communityCenter', 72, 120)),
     green('park', plot('sportsGround', 140, 260, 30)),
     green('pedestrian', plot('supermarket', 72, 160, 0, -80)),
-    green('pedestrian', plot('harbor', 290, 192, 120)),
+    green('pedestrian', plot('harbor', 44, 110, -2, -22)),
     water(hexagon(CANAL_OUT + 9), hexagon(CANAL_OUT - 9)),
-    water(ramparts(492), ramparts(456)),
+    water(ramparts(492, 130), ramparts(456, 85)),
     water(pond()),
     water(plot('harbor', 560, 22, -240, 45)),
     { ...water(plot('harbor', 230, 150, 135)), blocksStreets: true },

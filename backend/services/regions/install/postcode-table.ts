@@ -1,0 +1,113 @@
+import { createReadStream } from 'node:fs';
+import { pipeline } from 'node:stream/promises';
+import { searchForm } from '@buurtbaken/schemas/text';
+import { CsvError, parse } from 'csv-parse';
+import { OperatorError } from '../../../core/errors.ts';
+import { encodingOf, readStart, type SourceFile } from './source-files.ts';
+
+const START_BYTES = 64 * 1024;
+/** A spreadsheet may have a title or a "sep=;" line above its headings. */
+const MAX_LINES_ABOVE_HEADINGS = 20;
+const MAX_ROW_BYTES = 100_000;
+const DELIMITERS = ['\t', ';', ',', '|'];
+const LINE_ENDS = ['\r\n', '\n', '\r'];
+
+/** By preference, so that a table with both "pc4" and "pc6" is read by the latter. */
+const HEADINGS = {
+  postcode: ['pc6', 'postcode6', 'postcode', 'postalcode', 'zipcode', 'zip', 'pc4', 'postcode4'],
+  lat: ['lat', 'latitude', 'breedtegraad', 'y', 'rdy'],
+  lng: ['lon', 'lng', 'long', 'longitude', 'lengtegraad', 'x', 'rdx'],
+};
+
+interface Layout {
+  delimiter: string;
+  /** GeoNames quotes nothing, and its place names may hold a quotation mark. */
+  quote: '"' | false;
+  firstLine: number;
+  columns: Record<keyof typeof HEADINGS, number>;
+}
+
+export interface PostcodeRow {
+  postcode: string;
+  lat: string;
+  lng: string;
+}
+
+const GEONAMES: Layout = {
+  delimiter: '\t',
+  quote: false,
+  firstLine: 1,
+  columns: { postcode: 1, lat: 9, lng: 10 },
+};
+const GEONAMES_ROW = /^\s*[A-Z]{2}\t([^\t]*\t){9}/;
+const BARE_ROW = /^\s*"?\d{4} ?[a-z]{0,2}"? *([\t;,|])/i;
+
+function layoutFromHeadings(name: string, line: string, index: number): Layout | undefined {
+  for (const delimiter of DELIMITERS) {
+    // A delimiter between quotes has an odd number of them after it.
+    const cells = line.split(new RegExp(`[${delimiter}](?=(?:[^"]*"[^"]*")*[^"]*$)`));
+    const headings = cells.map((cell) => searchForm(cell).replaceAll(' ', ''));
+    const found = Object.values(HEADINGS).flatMap(
+      (names) => names.find((each) => headings.includes(each)) ?? [],
+    );
+    if (found.length < 3) continue;
+    const twice = found.find((each) => headings.indexOf(each) !== headings.lastIndexOf(each));
+    if (twice) throw new OperatorError(`${name} has two columns called ${twice}.`);
+    const [postcode = 0, lat = 0, lng = 0] = found.map((each) => headings.indexOf(each));
+    return { delimiter, quote: '"', firstLine: index + 2, columns: { postcode, lat, lng } };
+  }
+  return undefined;
+}
+
+function findLayout(name: string, start: string): Layout {
+  if (start.trim() === '') throw new OperatorError(`${name} is empty.`);
+  if (GEONAMES_ROW.test(start)) return GEONAMES;
+  const lines = start.split(/\r\n|\n|\r/, MAX_LINES_ABOVE_HEADINGS);
+  for (const [index, line] of lines.entries()) {
+    const layout = layoutFromHeadings(name, line, index);
+    if (layout) return layout;
+  }
+  const delimiter = BARE_ROW.exec(start)?.[1];
+  if (delimiter)
+    return { delimiter, quote: '"', firstLine: 1, columns: { postcode: 0, lat: 1, lng: 2 } };
+  const opening = JSON.stringify(start.trim().slice(0, 60));
+  throw new OperatorError(
+    `${name} is neither GeoNames' file nor a table with the columns postcode, lat and lon. It starts with ${opening}.`,
+  );
+}
+
+/** Streams a table of any size. */
+export async function readPostcodeTable(
+  { name, path }: SourceFile,
+  onRow: (row: PostcodeRow) => void,
+): Promise<void> {
+  const start = await readStart(path, START_BYTES);
+  const encoding = encodingOf(start, false);
+  const { delimiter, quote, firstLine, columns } = findLayout(
+    name,
+    new TextDecoder(encoding).decode(start),
+  );
+
+  async function* decode(chunks: AsyncIterable<Buffer>): AsyncGenerator<string> {
+    const decoder = new TextDecoder(encoding);
+    for await (const chunk of chunks) yield decoder.decode(chunk, { stream: true });
+  }
+  const parser = parse({
+    delimiter,
+    quote,
+    from_line: firstLine,
+    record_delimiter: LINE_ENDS,
+    relax_column_count: true,
+    relax_quotes: true,
+    max_record_size: MAX_ROW_BYTES,
+  }).on('data', (cells: string[]) => {
+    const cell = (column: number): string => cells[column]?.trim() ?? '';
+    onRow({ postcode: cell(columns.postcode), lat: cell(columns.lat), lng: cell(columns.lng) });
+  });
+
+  await pipeline(createReadStream(path), decode, parser).catch((error: unknown) => {
+    throw error instanceof CsvError
+      ? new OperatorError(`${name} is not a valid table: ${error.message}.`)
+      : error;
+  });
+}
