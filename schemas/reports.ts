@@ -151,13 +151,3 @@ export const reportResolution = z.object({
   note: paragraph({ min: 0, max: UPDATE_LENGTH.max }).optional(),
 });
 export type ReportResolution = z.infer<typeof reportResolution>;
-
-export const reportRemoval = z.object({ id: z.string() });
-
-/** What the server sends over the socket to those who may see the report. */
-export interface ReportSocketEvents {
-  /** Posted, edited, confirmed, updated, resolved or shown again. */
-  'report:changed': (pin: ReportPin) => void;
-  /** Deleted, hidden, or moved out of the resident's area. */
-  'report:removed': (removal: z.infer<typeof reportRemoval>) => void;
-}

@@ -1,3 +1,14 @@
-import type { AnyJob } from '../../core/jobs.ts';
+import { ALERT_KEPT_DAYS } from '@buurtbaken/schemas/alerts';
+import { addMs, DAY_MS } from '@buurtbaken/schemas/time';
+import type { AnyJob, Job } from '../../core/jobs.ts';
 
-export const alertJobs: readonly AnyJob[] = [];
+export const sweepAlertsJob: Job = {
+  name: 'sweep-alerts',
+  schedule: '41 * * * *',
+  async run({ db, clock }) {
+    const oldest = addMs(clock.now(), -ALERT_KEPT_DAYS * DAY_MS);
+    await db.deleteFrom('alerts').where('createdAt', '<', oldest).execute();
+  },
+};
+
+export const alertJobs: readonly AnyJob[] = [sweepAlertsJob];

@@ -5,6 +5,7 @@ import type { Neighborhood } from '@buurtbaken/schemas/neighborhoods';
 import { sql } from 'kysely';
 import type { Expression, RawBuilder, SqlBool } from 'kysely';
 import type { Context } from '../../core/context.ts';
+import { OFFSHORE_METERS } from '../regions/locator.ts';
 
 /** A resident's area is a circle around their neighbourhood's centre, plus the neighbourhood. */
 
@@ -39,9 +40,9 @@ export function reportIsInArea(home: Neighborhood): RawBuilder<SqlBool> {
 
 export function areaBounds(ctx: Context, home: Neighborhood): Bounds {
   const circle = boundsAround(home.center, VISIBLE_RADIUS_METERS);
-  // A spot just offshore belongs to the nearest neighbourhood, though it lies outside its bounds.
   const [west, south, east, north] = ctx.region.bounds(home.id) ?? circle;
-  const margin = 0.03;
+  // A spot just offshore belongs to the nearest neighbourhood, though it lies outside its bounds.
+  const [, , margin] = boundsAround({ lat: north, lng: 0 }, OFFSHORE_METERS);
   return [
     Math.min(circle[0], west - margin),
     Math.min(circle[1], south - margin),

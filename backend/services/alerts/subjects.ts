@@ -1,0 +1,53 @@
+import type { Alert } from '@buurtbaken/schemas/alerts';
+import type { ReportCategory } from '@buurtbaken/schemas/report-categories';
+import { sql } from 'kysely';
+import type { RawBuilder } from 'kysely';
+import type { Context } from '../../core/context.ts';
+import type { AlertsTable } from '../../core/tables/alerts.ts';
+import { neighborhoodOf } from '../accounts/viewer.ts';
+
+/** What an alert shows of its report or event. */
+export interface Subject {
+  title: string;
+  category: ReportCategory | null;
+  lat: number | null;
+  lng: number | null;
+  neighborhoodId: string | null;
+  place: string | null;
+  startsAt: Date | null;
+  text: string | null;
+}
+
+/** Follows `from alerts`. */
+export const JOIN_SUBJECTS: RawBuilder<unknown> = sql`
+  left join reports on reports.id = alerts.report_id
+  left join events on events.id = alerts.event_id`;
+
+export const SUBJECT_COLUMNS: RawBuilder<unknown> = sql`
+  coalesce(reports.title, events.title) as title, reports.category, reports.lat, reports.lng,
+  reports.neighborhood_id, events.place, events.starts_at,
+  case alerts.type
+    when 'report_update' then (select text from report_updates where id = alerts.update_id)
+    when 'report_resolved' then reports.resolution_note
+  end as text`;
+
+export type AlertRow = Omit<AlertsTable, 'userId'> & Subject;
+
+export function presentAlert(ctx: Context, row: AlertRow): Alert {
+  const { lat, lng } = row;
+  return {
+    id: row.id,
+    type: row.type,
+    reportId: row.reportId,
+    eventId: row.eventId,
+    title: row.title,
+    place: row.place ?? neighborhoodOf(ctx, row.neighborhoodId)?.name ?? null,
+    category: row.category,
+    point: lat === null || lng === null ? null : { lat, lng },
+    text: row.text,
+    startsAt: row.startsAt?.toISOString() ?? null,
+    silent: row.silent,
+    isRead: row.readAt !== null,
+    createdAt: row.createdAt.toISOString(),
+  };
+}
