@@ -10,7 +10,6 @@ import {
   reportSummaries,
   summaryQuery,
 } from '@buurtbaken/schemas/reports';
-import * as z from 'zod';
 import { deleteReport, editReport } from '../services/reports/editing.ts';
 import { addReportUpdate, confirmReport, resolveReport } from '../services/reports/follow-up.ts';
 import { listPins } from '../services/reports/pins.ts';
@@ -93,7 +92,6 @@ export const reportRoutes: Routes = (api, ctx) => {
       schema: {
         summary: 'Delete my report and its photos',
         params: idParams,
-        response: { 204: z.undefined() },
       },
     },
     async ({ resident, params }, reply) => {

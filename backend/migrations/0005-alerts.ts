@@ -5,7 +5,7 @@ export const alerts: readonly string[] = [
     user_id uuid not null references users on delete cascade,
     type text not null,
     report_id uuid references reports on delete cascade,
-    event_id uuid,
+    event_id uuid references events on delete cascade,
     update_id uuid,
     silent boolean not null,
     read_at timestamptz,

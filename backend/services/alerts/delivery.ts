@@ -30,10 +30,10 @@ type Draft = Omit<AlertRow, 'silent'> & { authorId: string | null };
 async function draftAlert(ctx: Context, notice: Notice): Promise<Draft | undefined> {
   const { type, reportId = null, eventId = null, updateId = null, key = null } = notice;
   const { rows } = await sql<Subject & Pick<Draft, 'authorId'>>`
-    select ${SUBJECT_COLUMNS}, coalesce(reports.author_id, events.author_id) as author_id
+    select ${SUBJECT_COLUMNS}, coalesce(reports.author_id, series.author_id) as author_id
     from (values (${type}::text, ${reportId}::uuid, ${eventId}::uuid, ${updateId}::uuid))
       as alerts (type, report_id, event_id, update_id) ${JOIN_SUBJECTS}
-    where coalesce(reports.visibility, events.visibility) = 'visible'`.execute(ctx.db);
+    where coalesce(reports.visibility, series.visibility) = 'visible'`.execute(ctx.db);
   const id = idFromName([type, reportId, eventId, updateId, key].join());
   const own = { id, type, reportId, eventId, updateId, readAt: null, createdAt: ctx.clock.now() };
   return rows[0] && { ...rows[0], ...own };

@@ -17,7 +17,7 @@ const inboxCursor = z.tuple([instant, id]);
 /** An alert is there for as long as the resident may see its report or event. */
 function fromInbox(resident: Resident): RawBuilder<unknown> {
   return sql`from alerts ${JOIN_SUBJECTS}
-    where alerts.user_id = ${resident.id} and (${isListedFor(resident, 'events')}
+    where alerts.user_id = ${resident.id} and (${isListedFor(resident, 'series')}
       or (${isListedFor(resident, 'reports')} and ${reportIsInArea(resident.neighborhood)}))`;
 }
 

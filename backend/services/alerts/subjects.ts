@@ -21,11 +21,12 @@ export interface Subject {
 /** Follows `from alerts`. */
 export const JOIN_SUBJECTS: RawBuilder<unknown> = sql`
   left join reports on reports.id = alerts.report_id
-  left join events on events.id = alerts.event_id`;
+  left join events on events.id = alerts.event_id
+  left join event_series series on series.id = events.series_id`;
 
 export const SUBJECT_COLUMNS: RawBuilder<unknown> = sql`
-  coalesce(reports.title, events.title) as title, reports.category, reports.lat, reports.lng,
-  reports.neighborhood_id, events.place, events.starts_at,
+  coalesce(reports.title, series.title) as title, reports.category, reports.lat, reports.lng,
+  reports.neighborhood_id, series.place, events.starts_at,
   case alerts.type
     when 'report_update' then (select text from report_updates where id = alerts.update_id)
     when 'report_resolved' then reports.resolution_note
