@@ -11,7 +11,7 @@ test.each([
   ['appel', 'paard', ['present', 'present', 'absent', 'absent', 'absent']],
   ['leven', 'tafel', ['present', 'absent', 'absent', 'correct', 'absent']],
   ['eerst', 'beker', ['present', 'correct', 'present', 'absent', 'absent']],
-  ['ijsje', 'prijs', ['present', 'present', 'present', 'absent', 'absent']],
+  ['ijsje', 'prijs', ['present', 'absent', 'present', 'correct', 'absent']],
 ])('%s against %s', (guess, answer, marks) => {
   expect(markGuess(guess, answer)).toEqual(marks);
 });
