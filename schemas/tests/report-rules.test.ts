@@ -31,8 +31,8 @@ test.each([
   expect(isOnMap(pin(fields), '7d', NOW)).toBe(expected);
 });
 
-test('what is fresh is on the map of the day, and that is on the map of the week', () => {
-  fc.assert(
+test('what is fresh is on the map of the day, and that is on the map of the week', async () => {
+  await fc.assert(
     fc.property(fc.double({ min: 0, max: 200, noNaN: true }), (hours) => {
       const aged = pin({ createdAt: hoursAgo(hours) });
       const ladder = [isFresh(aged, NOW), isOnMap(aged, '24h', NOW), isOnMap(aged, '7d', NOW)];
@@ -54,8 +54,8 @@ test('a fire 40 m from a ten-minute-old one is offered, unlike far, old, resolve
   expect(similarReports([...others, ...offered.toReversed()], draft, NOW)).toEqual(offered);
 });
 
-test('nearest first keeps every place and orders them by distance', () => {
-  fc.assert(
+test('nearest first keeps every place and orders them by distance', async () => {
+  await fc.assert(
     fc.property(fc.array(fc.integer({ min: -5000, max: 5000 }).map(north)), (places) => {
       const meters = (list) => list.map((place) => distanceMeters(north(0), place));
       expect(meters(nearestFirst(places, north(0)))).toEqual(meters(places).sort((a, b) => a - b));
@@ -64,13 +64,13 @@ test('nearest first keeps every place and orders them by distance', () => {
   );
 });
 
-test('any text as a box is refused or read as four ordered numbers', () => {
+test('any text as a box is refused or read as four ordered numbers', async () => {
   const part = fc.oneof(
     fc.integer({ min: -200, max: 200 }),
     fc.double(),
     fc.string({ maxLength: 2 }),
   );
-  fc.assert(
+  await fc.assert(
     fc.property(fc.array(part, { minLength: 3, maxLength: 5 }), (parts) => {
       const [west, south, east, top, ...rest] = pinQuery.safeParse({ bbox: parts.join() }).data
         ?.bbox ?? [0, 0, 0, 0];
@@ -85,11 +85,11 @@ test('any text as a box is refused or read as four ordered numbers', () => {
   );
 });
 
-test('each minute is quiet under exactly one of a period and its complement, summer and winter', () => {
+test('each minute is quiet under exactly one of a period and its complement, summer and winter', async () => {
   const two = (max) => fc.nat(max).map((number) => String(number).padStart(2, '0'));
   const time = fc.tuple(two(23), two(59)).map((parts) => parts.join(':'));
   const day = fc.constantFrom('2027-01-15', '2027-07-15');
-  fc.assert(
+  await fc.assert(
     fc.property(time, time, time, day, (from, until, now, today) => {
       fc.pre(from !== until);
       const deliveryAt = (at, quietHours) =>

@@ -144,9 +144,8 @@ test("in any viewport, the pins are those that the app's own rules expect", asyn
     createdAt: ago,
     resolvedAt: fc.option(ago, { freq: 2 }),
   });
-  const rows = fc
-    .sample(report, { seed: 1, numRuns: 400, unbiased: true })
-    .map(({ spot, ...row }) => ({ ...row, ...spot }));
+  const samples = await fc.sample(report, { seed: 1, numRuns: 400, unbiased: true });
+  const rows = samples.map(({ spot, ...row }) => ({ ...row, ...spot }));
   await app.ctx.db
     .insertInto('reports')
     .values(rows.map((row) => ({ ...row, category: 'other', title: 'Melding', updatedAt: START })))
