@@ -6,5 +6,6 @@ export default defineConfig({
     globalSetup: 'backend/tests/support/global-setup.ts',
     testTimeout: 60_000,
     hookTimeout: 120_000,
+    expect: { poll: { timeout: 15_000 } },
   },
 });

@@ -85,9 +85,7 @@ test(
     });
     await once(underWay, 'continue');
     const exitCode = server.stop('SIGTERM');
-    await expect
-      .poll(() => fetch(`${server.address}/health`).catch(() => 'closed'), { timeout: 20_000 })
-      .toBe('closed');
+    await expect.poll(() => fetch(`${server.address}/health`).catch(() => 'closed')).toBe('closed');
     const [response] = await once(underWay.end('{"email":"anna@example.nl"}'), 'response');
     expect([response.statusCode, await exitCode]).toEqual([204, 0]);
 
