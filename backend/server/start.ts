@@ -6,6 +6,8 @@ import { IN_MEMORY_DATABASE } from '../core/settings.ts';
 import type { Settings } from '../core/settings.ts';
 import { prepareDemo } from '../services/demo/jobs.ts';
 import { allJobs } from '../services/jobs.ts';
+import { loadNewsSources } from '../services/news/sources.ts';
+import { guardProductionData } from '../services/production-mark.ts';
 import { loadRegion } from '../services/regions/load.ts';
 import { placeEverythingAgain } from '../services/regions/replace.ts';
 import { buildApi } from './http.ts';
@@ -17,7 +19,7 @@ export interface RunningServer {
   stop(): Promise<void>;
 }
 
-export function checkProductionNeeds(settings: Settings, region: Region): void {
+function checkProductionNeeds(settings: Settings, region: Region): void {
   if (settings.mode !== 'production') return;
   const needs = {
     'DATABASE_URL (PostgreSQL)':
@@ -47,8 +49,11 @@ function explainListenFailure(
 export async function startServer(settings: Settings): Promise<RunningServer> {
   const region = await loadRegion(settings.dataDir);
   checkProductionNeeds(settings, region);
+  // Jobs read these files later, but a mistake in one should stop the start.
+  await loadNewsSources(settings.newsSourcesFile);
   const { ctx, close } = await openContext(await openDatabase(settings), { settings, region });
   try {
+    await guardProductionData(ctx);
     await placeEverythingAgain(ctx);
     await prepareDemo(ctx);
     const api = await buildApi(ctx).catch(explainListenFailure);

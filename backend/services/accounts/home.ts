@@ -3,7 +3,8 @@ import type { Point } from '@buurtbaken/schemas/geo';
 import type { Neighborhood } from '@buurtbaken/schemas/neighborhoods';
 import type { HomeChoice } from '@buurtbaken/schemas/users';
 import type { Context } from '../../core/context.ts';
-import { invalidField, Refusal } from '../../core/errors.ts';
+import { invalidField } from '../../core/errors.ts';
+import { locateOrRefuse, postcodeOrRefuse } from '../regions/lookup.ts';
 import type { UserRow } from './viewer.ts';
 
 export type HomeColumns = Pick<UserRow, 'homeLat' | 'homeLng' | 'postcode'> & {
@@ -13,17 +14,6 @@ export type HomeColumns = Pick<UserRow, 'homeLat' | 'homeLng' | 'postcode'> & {
 interface Place {
   point: Point;
   neighborhood: Neighborhood;
-}
-
-export function locateOrRefuse(ctx: Context, point: Point): Neighborhood {
-  const neighborhood = ctx.region.locate(point);
-  if (!neighborhood) {
-    throw new Refusal(
-      'outside_country',
-      'This spot is outside the part of the Netherlands that this server covers.',
-    );
-  }
-  return neighborhood;
 }
 
 function placeOf(ctx: Context, { lat, lng, postcode, neighborhoodId }: HomeChoice): Place {
@@ -36,9 +26,8 @@ function placeOf(ctx: Context, { lat, lng, postcode, neighborhoodId }: HomeChoic
   if (lat !== undefined && lng !== undefined) {
     return { neighborhood: locateOrRefuse(ctx, { lat, lng }), point: { lat, lng } };
   }
-  const match = postcode === undefined ? undefined : ctx.region.postcode(postcode);
-  if (!match) throw new Refusal('unknown_postcode', 'This server does not know this postcode.');
-  return match;
+  if (postcode === undefined) throw invalidField('home', 'required', 'Say where home is.');
+  return postcodeOrRefuse(ctx, postcode);
 }
 
 export function resolveHome(ctx: Context, choice: HomeChoice): HomeColumns {
