@@ -28,7 +28,8 @@ function describe(summary: InstallSummary, dataDir: string): string {
   return `
 Installed the region in ${dataDir}.
   Municipalities  ${count('municipalities')}
-  Neighbourhoods  ${count('neighborhoods')} (${count('withoutGeometry')} more had no geometry)
+  Neighbourhoods  ${count('neighborhoods')}
+  Left out        ${count('withoutGeometry')} without geometry, ${count('withoutSurface')} whose outline encloses nothing
   Postcodes       ${count('postcodes')} (${count('postcodesOutside')} more lie outside the region)
   Map tiles       ${count('tiles')} (${formatMegabytes(summary.tileBytes)}, up to zoom ${summary.maxZoom})
 The server uses it from its next start.`;
@@ -38,7 +39,7 @@ async function install(flags: Flags): Promise<void> {
   const { dataDir } = readSettings(process.env);
   const { installRegion } = await import('../services/regions/install/install.ts');
   const { DEFAULT_SOURCES } = await import('../services/regions/install/default-sources.ts');
-  const { isUrl } = await import('../services/regions/install/download.ts');
+  const { isUrl } = await import('../services/regions/install/retrying-download.ts');
   // npm runs a script in the project's root, and tells it where the command was typed.
   const locate = (source: string): string =>
     isUrl(source) ? source : resolve(process.env.INIT_CWD ?? '', source);

@@ -11,7 +11,7 @@ import {
 } from 'pmtiles';
 import * as z from 'zod';
 import { OperatorError } from '../../../core/errors.ts';
-import { download, DownloadError, isNotFound, isUrl } from './download.ts';
+import { downloadWithRetries, SourceError, isNotFound, isUrl } from './retrying-download.ts';
 import { reasonOf, type Workspace } from './workspace.ts';
 
 export const DATE_PLACEHOLDER = '{date}';
@@ -33,15 +33,17 @@ function rangeSource(work: Workspace, url: string): Source {
     getBytes(offset, length, _signal, expectedEtag) {
       async function read(response: Response): ReturnType<Source['getBytes']> {
         if (!response.headers.get('content-range')?.startsWith(`bytes ${offset}-`)) {
-          throw new DownloadError(url, 'the server does not answer range requests');
+          throw new SourceError(url, 'the server does not answer range requests');
         }
         const etag = response.headers.get('etag') ?? undefined;
         if (expectedEtag && etag !== expectedEtag) {
-          throw new DownloadError(url, 'the archive was replaced during the download');
+          throw new SourceError(url, 'the archive was replaced during the download');
         }
         return { data: await response.arrayBuffer(), etag };
       }
-      return download(work, url, read, { range: `bytes=${offset}-${offset + length - 1}` });
+      return downloadWithRetries(work, url, read, {
+        range: `bytes=${offset}-${offset + length - 1}`,
+      });
     },
   };
 }

@@ -3,7 +3,7 @@ import { feature } from 'topojson-client';
 import type { Topology } from 'topojson-specification';
 import * as z from 'zod';
 import { OperatorError } from '../../../core/errors.ts';
-import { isUrl } from './download.ts';
+import { isUrl } from './retrying-download.ts';
 import { encodingOf, type SourceFile, sourceFiles } from './source-files.ts';
 import { formatCount, reasonOf, type Workspace } from './workspace.ts';
 

@@ -10,7 +10,7 @@ import { createLocator } from '../locator.ts';
 import { CREDITS } from '../tiles/credits.ts';
 import { openArchive } from './archive.ts';
 import { copyTiles } from './copy-tiles.ts';
-import { isUrl } from './download.ts';
+import { isUrl } from './retrying-download.ts';
 import { type Area, assembleAreas, municipalityCodeOf } from './neighborhoods.ts';
 import { readAreas } from './read-areas.ts';
 import { placePostcodes, readPostcodes } from './read-postcodes.ts';
@@ -39,6 +39,8 @@ export interface InstallSummary {
   neighborhoods: number;
   municipalities: number;
   withoutGeometry: number;
+  /** Simplified until only a line was left. */
+  withoutSurface: number;
   postcodes: number;
   postcodesOutside: number;
   tiles: number;
@@ -100,12 +102,14 @@ async function build(
 
   const isChosen = (code: string): boolean =>
     areas.length === allAreas.length || municipalityIds.has(municipalityCodeOf(code));
+  const empty = [...cbs.shapes].filter(([code, shape]) => shape.length === 0 && isChosen(code));
+  const withoutSurface = empty.filter(([code]) => cbs.drawn.has(code)).length;
   const placed = postcodes.filter(({ code }) => centroids.has(code)).length;
   return {
     neighborhoods: areas.length,
     municipalities: municipalityIds.size,
-    withoutGeometry: [...cbs.shapes].filter(([code, shape]) => shape.length === 0 && isChosen(code))
-      .length,
+    withoutGeometry: empty.length - withoutSurface,
+    withoutSurface,
     postcodes: placed,
     postcodesOutside: centroids.size - placed,
     tiles: tiles.count,

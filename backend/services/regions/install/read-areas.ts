@@ -3,7 +3,7 @@ import { OperatorError } from '../../../core/errors.ts';
 import type { Shape } from '../geometry.ts';
 import { areaDocuments, type RawFeature } from './area-documents.ts';
 import { readProperties, readShape } from './area-features.ts';
-import { isNotFound, isUrl } from './download.ts';
+import { isNotFound, isUrl } from './retrying-download.ts';
 import type { Workspace } from './workspace.ts';
 
 /** CBS's areas by code. Districts and municipalities need no outline, as their codes nest. */
@@ -11,6 +11,8 @@ export interface CbsAreas {
   names: Map<string, string>;
   /** Of neighbourhoods and provinces. Empty for an area without geometry. */
   shapes: Map<string, Shape>;
+  /** The codes that came with a geometry, which may still enclose nothing. */
+  drawn: Set<string>;
   years: Set<string>;
 }
 
@@ -26,7 +28,7 @@ export function otherLevelsOf(url: string): string[] {
 
 /** Returns whether the feature was a CBS area. */
 function addFeature(
-  { names, shapes, years }: CbsAreas,
+  { names, shapes, drawn, years }: CbsAreas,
   raw: RawFeature,
   fileName: string,
 ): boolean {
@@ -54,6 +56,7 @@ function addFeature(
     const parts = readShape(raw.geometry, `${code} in ${fileName}`);
     const isNew = (part: Shape[number]): boolean =>
       !known.some((other) => isDeepStrictEqual(other, part));
+    if (raw.geometry) drawn.add(code);
     shapes.set(code, [...known, ...parts.filter(isNew)]);
   }
   return true;
@@ -79,7 +82,12 @@ async function addSource(work: Workspace, areas: CbsAreas, source: string): Prom
 
 /** A lone URL of neighbourhoods brings the other levels along, where its server has them. */
 export async function readAreas(work: Workspace, sources: readonly string[]): Promise<CbsAreas> {
-  const areas: CbsAreas = { names: new Map(), shapes: new Map(), years: new Set() };
+  const areas: CbsAreas = {
+    names: new Map(),
+    shapes: new Map(),
+    drawn: new Set(),
+    years: new Set(),
+  };
   for (const source of sources) await addSource(work, areas, source);
 
   for (const url of sources.length === 1 ? sources.flatMap(otherLevelsOf) : []) {

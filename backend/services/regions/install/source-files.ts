@@ -6,7 +6,7 @@ import { pipeline } from 'node:stream/promises';
 import { createGunzip, createZstdDecompress } from 'node:zlib';
 import { unzipSync } from 'fflate';
 import { OperatorError } from '../../../core/errors.ts';
-import { download, isUrl } from './download.ts';
+import { downloadWithRetries, isUrl } from './retrying-download.ts';
 import { reasonOf, type Workspace } from './workspace.ts';
 
 /** A zip is unpacked in memory. */
@@ -92,7 +92,7 @@ export async function* sourceFiles(
 ): AsyncGenerator<SourceFile> {
   if (isUrl(source)) {
     const path = newPath(work);
-    await download(work, source, (response) => writeFile(path, response.body ?? ''));
+    await downloadWithRetries(work, source, (response) => writeFile(path, response.body ?? ''));
     yield* await unpack(work, { name: source, path }, wanted);
   } else if ((await stat(source)).isDirectory()) {
     const names = (await readdir(source))

@@ -16,7 +16,7 @@ interface FailureDetails {
   waitMs?: number;
 }
 
-export class DownloadError extends OperatorError {
+export class SourceError extends OperatorError {
   readonly url: string;
   readonly details: FailureDetails;
 
@@ -30,7 +30,7 @@ export class DownloadError extends OperatorError {
 export const isUrl = (source: string): boolean => /^https?:\/\//i.test(source);
 
 export const isNotFound = (error: unknown, url: string): boolean =>
-  error instanceof DownloadError && error.url === url && error.details.status === 404;
+  error instanceof SourceError && error.url === url && error.details.status === 404;
 
 /** Retry-After is a number of seconds or a date. */
 function requestedWaitMs({ headers }: Response): number {
@@ -57,14 +57,14 @@ async function attempt<Result>(
       isPassing: PASSING_STATUSES.has(status),
       waitMs: requestedWaitMs(response),
     };
-    throw new DownloadError(url, `the server answered ${status}`, details);
+    throw new SourceError(url, `the server answered ${status}`, details);
   } catch (error) {
     // fetch reports every network failure as a TypeError, with the real one as its cause.
     if (!(error instanceof TypeError)) throw error;
     const cause = error.cause instanceof Error ? error.cause : error;
     const code = 'code' in cause ? String(cause.code) : '';
     const what = error.message === 'terminated' ? 'the transfer broke off' : 'the request failed';
-    throw new DownloadError(url, `${what} (${reasonOf(cause) || code})`, {
+    throw new SourceError(url, `${what} (${reasonOf(cause) || code})`, {
       isPassing: PASSING_NETWORK_CODES.test(code),
     });
   } finally {
@@ -73,7 +73,7 @@ async function attempt<Result>(
 }
 
 /** Requests and reads a URL, from the start again after throttling, an outage or a broken line. */
-export function download<Result>(
+export function downloadWithRetries<Result>(
   work: Workspace,
   url: string,
   read: (response: Response) => Promise<Result>,
@@ -83,7 +83,7 @@ export function download<Result>(
     retries: RETRIES,
     minTimeout: work.retryDelayMs,
     async shouldRetry({ error }) {
-      if (!(error instanceof DownloadError) || !error.details.isPassing) return false;
+      if (!(error instanceof SourceError) || !error.details.isPassing) return false;
       work.report(`${error.message} Trying again.`);
       await sleep(error.details.waitMs ?? 0);
       return true;
