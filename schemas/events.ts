@@ -90,14 +90,16 @@ export type PopularEvent = z.infer<typeof popularEvent>;
 export const popularEvents = list(popularEvent);
 export type PopularEvents = z.infer<typeof popularEvents>;
 
-export const seriesDate = eventSummary.pick({
-  id: true,
-  startsAt: true,
-  endsAt: true,
-  status: true,
-  goingCount: true,
-  isGoing: true,
-});
+export const seriesDate = eventSummary
+  .pick({
+    id: true,
+    startsAt: true,
+    endsAt: true,
+    status: true,
+    goingCount: true,
+    isGoing: true,
+  })
+  .extend({ skipped: z.boolean() });
 export type SeriesDate = z.infer<typeof seriesDate>;
 
 export const eventDetail = eventSummary.extend({
@@ -108,6 +110,8 @@ export const eventDetail = eventSummary.extend({
   image: photo.nullable(),
   imageUrl: z.string().nullable(),
   repeat: repeat.nullable(),
+  /** Only this date is off, and the organiser can put it back. */
+  skipped: z.boolean(),
   /** The series' other dates that have not ended, skipped ones included, soonest first. */
   otherDates: z.array(seriesDate),
   isMine: z.boolean(),

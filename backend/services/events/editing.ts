@@ -1,0 +1,136 @@
+import { lastRepeatDay } from '@buurtbaken/schemas/event-rules';
+import { schedule } from '@buurtbaken/schemas/events';
+import type { EventChange, Repeat } from '@buurtbaken/schemas/events';
+import { dayOf, instantAt } from '@buurtbaken/schemas/time';
+import type { Day } from '@buurtbaken/schemas/time';
+import { sql } from 'kysely';
+import { transaction } from '../../core/context.ts';
+import type { Context } from '../../core/context.ts';
+import { invalidField, parseOrRefuse } from '../../core/errors.ts';
+import type { Resident } from '../accounts/viewer.ts';
+import { findEvents, isUpcoming, openOwnEvent, refuseIfClosed } from './access.ts';
+import type { EventRow } from './access.ts';
+import { placeEvent, priceColumns, refuseIfPast, setImage } from './content.ts';
+import { applyPlan, isSameTime, planDates, reviseDates } from './dates.ts';
+import type { PlannedDate } from './dates.ts';
+import type { Times } from './recurrence.ts';
+import { searchTextOf } from './search.ts';
+
+interface NewSchedule {
+  times: Times;
+  firstDay: Day;
+  repeat: Repeat | null;
+}
+
+/** A time that stays as it is may lie in the past, so an event under way can still be corrected. */
+function changedTimes(ctx: Context, event: EventRow, change: EventChange): Times {
+  const changed = (field: keyof Times): Date => {
+    const instant = new Date(change[field] ?? event[field]);
+    if (+instant !== +event[field]) refuseIfPast(ctx, field, instant);
+    return instant;
+  };
+  return { startsAt: changed('startsAt'), endsAt: changed('endsAt') };
+}
+
+function changedSchedule(ctx: Context, event: EventRow, change: EventChange): NewSchedule {
+  const times = changedTimes(ctx, event, change);
+  const day = dayOf(times.startsAt);
+  const { repeatEvery: every, repeatUntil: until, repeatFrom: firstDay } = event;
+  if (!every || !until || !firstDay) return { times, firstDay: day, repeat: change.repeat ?? null };
+
+  if (day !== dayOf(event.startsAt)) {
+    throw invalidField('startsAt', 'day_fixed', 'A date of a series can be skipped, not moved.');
+  }
+  // No longer repeating means that this date is the last.
+  if (change.repeat === null) {
+    return { times, firstDay, repeat: day === firstDay ? null : { every, until: day } };
+  }
+  const repeat = change.repeat ?? { every, until };
+  if (repeat.every !== every) {
+    throw invalidField('repeat.every', 'interval_fixed', 'A series keeps its interval.');
+  }
+  const from = Math.max(+ctx.clock.now(), +instantAt(firstDay));
+  if (repeat.until > lastRepeatDay(new Date(from))) {
+    throw invalidField('repeat.until', 'over_a_year', 'A series runs at most a year ahead.');
+  }
+  return { times, firstDay, repeat };
+}
+
+function refuseIfOverbooked(ctx: Context, dates: EventRow[], capacity: number): void {
+  const going = Math.max(
+    ...dates
+      .filter((date) => date.state === 'skipped' || isUpcoming(ctx, date))
+      .map(({ goingCount }) => goingCount),
+  );
+  if (going > capacity) {
+    throw invalidField('capacity', 'below_going', `${going} people are going already.`, going);
+  }
+}
+
+/** Other dates that have begun keep their times, and so do all when the times did not change. */
+function keepSettledTimes(
+  plan: PlannedDate[],
+  before: EventRow[],
+  isSettled: (date: EventRow) => boolean,
+): PlannedDate[] {
+  return plan.map((date) => {
+    const old = before.find(({ id }) => id === date.id);
+    return old && isSettled(old) ? { ...date, startsAt: old.startsAt, endsAt: old.endsAt } : date;
+  });
+}
+
+export function editEvent(
+  ctx: Context,
+  organizer: Resident,
+  id: string,
+  change: EventChange,
+): Promise<void> {
+  return transaction(ctx, async (tx) => {
+    const event = await openOwnEvent(tx, organizer, id);
+    refuseIfClosed(tx, event);
+    const { times, firstDay, repeat } = changedSchedule(tx, event, change);
+    const { startsAt, endsAt } = times;
+    parseOrRefuse(schedule, {
+      startsAt: startsAt.toISOString(),
+      endsAt: endsAt.toISOString(),
+      repeat,
+    });
+    const before = await findEvents(tx, sql`s.id = ${event.seriesId}`);
+    if (change.capacity) refuseIfOverbooked(tx, before, change.capacity);
+
+    const { title = event.title, place = event.place, description = event.description } = change;
+    const movesPin = change.lat !== undefined && (change.lat !== null || event.hasPin);
+    const series = await tx.db
+      .updateTable('eventSeries')
+      .set({
+        ...(movesPin && placeEvent(tx, organizer, change)),
+        ...(change.price !== undefined && priceColumns(change.price)),
+        title,
+        place,
+        description,
+        searchText: searchTextOf({ title, place, description }),
+        category: change.category,
+        scope: change.scope,
+        capacity: change.capacity,
+        isPublic: change.isPublic,
+        repeatEvery: repeat?.every ?? null,
+        repeatUntil: repeat?.until ?? null,
+        repeatFrom: repeat && firstDay,
+        editedAt: Object.keys(change).some((key) => key !== 'isPublic')
+          ? tx.clock.now()
+          : undefined,
+      })
+      .where('id', '=', event.seriesId)
+      .returningAll()
+      .executeTakeFirstOrThrow();
+
+    const plan = keepSettledTimes(
+      planDates(tx, series, times, firstDay, repeat),
+      before,
+      (date) => isSameTime(event, times) || (date.id !== id && date.startsAt <= tx.clock.now()),
+    );
+    await applyPlan(tx, before, plan);
+    await reviseDates(tx, [series.id]);
+    if (change.imageId !== undefined) await setImage(tx, organizer.id, series.id, change.imageId);
+  });
+}

@@ -1,0 +1,16 @@
+import { sql } from 'kysely';
+import type { Context } from '../../core/context.ts';
+import { findEvents, lockSeries } from './access.ts';
+import { cancelDates } from './dates.ts';
+
+/** Before an account is erased: nobody is left to hold its events, or to take their pages down. */
+export async function releaseEventsOf(tx: Context, userId: string): Promise<void> {
+  const isTheirs = sql<boolean>`s.author_id = ${userId}`;
+  await lockSeries(tx, isTheirs);
+  await cancelDates(tx, await findEvents(tx, isTheirs));
+  await tx.db
+    .updateTable('eventSeries')
+    .set({ authorId: null, isPublic: false })
+    .where('authorId', '=', userId)
+    .execute();
+}
