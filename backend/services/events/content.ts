@@ -2,7 +2,7 @@ import { isFreeEntry } from '@buurtbaken/schemas/event-rules';
 import type { EventChange } from '@buurtbaken/schemas/events';
 import type { Context } from '../../core/context.ts';
 import { invalidField } from '../../core/errors.ts';
-import { locateOrRefuse } from '../accounts/home.ts';
+import { locateOrRefuse } from '../regions/lookup.ts';
 import type { Resident } from '../accounts/viewer.ts';
 import { attachPhotos } from '../photos/attachments.ts';
 import { fileKey } from '../photos/links.ts';

@@ -2,6 +2,7 @@ import type { Repeat } from '@buurtbaken/schemas/events';
 import type { Day } from '@buurtbaken/schemas/time';
 import { sql } from 'kysely';
 import type { Context } from '../../core/context.ts';
+import { idFromName } from '../../core/ids.ts';
 import { sign } from '../../core/secrets.ts';
 import type { EventArea } from '../../core/tables/events.ts';
 import { isUpcoming } from './access.ts';
@@ -22,9 +23,7 @@ export interface PlannedDate extends Times {
 
 /** The same UUID for the same parts. It is keyed, so nobody can claim one ahead as their own `id`. */
 export function derivedId(ctx: Context, ...parts: (string | number)[]): string {
-  return Buffer.from(sign(ctx, 'event', ...parts), 'base64url')
-    .toString('hex')
-    .replace(/^(.{8})(.{4})(.{3})(.{3})(.{12}).*/, '$1-$2-8$3-8$4-$5');
+  return idFromName(sign(ctx, 'event', ...parts));
 }
 
 export function* inBatches<Row>(rows: readonly Row[]): Generator<Row[]> {
