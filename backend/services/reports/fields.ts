@@ -4,7 +4,7 @@ import { VISIBLE_RADIUS_METERS } from '@buurtbaken/schemas/limits';
 import { MINUTE_MS } from '@buurtbaken/schemas/time';
 import type { Context } from '../../core/context.ts';
 import { invalidField, Refusal } from '../../core/errors.ts';
-import { locateOrRefuse } from '../accounts/home.ts';
+import { locateOrRefuse } from '../regions/lookup.ts';
 import type { Resident } from '../accounts/viewer.ts';
 import { attachPhotos } from '../photos/attachments.ts';
 import { isInArea } from './area.ts';
