@@ -18,9 +18,11 @@ async function crowdedAgenda() {
   const at = (hours) => new Date(START.getTime() + hours * HOUR_MS);
   const events = await createEvents(
     app,
-    fc
-      .sample(shapes, { seed: 4, numRuns: 18 })
-      .map(({ start, hours, pin }) => ({ startsAt: at(start), endsAt: at(start + hours), ...pin })),
+    (await fc.sample(shapes, { seed: 4, numRuns: 18 })).map(({ start, hours, pin }) => ({
+      startsAt: at(start),
+      endsAt: at(start + hours),
+      ...pin,
+    })),
   );
   for (const event of [...events.slice(0, 7), ...events.slice(0, 3)]) await attendee(app, event);
   return events;

@@ -119,7 +119,7 @@ describe('recurrence', () => {
   const anyDay = fc.nat(1500).map((days) => addDays('2027-01-01', days));
   const clock = (instant) => inAmsterdam(instant).toFormat('HH:mm');
 
-  test('the days agree with plain calendar arithmetic; a short month takes its last day', () => {
+  test('the days agree with plain calendar arithmetic; a short month takes its last day', async () => {
     const steps = { week: ['weeks', 1], fortnight: ['weeks', 2], month: ['months', 1] };
     const property = (first, every, length) => {
       const until = addDays(first, length);
@@ -131,14 +131,17 @@ describe('recurrence', () => {
       ).filter((day) => day <= until);
       expect(repeatDays(first, { every, until })).toEqual(expected);
     };
-    fc.assert(fc.property(anyDay, fc.constantFrom(...Object.keys(steps)), fc.nat(366), property), {
-      seed: 4,
-      numRuns: 60,
-      examples: [['2027-01-31', 'month', 366]],
-    });
+    await fc.assert(
+      fc.property(anyDay, fc.constantFrom(...Object.keys(steps)), fc.nat(366), property),
+      {
+        seed: 4,
+        numRuns: 60,
+        examples: [['2027-01-31', 'month', 366]],
+      },
+    );
   });
 
-  test('any times keep their place on the clock on any other day', () => {
+  test('any times keep their place on the clock on any other day', async () => {
     const time = fc.constantFrom('00:00', '01:59', '03:00', '19:30', '23:59');
     const property = (first, day, start, end) => {
       const times = {
@@ -148,7 +151,7 @@ describe('recurrence', () => {
       const { startsAt, endsAt } = onDay(times, day);
       expect([dayOf(startsAt), clock(startsAt), clock(endsAt)]).toEqual([day, start, end]);
     };
-    fc.assert(fc.property(anyDay, anyDay, time, time, property), {
+    await fc.assert(fc.property(anyDay, anyDay, time, time, property), {
       seed: 4,
       examples: [['2027-03-20', '2027-03-27', '19:30', '03:00']],
     });
