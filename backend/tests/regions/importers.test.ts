@@ -1,6 +1,6 @@
 import { dirname } from 'node:path';
 import { gzipSync, zstdCompressSync } from 'node:zlib';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { zipSync } from 'fflate';
 import { describe, expect, test } from 'vitest';
 import { decodeShape, encodeShape } from '../../services/regions/installed/shape-codec.ts';
@@ -136,7 +136,7 @@ describe('areas', () => {
     await expect(installAreas(content)).rejects.toThrow(message);
   });
 
-  test('keep their outlines on disk', () => {
+  test('keep their outlines on disk', async () => {
     const position = fc.tuple(
       fc.integer({ min: 3e6, max: 7e6 }),
       fc.integer({ min: 50e6, max: 54e6 }),
@@ -144,7 +144,7 @@ describe('areas', () => {
     const shapes = fc.array(
       fc.array(fc.array(position.map((pair) => pair.map((units) => units / 1e6)))),
     );
-    fc.assert(
+    await fc.assert(
       fc.property(shapes, (shape) => void expect(decodeShape(encodeShape(shape))).toEqual(shape)),
       { seed: 1, numRuns: 50 },
     );

@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { approximatePoint, distanceMeters } from '@buurtbaken/schemas/geo';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { contains, toPosition } from '../../services/regions/geometry.ts';
 import { starterRegion } from '../../services/regions/load.ts';
@@ -45,8 +45,8 @@ describe('the country', () => {
     }
   });
 
-  test('draws an outline around a place', () => {
-    fc.assert(
+  test('draws an outline around a place', async () => {
+    await fc.assert(
       fc.property(fc.constantFrom(...real), ({ id, center }) =>
         contains(region.outline(id).coordinates, toPosition(center)),
       ),
@@ -101,10 +101,10 @@ describe('Voorbeeldam', () => {
     ]);
   });
 
-  test('has land for 1.5 km around its centre, without gaps', () => {
+  test('has land for 1.5 km around its centre, without gaps', async () => {
     const offset = fc.double({ min: -0.025, max: 0.025, noNaN: true });
     const land = sample.flatMap(({ id }) => region.outline(id).coordinates);
-    fc.assert(
+    await fc.assert(
       fc.property(offset, offset, (north, east) => {
         const point = approximatePoint({
           lat: SAMPLE_TOWN_CENTER.lat + north,
