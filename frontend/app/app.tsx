@@ -10,11 +10,18 @@ import { queryClient } from '@/services/query-client';
 import { persistQueries } from '@/services/query-persistence';
 import { restoreSession } from '@/services/session';
 import { isResident, useSession } from '@/store/session';
+import { WelcomeScreen } from './account/welcome-screen';
+import { lazyScreen } from './navigation/lazy-screen';
 import { Navigator } from './navigation/navigator';
+
+const OnboardingScreen = lazyScreen<object>(() =>
+  import('./account/onboarding-screen').then((module) => module.OnboardingScreen),
+);
 
 function Stage(): ReactNode {
   const user = useSession((session) => session.user);
-  return isResident(user) ? <Navigator /> : null;
+  if (!user) return <WelcomeScreen />;
+  return isResident(user) ? <Navigator /> : <OnboardingScreen />;
 }
 
 export function App(): ReactNode {

@@ -4,8 +4,9 @@ import { AppState } from 'react-native';
 import { queryClient } from '@/services/query-client';
 import { keepConnected, reconnect } from '@/services/socket';
 import { useConnectivity } from '@/store/connectivity';
-import { useSession } from '@/store/session';
-import { refreshMe } from './use-me';
+import { useLanguage } from '@/store/language';
+import { updateUser, useSession } from '@/store/session';
+import { refreshMe, saveProfile } from './use-me';
 import { useCatchUp, useSocketEvent } from './use-socket';
 
 /** The cached user will do until the next chance; a 401 has already ended the session. */
@@ -34,10 +35,24 @@ function refreshInForeground(): () => void {
   return () => subscription.remove();
 }
 
+/** The server writes its mail in the language that the app was last used in. */
+function useLanguageOnServer(): void {
+  const language = useLanguage();
+  useEffect(() => {
+    if (useSession.getState().user?.language === language) return;
+    saveProfile({ language }).then(
+      ({ id }) => updateUser({ id, language }),
+      // It is tried again at the next start.
+      () => undefined,
+    );
+  }, [language]);
+}
+
 /** Keeps the socket, the user and the cache up to date while a resident is signed in. */
 export function useLiveSession(): void {
   useSocketEvent('account:changed', checkAccount);
   useCatchUp(checkAccount);
+  useLanguageOnServer();
   useEffect(() => keepConnected(checkAccount), []);
   useEffect(() => refreshWhenBackOnline(), []);
   useEffect(() => refreshAfterMoving(), []);

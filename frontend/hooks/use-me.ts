@@ -25,9 +25,13 @@ export async function refreshMe(): Promise<User> {
   return me;
 }
 
+export function saveProfile(change: ProfileChange): Promise<User> {
+  return api.patch('/me', user, change);
+}
+
 export function useChangeProfile(): UseMutationResult<User, Error, ProfileChange> {
   return useMutation({
-    mutationFn: (change) => api.patch('/me', user, change),
+    mutationFn: saveProfile,
     onSuccess: (me) => updateUser(me),
   });
 }

@@ -1,6 +1,6 @@
 import { defineTexts } from './define-texts';
 
 export const alerts = defineTexts({
-  nl: { alerts: {} },
-  en: { alerts: {} },
+  nl: { alerts: { title: 'Alerts' } },
+  en: { alerts: { title: 'Alerts' } },
 });

@@ -10,6 +10,8 @@ import { help } from './help';
 import { map } from './map';
 import { moderation } from './moderation';
 import { news } from './news';
+import { onboarding } from './onboarding';
+import { photos } from './photos';
 import { privacy } from './privacy';
 import { reportCategories } from './report-categories';
 import { reportForm } from './report-form';
@@ -29,6 +31,8 @@ export const LOCALE_FILES = [
   map,
   moderation,
   news,
+  onboarding,
+  photos,
   privacy,
   reportCategories,
   reportForm,

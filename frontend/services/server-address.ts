@@ -13,5 +13,6 @@ export const APP_PATH = 'app';
 
 /** The link to a screen. It opens the phone app where that is installed, and else the web app. */
 export function appLink(path = ''): string {
+  if (/^https?:/.test(path)) return path;
   return serverUrl(`/${APP_PATH}/${path}`);
 }

@@ -1,7 +1,7 @@
 import { Platform, Share } from 'react-native';
 import { appLink } from './server-address';
 
-/** Opens the system's share sheet for a screen, as in `shareLink('reports/123', title)`. */
+/** Opens the system's share sheet for a screen, as in `reports/123`, or for a full address. */
 export async function shareLink(path: string, title: string): Promise<void> {
   const url = appLink(path);
   // Android shares only the message.

@@ -28,3 +28,6 @@ export function useLanguage(): Language {
 export function currentLanguage(): Language {
   return useLanguageChoice.getState().choice ?? deviceLanguage;
 }
+
+/** Each in its own language, so that anyone finds theirs. */
+export const LANGUAGE_NAMES: Record<Language, string> = { nl: 'Nederlands', en: 'English' };

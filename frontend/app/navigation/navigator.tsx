@@ -1,7 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useEffect, type ReactNode } from 'react';
+import { Fragment, useEffect, type ReactElement, type ReactNode } from 'react';
 import { enableScreens } from 'react-native-screens';
 import { useLiveSession } from '@/hooks/use-live-session';
 import { useT } from '@/hooks/use-t';
@@ -38,6 +38,12 @@ function Tabs(): ReactNode {
   );
 }
 
+/** A notification can point the open screen at another post, which must not inherit its state. */
+function startAfreshPerPost({ route, children }: { route: { params?: object }; children: ReactElement }): ReactElement {
+  const id = route.params && 'id' in route.params ? String(route.params.id) : undefined;
+  return <Fragment key={id}>{children}</Fragment>;
+}
+
 function useNavigationTheme(): Theme {
   const { scheme, colors } = useTheme();
   const { primary, background, card, border, foreground, danger } = colors;
@@ -68,7 +74,7 @@ export function Navigator(): ReactNode {
         formatter: (options) => [options?.title, t('common.appName')].filter(Boolean).join(' · '),
       }}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={startAfreshPerPost}>
         <Stack.Screen name="Tabs" component={Tabs} />
         {SCREENS.map(({ name, screen }) => (
           <Stack.Screen key={name} name={name} component={screen} />

@@ -1,6 +1,6 @@
 import { NavigationContext } from '@react-navigation/native';
 import { use, useEffect, type ComponentRef, type ReactNode, type Ref } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { BackHandler, KeyboardAvoidingView, Platform, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '@/components/ui/icon-button';
 import { Text } from '@/components/ui/text';
@@ -45,6 +45,16 @@ export function Screen({
   const goBack = onBack ?? navigation?.goBack;
 
   useEffect(() => navigation?.setOptions({ title }), [navigation, title]);
+
+  useEffect(() => {
+    if (!onBack || Platform.OS !== 'android') return undefined;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      if (navigation?.isFocused() === false) return false;
+      onBack();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [navigation, onBack]);
 
   return (
     <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>

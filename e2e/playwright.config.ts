@@ -1,0 +1,33 @@
+import { existsSync } from 'node:fs';
+import path from 'node:path';
+import { defineConfig } from '@playwright/test';
+
+const BROWSERS = ['chromium', 'chromium-browser', 'google-chrome'];
+
+const executablePath =
+  process.env.CHROMIUM_PATH ??
+  (process.env.PATH ?? '')
+    .split(path.delimiter)
+    .flatMap((folder) => BROWSERS.map((name) => path.join(folder, name)))
+    .find((file) => existsSync(file));
+if (!executablePath) throw new Error('Install Chromium, or set CHROMIUM_PATH to its program.');
+
+export default defineConfig({
+  testDir: '.',
+  outputDir: '../test-results',
+  // A worker keeps a server and a browser busy, which is all that two cores can take.
+  workers: 1,
+  timeout: 120_000,
+  expect: { timeout: 20_000 },
+  forbidOnly: Boolean(process.env.CI),
+  reporter: 'list',
+  use: {
+    viewport: { width: 390, height: 844 },
+    locale: 'en-GB',
+    // Far from Amsterdam, so that a time shown in the device's zone fails a test.
+    timezoneId: 'America/New_York',
+    actionTimeout: 20_000,
+    screenshot: 'only-on-failure',
+    launchOptions: { executablePath, args: ['--disable-quic', '--enable-unsafe-swiftshader'] },
+  },
+});

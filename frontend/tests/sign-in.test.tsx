@@ -1,0 +1,69 @@
+import { screen } from '@testing-library/react-native';
+import * as Location from 'expo-location';
+import * as Notifications from 'expo-notifications';
+import { freshEmail } from '../../backend/tests/support/remote-residents.ts';
+import { fill, press, renderApp, resident, setOffline, signInCode } from './support/app';
+
+async function signIn(email) {
+  await fill('E-mail address', email);
+  await press('Send me a code');
+  await screen.findByText('Enter your code');
+  await fill('Code', await signInCode(email));
+  await press('Sign in');
+}
+
+async function reachHomeStep() {
+  await renderApp();
+  await signIn(freshEmail());
+  await fill('Display name', 'Anna');
+  await press('Continue');
+}
+
+test('a new user gives a name, a location and notification permission, and reaches the map', async () => {
+  await reachHomeStep();
+  await press('Use current location');
+  expect(await screen.findByRole('heading', { name: 'Utrecht' })).toBeOnTheScreen();
+  await press('Yes, I live here');
+  await press('Turn on notifications');
+
+  expect(await screen.findByRole('tab', { name: 'Map', selected: true })).toBeOnTheScreen();
+  expect(Notifications.requestPermissionsAsync).toHaveBeenCalledTimes(1);
+});
+
+test('denying location permission leads to the postcode, and then to "Which place?"', async () => {
+  Location.requestForegroundPermissionsAsync.mockResolvedValueOnce({ granted: false });
+  await reachHomeStep();
+  await press('Use current location');
+  await fill('Postcode', '3511ab');
+  await press('Continue');
+
+  expect(await screen.findByText('Which place?')).toBeOnTheScreen();
+});
+
+test('a name of one letter is refused beside its field', async () => {
+  await renderApp();
+  await signIn(freshEmail());
+  await fill('Display name', 'A');
+  await press('Continue');
+
+  expect(await screen.findByText('Use at least 2 characters.')).toBeOnTheScreen();
+  expect(screen.getByDisplayValue('A')).toBeOnTheScreen();
+});
+
+test('a returning user goes straight to the map', async () => {
+  const anna = await resident();
+  await renderApp();
+  await signIn(anna.email);
+
+  expect(await screen.findByRole('tab', { name: 'Map', selected: true })).toBeOnTheScreen();
+});
+
+test('asking for a code while offline says so, and keeps the address', async () => {
+  await renderApp();
+  await fill('E-mail address', 'anna@example.test');
+  await setOffline(true);
+  await press('Send me a code');
+
+  expect(await screen.findByText("You're offline; try again when connected.")).toBeOnTheScreen();
+  expect(screen.getByDisplayValue('anna@example.test')).toBeOnTheScreen();
+});
