@@ -28,7 +28,10 @@ async function finishOnboarding(page) {
   await expect(page.getByRole('tab', { name: 'Map', selected: true })).toBeVisible();
 }
 
-test('a wrong address and a wrong code are explained, and what was typed stays', async ({ page, server }) => {
+test('a wrong address and a wrong code are explained, and what was typed stays', async ({
+  page,
+  server,
+}) => {
   await page.goto('/');
   await page.getByLabel('E-mail address').fill('anna');
   await page.keyboard.press('Enter');
@@ -48,7 +51,11 @@ test('a wrong address and a wrong code are explained, and what was typed stays',
   await expect(page.getByText("What's your name?")).toBeVisible();
 });
 
-test('with location permission, the home is found and can be edited', async ({ page, context, server }) => {
+test('with location permission, the home is found and can be edited', async ({
+  page,
+  context,
+  server,
+}) => {
   await context.grantPermissions(['geolocation']);
   await context.setGeolocation({ latitude: 52.0907, longitude: 5.1214 });
   await startOnboarding(page, server);
@@ -58,12 +65,19 @@ test('with location permission, the home is found and can be edited', async ({ p
 
   await button(page, 'Choose another place').click();
   await page.getByRole('searchbox').fill('den haag');
-  await page.getByRole('button', { name: /Zuid-Holland/ }).first().click();
+  await page
+    .getByRole('button', { name: /Zuid-Holland/ })
+    .first()
+    .click();
   await finishOnboarding(page);
   await expect(page.getByText(/Den Haag|Gravenhage/).first()).toBeVisible();
 });
 
-test('without location permission, a postcode and a place give the home', async ({ page, context, server }) => {
+test('without location permission, a postcode and a place give the home', async ({
+  page,
+  context,
+  server,
+}) => {
   await context.grantPermissions([]);
   await startOnboarding(page, server);
   await expect(button(page, 'Use current location')).toBeHidden();
@@ -79,7 +93,11 @@ test('without location permission, a postcode and a place give the home', async 
   await finishOnboarding(page);
 });
 
-test('a location abroad is refused, and the sample town is on offer', async ({ page, context, server }) => {
+test('a location abroad is refused, and the sample town is on offer', async ({
+  page,
+  context,
+  server,
+}) => {
   await context.grantPermissions(['geolocation']);
   await context.setGeolocation({ latitude: 48.86, longitude: 2.35 });
   await startOnboarding(page, server);

@@ -17,7 +17,10 @@ function project(platform) {
   const preset = require(`jest-expo/${platform}/jest-preset`);
   const [babelJest, babelOptions] = preset.transform['\\.[jt]sx?$'];
   // Jest cannot run `import()`, with which screens are loaded.
-  const babel = [babelJest, { ...babelOptions, plugins: ['@babel/plugin-transform-dynamic-import'] }];
+  const babel = [
+    babelJest,
+    { ...babelOptions, plugins: ['@babel/plugin-transform-dynamic-import'] },
+  ];
   return {
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/tests/**/*.test.ts?(x)'],

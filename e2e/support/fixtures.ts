@@ -12,7 +12,8 @@ import { spawnServer } from '../../scripts/harness/server-process.ts';
 export { expect };
 
 /** The browser logs each refused or unreachable request by itself; the app then deals with it. */
-const EXPECTED_CONSOLE = /^Failed to load resource: (net::|.* status of 4)|^WebSocket connection to/;
+const EXPECTED_CONSOLE =
+  /^Failed to load resource: (net::|.* status of 4)|^WebSocket connection to/;
 
 async function startServer() {
   const dataDir = mkdtempSync(path.join(tmpdir(), 'buurtbaken-e2e-'));

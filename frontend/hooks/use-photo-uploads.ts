@@ -39,7 +39,9 @@ export function usePhotoUploads(onUploaded: (photo: Photo) => void): PhotoUpload
   }, [onUploaded]);
 
   function update(key: string, change: Partial<Upload>): void {
-    setUploads((all) => all.map((upload) => (upload.key === key ? { ...upload, ...change } : upload)));
+    setUploads((all) =>
+      all.map((upload) => (upload.key === key ? { ...upload, ...change } : upload)),
+    );
   }
 
   function remove(key: string): void {

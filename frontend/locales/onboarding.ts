@@ -41,7 +41,10 @@ export const onboarding = defineTexts({
         },
         postcode: { title: 'Wat is je postcode?', text: 'Een huisnummer is niet nodig.' },
         search: { title: 'Zoek je buurt', text: 'Typ de naam van je buurt, wijk of woonplaats.' },
-        whichPlace: { title: 'Welke plaats?', text: 'Deze plaatsen liggen rond je postcode. Kies de jouwe, of zoek hem op.' },
+        whichPlace: {
+          title: 'Welke plaats?',
+          text: 'Deze plaatsen liggen rond je postcode. Kies de jouwe, of zoek hem op.',
+        },
         confirm: { title: 'Is dit je buurt?', text: 'Je kunt dit later wijzigen in je profiel.' },
       },
       trySample: 'Kijk rond in %{town}',
@@ -64,7 +67,8 @@ export const onboarding = defineTexts({
   en: {
     signIn: {
       title: 'Sign in',
-      tagline: "Know what's going on in your neighbourhood. Reports, events and help from next door.",
+      tagline:
+        "Know what's going on in your neighbourhood. Reports, events and help from next door.",
       email: 'E-mail address',
       emailHint: "We'll e-mail you a code. No password needed.",
       sendCode: 'Send me a code',
@@ -79,7 +83,8 @@ export const onboarding = defineTexts({
     onboarding: {
       step: 'Step %{step} of %{steps}',
       nameTitle: "What's your name?",
-      nameText: 'Your neighbours see this name on what you post. They never see your e-mail address.',
+      nameText:
+        'Your neighbours see this name on what you post. They never see your e-mail address.',
       name: 'Display name',
       nameHint: 'Your first name will do.',
       otherAccount: 'Use another account',
@@ -100,9 +105,18 @@ export const onboarding = defineTexts({
           text: "This is how you see what's happening around you. We round your location to about 100 metres, and nobody else sees it.",
         },
         postcode: { title: "What's your postcode?", text: "We don't need your house number." },
-        search: { title: 'Find your neighbourhood', text: 'Type the name of your neighbourhood, district or town.' },
-        whichPlace: { title: 'Which place?', text: 'These places are around your postcode. Choose yours, or search for it.' },
-        confirm: { title: 'Is this your neighbourhood?', text: 'You can change this later in your profile.' },
+        search: {
+          title: 'Find your neighbourhood',
+          text: 'Type the name of your neighbourhood, district or town.',
+        },
+        whichPlace: {
+          title: 'Which place?',
+          text: 'These places are around your postcode. Choose yours, or search for it.',
+        },
+        confirm: {
+          title: 'Is this your neighbourhood?',
+          text: 'You can change this later in your profile.',
+        },
       },
       trySample: 'Look around %{town}',
       sampleText: 'A made-up town with streets, reports and events.',

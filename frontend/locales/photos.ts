@@ -12,7 +12,10 @@ export const photos = defineTexts({
       remove: 'Foto %{number} verwijderen',
       retry: 'Foto opnieuw versturen',
       uploading: 'Foto wordt verstuurd',
-      tooMany: { one: 'Je kunt één foto toevoegen.', other: 'Je kunt hooguit %{count} foto’s toevoegen.' },
+      tooMany: {
+        one: 'Je kunt één foto toevoegen.',
+        other: 'Je kunt hooguit %{count} foto’s toevoegen.',
+      },
       previous: 'Vorige foto',
       next: 'Volgende foto',
       position: '%{number} van %{total}',

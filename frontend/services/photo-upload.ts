@@ -9,7 +9,10 @@ import { serverUrl } from './server-address';
 const UPLOAD_TIMEOUT_MS = 90_000;
 
 /** Sent with XMLHttpRequest, since `fetch` does not report its progress. */
-export async function uploadPhoto(uri: string, onProgress: (share: number) => void): Promise<Photo> {
+export async function uploadPhoto(
+  uri: string,
+  onProgress: (share: number) => void,
+): Promise<Photo> {
   const { token } = useSession.getState();
   const form = await photoForm(uri);
   const request = new XMLHttpRequest();

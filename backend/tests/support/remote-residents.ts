@@ -52,7 +52,10 @@ export async function* emptyTowns(server) {
   const given = [];
   for (let lng = 6.9; lng > 3.6; lng -= 0.17) {
     for (let lat = 51.3; lat < 53.4; lat += 0.11) {
-      const { status, body: place } = await visitor.request('GET', `/neighborhoods/lookup?lat=${lat}&lng=${lng}`);
+      const { status, body: place } = await visitor.request(
+        'GET',
+        `/neighborhoods/lookup?lat=${lat}&lng=${lng}`,
+      );
       const isApartFrom = (other) =>
         other.municipalityId !== place.municipalityId &&
         distanceMeters(other.center, place.center) > 2.2 * VISIBLE_RADIUS_METERS;

@@ -47,7 +47,12 @@ export function CodeScreen({ email, onBack }: { email: string; onBack(): void })
         inputClassName="min-h-16 text-center font-bold text-3xl tracking-[8px]"
       />
       <SubmitButton form={form} label={t('signIn.title')} />
-      <Button variant="ghost" label={t('signIn.resend')} loading={resend.isPending} onPress={() => resend.mutate()} />
+      <Button
+        variant="ghost"
+        label={t('signIn.resend')}
+        loading={resend.isPending}
+        onPress={() => resend.mutate()}
+      />
     </Screen>
   );
 }

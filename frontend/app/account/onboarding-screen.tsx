@@ -27,7 +27,11 @@ function NotificationStep({ title, onDone }: { title: string; onDone(): void }):
   const km = ALERT_RADIUS_METERS.free / 1000;
   return (
     <Screen title={title} className="max-w-md">
-      <StepIntro icon="bell" title={t('onboarding.notifyTitle')} text={t('onboarding.notifyText')} />
+      <StepIntro
+        icon="bell"
+        title={t('onboarding.notifyTitle')}
+        text={t('onboarding.notifyText')}
+      />
       {REASONS.map(({ key, icon, tone }) => (
         <Card key={key} className="-mb-2 flex-row items-center p-3">
           <IconTile icon={icon} tone={tone} size={40} />
@@ -63,12 +67,17 @@ export function OnboardingScreen(): ReactNode {
   }
 
   if (settled) return <NotificationStep title={title(3)} onDone={() => updateUser(settled)} />;
-  if (hasName) return <HomeChooser title={title(2)} onBack={() => setHasName(false)} onChoose={saveHome} />;
+  if (hasName)
+    return <HomeChooser title={title(2)} onBack={() => setHasName(false)} onChoose={saveHome} />;
   return (
     <Screen title={title(1)} className="max-w-md">
       <StepIntro icon="smile" title={t('onboarding.nameTitle')} text={t('onboarding.nameText')} />
       <NameForm submitLabel={t('common.continue')} onSaved={() => setHasName(true)} />
-      <Button variant="ghost" label={t('onboarding.otherAccount')} onPress={() => signOut.mutate('here')} />
+      <Button
+        variant="ghost"
+        label={t('onboarding.otherAccount')}
+        onPress={() => signOut.mutate('here')}
+      />
     </Screen>
   );
 }

@@ -19,13 +19,20 @@ export function WelcomeScreen(): ReactNode {
   const hasExpired = useSession((session) => session.hasExpired);
   const [{ email, isSent }, setRequest] = useState({ email: '', isSent: false });
 
-  if (isSent) return <CodeScreen email={email} onBack={() => setRequest({ email, isSent: false })} />;
+  if (isSent)
+    return <CodeScreen email={email} onBack={() => setRequest({ email, isSent: false })} />;
 
   return (
     <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
-      <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="grow sm:justify-center sm:py-8">
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        contentContainerClassName="grow sm:justify-center sm:py-8"
+      >
         <View className="w-full grow self-center overflow-hidden bg-card sm:max-w-md sm:grow-0 sm:rounded-3xl sm:border sm:border-border">
-          <View className="max-h-[380px] min-h-[230px] grow items-end bg-primary-tint px-3 sm:h-[280px]" style={{ paddingTop: insets.top + 4 }}>
+          <View
+            className="max-h-[380px] min-h-[230px] grow items-end bg-primary-tint px-3 sm:h-[280px]"
+            style={{ paddingTop: insets.top + 4 }}
+          >
             <StreetScene />
             <Chip
               role="button"
@@ -41,7 +48,10 @@ export function WelcomeScreen(): ReactNode {
               <Text className="text-lg">{t('signIn.tagline')}</Text>
             </View>
             {hasExpired && <Notice text={t('errors.unauthorized')} />}
-            <EmailForm initialEmail={email} onSent={(address) => setRequest({ email: address, isSent: true })} />
+            <EmailForm
+              initialEmail={email}
+              onSent={(address) => setRequest({ email: address, isSent: true })}
+            />
           </View>
         </View>
       </ScrollView>

@@ -16,7 +16,7 @@ import { TabBar } from './tab-bar';
 const PRELOAD_DELAY_MS = 1500;
 
 // Off by default on the web, where hidden tabs would then still take the keyboard's focus.
-enableScreens();
+if (process.env.EXPO_OS === 'web') enableScreens();
 
 const Stack = createNativeStackNavigator<StackParams>();
 const Tab = createBottomTabNavigator<TabParams>();
@@ -39,7 +39,13 @@ function Tabs(): ReactNode {
 }
 
 /** A notification can point the open screen at another post, which must not inherit its state. */
-function startAfreshPerPost({ route, children }: { route: { params?: object }; children: ReactElement }): ReactElement {
+function startAfreshPerPost({
+  route,
+  children,
+}: {
+  route: { params?: object };
+  children: ReactElement;
+}): ReactElement {
   const id = route.params && 'id' in route.params ? String(route.params.id) : undefined;
   return <Fragment key={id}>{children}</Fragment>;
 }

@@ -35,18 +35,27 @@ export function HomeChooser({ title, onBack, onChoose }: HomeChooserProps): Reac
   const [trail, setTrail] = useState<Step[]>([]);
   const step = trail.at(-1) ?? { name: 'options' };
   const go = (next: Step): void => setTrail((steps) => [...steps, next]);
-  const confirm = (place: Neighborhood, home: HomeChoice): void => go({ name: 'confirm', place, home });
+  const confirm = (place: Neighborhood, home: HomeChoice): void =>
+    go({ name: 'confirm', place, home });
   const search = (): void => go({ name: 'search', candidates: [] });
 
   function content(): ReactNode {
     switch (step.name) {
       case 'options':
-        return <HomeOptions onFound={confirm} onPostcode={() => go({ name: 'postcode' })} onSearch={search} />;
+        return (
+          <HomeOptions
+            onFound={confirm}
+            onPostcode={() => go({ name: 'postcode' })}
+            onSearch={search}
+          />
+        );
       case 'postcode':
         return (
           <PostcodeForm
             onFound={(postcode, { candidates, ...place }) =>
-              candidates.length > 0 ? go({ name: 'whichPlace', candidates, postcode }) : confirm(place, { postcode })
+              candidates.length > 0
+                ? go({ name: 'whichPlace', candidates, postcode })
+                : confirm(place, { postcode })
             }
           />
         );
@@ -55,11 +64,19 @@ export function HomeChooser({ title, onBack, onChoose }: HomeChooserProps): Reac
         return (
           <PlaceSearch
             suggestions={step.candidates}
-            onChoose={(place) => confirm(place, { neighborhoodId: place.id, postcode: step.postcode })}
+            onChoose={(place) =>
+              confirm(place, { neighborhoodId: place.id, postcode: step.postcode })
+            }
           />
         );
       case 'confirm':
-        return <HomeConfirmation place={step.place} onConfirm={() => onChoose(step.home)} onEdit={search} />;
+        return (
+          <HomeConfirmation
+            place={step.place}
+            onConfirm={() => onChoose(step.home)}
+            onEdit={search}
+          />
+        );
     }
   }
 
@@ -70,7 +87,11 @@ export function HomeChooser({ title, onBack, onChoose }: HomeChooserProps): Reac
       onBack={trail.length > 0 ? () => setTrail(trail.slice(0, -1)) : onBack}
       className="max-w-md"
     >
-      <StepIntro icon={ICONS[step.name]} title={t(`home.steps.${step.name}.title`)} text={t(`home.steps.${step.name}.text`)} />
+      <StepIntro
+        icon={ICONS[step.name]}
+        title={t(`home.steps.${step.name}.title`)}
+        text={t(`home.steps.${step.name}.text`)}
+      />
       {content()}
     </Screen>
   );

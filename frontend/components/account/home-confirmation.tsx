@@ -39,7 +39,12 @@ export function HomeConfirmation({ place, onConfirm, onEdit }: HomeConfirmationP
         ))}
       </Card>
       {save.error && <Notice tone="danger" text={errorText(save.error)} />}
-      <Button icon="check" label={t('home.confirm')} loading={save.isPending} onPress={() => save.mutate()} />
+      <Button
+        icon="check"
+        label={t('home.confirm')}
+        loading={save.isPending}
+        onPress={() => save.mutate()}
+      />
       <Button variant="outline" label={t('home.chooseAnother')} onPress={onEdit} />
     </>
   );

@@ -48,7 +48,12 @@ export function HomeOptions({ onFound, onPostcode, onSearch }: HomeOptionsProps)
       )}
       {findMe.error && <Notice tone="danger" text={errorText(findMe.error)} />}
       {!isDenied && (
-        <Button icon="navigation" label={t('home.useLocation')} loading={findMe.isPending} onPress={() => findMe.mutate()} />
+        <Button
+          icon="navigation"
+          label={t('home.useLocation')}
+          loading={findMe.isPending}
+          onPress={() => findMe.mutate()}
+        />
       )}
       <RowGroup>
         <MenuRow icon="hash" label={t('home.enterPostcode')} onPress={onPostcode} />

@@ -11,7 +11,13 @@ import { useSession } from '@/store/session';
 
 const schema = z.object({ displayName });
 
-export function NameForm({ submitLabel, onSaved }: { submitLabel: string; onSaved(): void }): ReactNode {
+export function NameForm({
+  submitLabel,
+  onSaved,
+}: {
+  submitLabel: string;
+  onSaved(): void;
+}): ReactNode {
   const t = useT();
   const current = useSession(({ user }) => user?.displayName);
   const change = useChangeProfile();

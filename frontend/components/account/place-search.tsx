@@ -24,17 +24,36 @@ export function PlaceSearch({ suggestions, onChoose }: PlaceSearchProps): ReactN
     places.length > 0 && (
       <RowGroup>
         {places.map((place) => (
-          <MenuRow key={place.id} label={place.name} hint={whereabouts(place)} onPress={() => onChoose(place)} />
+          <MenuRow
+            key={place.id}
+            label={place.name}
+            hint={whereabouts(place)}
+            onPress={() => onChoose(place)}
+          />
         ))}
       </RowGroup>
     );
 
   return (
     <>
-      <SearchField label={t('home.searchLabel')} value={text} onChangeText={setText} autoFocus={suggestions.length === 0} />
+      <SearchField
+        label={t('home.searchLabel')}
+        value={text}
+        onChangeText={setText}
+        autoFocus={suggestions.length === 0}
+      />
       {search ? (
         <QueryView query={search}>
-          {(places) => rows(places) || <EmptyState icon="search" tone="neutral" text={t('home.noPlaces')} hint={t('home.noPlacesHint')} />}
+          {(places) =>
+            rows(places) || (
+              <EmptyState
+                icon="search"
+                tone="neutral"
+                text={t('home.noPlaces')}
+                hint={t('home.noPlacesHint')}
+              />
+            )
+          }
         </QueryView>
       ) : (
         rows(suggestions)

@@ -42,7 +42,14 @@ function House({ gable, floors, tone, x }: (typeof HOUSES)[number] & { x: number
       <G fill={colors.onSolid} opacity={0.9}>
         <Circle cx={24} cy={-8} r={3.5} />
         {Array.from({ length: floors * 3 }, (_, index) => (
-          <Rect key={index} x={7 + (index % 3) * 13} y={6 + Math.floor(index / 3) * 22} width={8} height={14} rx={1.5} />
+          <Rect
+            key={index}
+            x={7 + (index % 3) * 13}
+            y={6 + Math.floor(index / 3) * 22}
+            width={8}
+            height={14}
+            rx={1.5}
+          />
         ))}
         <Rect x={7} y={height - 24} width={17} height={15} rx={1.5} />
       </G>
@@ -58,16 +65,37 @@ export function StreetScene(): ReactNode {
   const left = (WIDTH - HOUSES.length * pitch + 3) / 2;
   return (
     <View aria-hidden className="absolute inset-0">
-      <Svg width="100%" height="100%" viewBox={`0 0 ${WIDTH} ${HEIGHT}`} preserveAspectRatio="xMidYMax slice">
+      <Svg
+        width="100%"
+        height="100%"
+        viewBox={`0 0 ${WIDTH} ${HEIGHT}`}
+        preserveAspectRatio="xMidYMax slice"
+      >
         {[64, 104, 150, 205].map((radius) => (
-          <Circle key={radius} cx={WIDTH / 2} cy={92} r={radius} fill={colors.primary} opacity={0.07} />
+          <Circle
+            key={radius}
+            cx={WIDTH / 2}
+            cy={92}
+            r={radius}
+            fill={colors.primary}
+            opacity={0.07}
+          />
         ))}
         {HOUSES.map((house, index) => (
           <House key={index} {...house} x={left + index * pitch} />
         ))}
-        <Rect y={STREET} width={WIDTH} height={HEIGHT - STREET} fill={colors.input} opacity={0.35} />
+        <Rect
+          y={STREET}
+          width={WIDTH}
+          height={HEIGHT - STREET}
+          fill={colors.input}
+          opacity={0.35}
+        />
         <G transform={`translate(${WIDTH / 2} 92)`}>
-          <Path d="M0 58C-12 42-35 23-35 0a35 35 0 0 1 70 0C35 23 12 42 0 58z" fill={tones.primary.solid} />
+          <Path
+            d="M0 58C-12 42-35 23-35 0a35 35 0 0 1 70 0C35 23 12 42 0 58z"
+            fill={tones.primary.solid}
+          />
           <Path d="M0-19l18 16v19H5V4H-5v12h-13V-3z" fill={colors.onSolid} />
         </G>
       </Svg>

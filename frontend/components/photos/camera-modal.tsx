@@ -39,7 +39,13 @@ export function CameraModal({ onPhoto, onDenied, onClose }: CameraModalProps): R
       onPress={takePhoto}
       className="rounded-full border-4 border-on-solid p-1"
     >
-      <View className={state === 'ready' ? 'h-16 w-16 rounded-full bg-on-solid' : 'h-16 w-16 rounded-full bg-on-solid/40'} />
+      <View
+        className={
+          state === 'ready'
+            ? 'h-16 w-16 rounded-full bg-on-solid'
+            : 'h-16 w-16 rounded-full bg-on-solid/40'
+        }
+      />
     </Tap>
   );
   return (

@@ -17,13 +17,21 @@ export function FullScreen({ label, onClose, controls, children }: FullScreenPro
   const t = useT();
   const insets = useSafeAreaInsets();
   return (
-    <Modal statusBarTranslucent navigationBarTranslucent aria-label={label} onRequestClose={onClose}>
+    <Modal
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={label}
+      onRequestClose={onClose}
+    >
       <View className="flex-1 bg-scrim">
         {children}
         <View className="absolute right-3" style={{ top: insets.top + 12 }}>
           <IconButton icon="x" variant="overlay" label={t('common.close')} onPress={onClose} />
         </View>
-        <View className="absolute inset-x-0 flex-row items-center justify-center gap-4" style={{ bottom: insets.bottom + 24 }}>
+        <View
+          className="absolute inset-x-0 flex-row items-center justify-center gap-4"
+          style={{ bottom: insets.bottom + 24 }}
+        >
           {controls}
         </View>
       </View>

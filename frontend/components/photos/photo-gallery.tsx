@@ -33,7 +33,12 @@ export function PhotoGallery({ photos, label }: PhotoGalleryProps): ReactNode {
       <View className="flex-[2]">{first}</View>
       {others.length > 0 && <View className="flex-1 gap-1">{others}</View>}
       {openIndex !== null && (
-        <PhotoViewer photos={photos} label={label} initialIndex={openIndex} onClose={() => setOpenIndex(null)} />
+        <PhotoViewer
+          photos={photos}
+          label={label}
+          initialIndex={openIndex}
+          onClose={() => setOpenIndex(null)}
+        />
       )}
     </View>
   );

@@ -93,7 +93,13 @@ export function PhotoPicker({
               className="grow px-3"
             />
           )}
-          <Button variant="outline" icon="image" label={t('photos.library')} onPress={openLibrary} className="grow px-3" />
+          <Button
+            variant="outline"
+            icon="image"
+            label={t('photos.library')}
+            onPress={openLibrary}
+            className="grow px-3"
+          />
         </View>
       )}
       {cameraState === 'open' && (

@@ -39,7 +39,12 @@ export function UploadState({ upload, onRetry }: { upload: Upload; onRetry(): vo
   return (
     <View className="absolute inset-0 justify-end bg-scrim/40 p-2">
       {upload.failure ? (
-        <IconButton icon="refresh-cw" variant="primary" label={t('photos.retry')} onPress={onRetry} />
+        <IconButton
+          icon="refresh-cw"
+          variant="primary"
+          label={t('photos.retry')}
+          onPress={onRetry}
+        />
       ) : (
         <View
           role="progressbar"

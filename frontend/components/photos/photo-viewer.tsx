@@ -30,11 +30,26 @@ export function PhotoViewer({ photos, label, initialIndex, onClose }: PhotoViewe
 
   const controls = photos.length > 1 && (
     <>
-      <IconButton icon="chevron-left" variant="overlay" label={t('photos.previous')} onPress={() => show(index - 1)} />
-      <Text variant="label" tone="onSolid" aria-live="polite" className="rounded-full bg-scrim/60 px-3 py-1">
+      <IconButton
+        icon="chevron-left"
+        variant="overlay"
+        label={t('photos.previous')}
+        onPress={() => show(index - 1)}
+      />
+      <Text
+        variant="label"
+        tone="onSolid"
+        aria-live="polite"
+        className="rounded-full bg-scrim/60 px-3 py-1"
+      >
         {t('photos.position', { number: index + 1, total: photos.length })}
       </Text>
-      <IconButton icon="chevron-right" variant="overlay" label={t('photos.next')} onPress={() => show(index + 1)} />
+      <IconButton
+        icon="chevron-right"
+        variant="overlay"
+        label={t('photos.next')}
+        onPress={() => show(index + 1)}
+      />
     </>
   );
 

@@ -7,8 +7,9 @@ jest.mock('@react-native-async-storage/async-storage', () =>
 jest.mock('@react-native-community/netinfo', () =>
   jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock'),
 );
-jest.mock('react-native-safe-area-context', () =>
-  jest.requireActual('react-native-safe-area-context/jest/mock').default,
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
 
 jest.mock('expo-secure-store', () => {
@@ -33,7 +34,9 @@ jest.mock('expo-location', () => ({
   Accuracy: { High: 4 },
   getForegroundPermissionsAsync: jest.fn(async () => ({ status: 'undetermined' })),
   requestForegroundPermissionsAsync: jest.fn(async () => ({ granted: true })),
-  getCurrentPositionAsync: jest.fn(async () => ({ coords: { latitude: 52.0907, longitude: 5.1214 } })),
+  getCurrentPositionAsync: jest.fn(async () => ({
+    coords: { latitude: 52.0907, longitude: 5.1214 },
+  })),
 }));
 
 jest.mock('expo-notifications', () => {
@@ -86,3 +89,8 @@ jest.mock('expo-camera', () => {
     },
   };
 });
+
+// An icon's glyph would otherwise count as part of its button's name.
+jest.mock('@expo/vector-icons/Feather', () =>
+  Object.assign(() => null, { loadFont: async () => undefined }),
+);

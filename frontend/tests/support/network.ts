@@ -12,7 +12,8 @@ class AppAbortController extends nodeNetwork.AbortController {
 }
 
 async function fetchFromPhone(address, options) {
-  if (network.isOffline && signalsOfApp.has(options?.signal)) throw new TypeError('Network request failed');
+  if (network.isOffline && signalsOfApp.has(options?.signal))
+    throw new TypeError('Network request failed');
   return nodeNetwork.fetch(address, options);
 }
 

@@ -22,7 +22,11 @@ let townOfThisFile;
 export async function resident(options = {}) {
   const profile = options.email
     ? options
-    : { displayName: 'Anna', ...options, home: options.home ?? (await (townOfThisFile ??= emptyTown())) };
+    : {
+        displayName: 'Anna',
+        ...options,
+        home: options.home ?? (await (townOfThisFile ??= emptyTown())),
+      };
   return remoteUser(process.env.EXPO_PUBLIC_SERVER_URL, await askDesk('session', profile));
 }
 
