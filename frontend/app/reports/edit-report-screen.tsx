@@ -1,0 +1,48 @@
+import { reportChange, type Report } from '@buurtbaken/schemas/reports';
+import type { ReactNode } from 'react';
+import { useFormState } from 'react-hook-form';
+import { Screen } from '@/components/frame/screen';
+import { ReportEditor } from '@/components/reports/report-editor';
+import { EmptyState } from '@/components/ui/empty-state';
+import { QueryView } from '@/components/ui/query-view';
+import { useAppNavigation } from '@/hooks/use-app-navigation';
+import { useLeaveGuard } from '@/hooks/use-leave-guard';
+import { useReport } from '@/hooks/use-reports';
+import { useSchemaForm } from '@/hooks/use-schema-form';
+import { useT } from '@/hooks/use-t';
+import { reportForm, valuesOf } from '@/lib/report-form';
+import type { ScreenProps } from '@/lib/routes';
+import { editReport } from '@/services/report-actions';
+import { showToast } from '@/store/toast';
+
+function EditReportForm({ report }: { report: Report }): ReactNode {
+  const t = useT();
+  const navigation = useAppNavigation();
+  const form = useSchemaForm({
+    schema: reportForm,
+    defaultValues: valuesOf(report),
+    async onSubmit(values) {
+      await editReport(report.id, reportChange.parse(values));
+      showToast(t('reportForm.saved'));
+      allowLeave();
+      navigation.popTo('ReportDetail', { id: report.id });
+    },
+  });
+  const allowLeave = useLeaveGuard(useFormState({ control: form.control }).isDirty);
+  return (
+    <ReportEditor form={form} title={t('reportForm.editTitle')} submitLabel={t('common.save')} />
+  );
+}
+
+export function EditReportScreen({ route }: ScreenProps<'EditReport'>): ReactNode {
+  const t = useT();
+  const query = useReport(route.params.id);
+  if (query.data?.isMine) return <EditReportForm report={query.data} />;
+  return (
+    <Screen title={t('reportForm.editTitle')}>
+      <QueryView query={query}>
+        {() => <EmptyState icon="lock" tone="neutral" text={t('reportForm.notYours')} />}
+      </QueryView>
+    </Screen>
+  );
+}

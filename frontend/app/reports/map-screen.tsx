@@ -1,0 +1,64 @@
+import type { ReactNode } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import { TabHeader } from '@/components/frame/tab-header';
+import { FLOATING } from '@/components/map/map-button';
+import { RangeToggle } from '@/components/reports/report-filters';
+import { ReportsList } from '@/components/reports/reports-list';
+import { ReportsMap } from '@/components/reports/reports-map';
+import { ViewToggle } from '@/components/reports/view-toggle';
+import { Fab } from '@/components/ui/fab';
+import { useAppNavigation } from '@/hooks/use-app-navigation';
+import { useFilteredReports } from '@/hooks/use-filtered-reports';
+import { useReportPins } from '@/hooks/use-reports';
+import { useT } from '@/hooks/use-t';
+import { cn } from '@/lib/cn';
+import { useReportMap } from '@/store/report-map';
+
+/** From this width the list stands beside the map. */
+const SIDE_BY_SIDE_WIDTH = 900;
+
+export function MapScreen(): ReactNode {
+  const t = useT();
+  const navigation = useAppNavigation();
+  const isWide = useWindowDimensions().width >= SIDE_BY_SIDE_WIDTH;
+  const showsList = useReportMap((state) => state.view === 'list') || isWide;
+  const query = useReportPins();
+  const reports = useFilteredReports(query.data?.items);
+
+  return (
+    <View className={cn('flex-1 bg-background', isWide && 'flex-row')}>
+      <View className={isWide ? 'w-[420px]' : showsList ? 'flex-1' : 'pb-2'}>
+        <TabHeader
+          title={t('reports.title')}
+          count={query.data && t('reports.count', { count: reports.shown.length })}
+        />
+        {showsList && (
+          <View className="w-full max-w-readable flex-1 self-center">
+            <ReportsList query={query} reports={reports} />
+          </View>
+        )}
+      </View>
+      {/* The map stays mounted behind the list, so that it keeps its view. */}
+      <View
+        className={cn(
+          'flex-1 overflow-hidden border-border',
+          isWide ? 'border-l' : 'border-t',
+          showsList && !isWide && 'hidden',
+        )}
+      >
+        <ReportsMap query={query} reports={reports} isBesideList={showsList} />
+      </View>
+      <View
+        pointerEvents="box-none"
+        className={cn(
+          'absolute bottom-6 right-20 flex-row flex-wrap gap-2',
+          isWide ? 'left-[436px]' : 'left-3',
+        )}
+      >
+        <RangeToggle className={FLOATING} />
+        {!isWide && <ViewToggle />}
+      </View>
+      <Fab label={t('reports.add')} onPress={() => navigation.navigate('NewReport')} />
+    </View>
+  );
+}

@@ -1,0 +1,68 @@
+import { distanceMeters, type Point } from '@buurtbaken/schemas/geo';
+import {
+  SUMMARIES_PER_REQUEST,
+  type ReportPin,
+  type ReportSummary,
+} from '@buurtbaken/schemas/reports';
+import type { ReactNode } from 'react';
+import { ListCard } from '@/components/ui/list-card';
+import { Pill } from '@/components/ui/pill';
+import { useFormat } from '@/hooks/use-format';
+import { useMe } from '@/hooks/use-me';
+import { useReportRows } from '@/hooks/use-reports';
+import { useT } from '@/hooks/use-t';
+import { reportLook } from '@/lib/report-looks';
+import { StatusPill } from './status-pill';
+
+interface ReportCardProps {
+  pin: ReportPin;
+  /** Until it is there, or offline without it, the card shows what the pin knows. */
+  row: ReportSummary | undefined;
+  /** Where the distance is measured from. By default, home. */
+  from?: Point;
+  onOpen(id: string): void;
+}
+
+export function ReportCard({ pin, row, from, onOpen }: ReportCardProps): ReactNode {
+  const t = useT();
+  const format = useFormat();
+  const { home } = useMe();
+  const category = t(`categories.${pin.category}.name`);
+  return (
+    <ListCard
+      {...reportLook(pin)}
+      title={row?.title ?? category}
+      text={row?.description}
+      thumbnailUrl={row?.thumbnailUrl}
+      pills={
+        <>
+          <StatusPill pin={pin} />
+          {row && row.seenCount > 0 && (
+            <Pill icon="eye" label={t('reports.seenShort', { count: row.seenCount })} />
+          )}
+        </>
+      }
+      meta={[
+        row && t(`categories.${pin.category}.short`),
+        format.relative(pin.createdAt),
+        format.distance(distanceMeters(from ?? home, pin)),
+      ]}
+      onPress={() => onOpen(pin.id)}
+    />
+  );
+}
+
+/** The ids that are fetched together with the pin at `index`. */
+export function batchAround(pins: readonly ReportPin[], index: number): string[] {
+  const start = index - (index % SUMMARIES_PER_REQUEST);
+  return pins.slice(start, start + SUMMARIES_PER_REQUEST).map(({ id }) => id);
+}
+
+interface PinCardProps extends Pick<ReportCardProps, 'pin' | 'onOpen'> {
+  batch: readonly string[];
+}
+
+/** A card that fetches its own text, in one request with the cards around it. */
+export function PinCard({ pin, batch, onOpen }: PinCardProps): ReactNode {
+  return <ReportCard pin={pin} row={useReportRows(batch)[pin.id]} onOpen={onOpen} />;
+}

@@ -1,0 +1,51 @@
+import type { ReportSummary } from '@buurtbaken/schemas/reports';
+import { useMutation } from '@tanstack/react-query';
+import * as Haptics from 'expo-haptics';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Button } from '@/components/ui/button';
+import { ErrorLine } from '@/components/ui/field-frame';
+import { useT } from '@/hooks/use-t';
+import { useWriteGuard } from '@/hooks/use-write-guard';
+import { ApiError } from '@/lib/api-error';
+import { errorText } from '@/lib/error-text';
+import { confirmReport } from '@/services/report-actions';
+import { showToast } from '@/store/toast';
+
+interface SeenTooButtonProps {
+  report: ReportSummary;
+  onConfirmed?(): void;
+}
+
+/** Everyone gets the button. Whoever may not use it is told why. */
+export function SeenTooButton({ report, onConfirmed }: SeenTooButtonProps): ReactNode {
+  const t = useT();
+  const { canWrite, attempt } = useWriteGuard();
+  const confirmation = useMutation({
+    async mutationFn() {
+      if (report.isMine) throw new ApiError('own_report');
+      if (report.status !== 'active') throw new ApiError('report_closed');
+      void Haptics.selectionAsync();
+      await confirmReport(report);
+    },
+    onSuccess() {
+      showToast(t('report.seenThanks'));
+      onConfirmed?.();
+    },
+  });
+  const isDone = report.seenByMe;
+
+  return (
+    <View className="gap-2">
+      <Button
+        label={t(isDone ? 'report.seenDone' : 'report.seenToo')}
+        icon={isDone ? 'check' : 'eye'}
+        variant={isDone || report.isMine ? 'secondary' : 'primary'}
+        dimmed={!isDone && (!canWrite || report.status !== 'active')}
+        aria-disabled={isDone}
+        onPress={() => isDone || confirmation.isPending || attempt(confirmation.mutate)}
+      />
+      {confirmation.error && <ErrorLine text={errorText(confirmation.error)} />}
+    </View>
+  );
+}

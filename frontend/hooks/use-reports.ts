@@ -1,0 +1,76 @@
+import { isOnMap } from '@buurtbaken/schemas/report-rules';
+import {
+  report,
+  reportPins,
+  reportSummaries,
+  type Report,
+  type ReportPins,
+  type ReportSummaries,
+} from '@buurtbaken/schemas/reports';
+import { MINUTE_MS } from '@buurtbaken/schemas/time';
+import { skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useCallback } from 'react';
+import { api } from '@/services/api';
+import { reportKeys, storeRows, type ReportRows } from '@/services/report-cache';
+import { useNow } from './use-now';
+import { usePagedQuery, type PagedQuery } from './use-paged-query';
+
+/** The socket keeps these up to date, so opening another screen need not ask again. */
+const LIVE_STALE_MS = MINUTE_MS;
+const NO_ROWS: ReportRows = {};
+
+/**
+ * A week of pins for the resident's whole area, newest first. Panning and filtering need no
+ * further request, and a pin leaves on time even when the cache cannot be refreshed.
+ */
+export function useReportPins(): UseQueryResult<ReportPins> {
+  const now = useNow();
+  return useQuery({
+    queryKey: reportKeys.pins,
+    queryFn: ({ signal }) => api.get('/reports', reportPins, { query: { range: '7d' }, signal }),
+    staleTime: LIVE_STALE_MS,
+    select: useCallback(
+      (pins: ReportPins) => ({
+        ...pins,
+        items: pins.items
+          .filter((pin) => isOnMap(pin, '7d', now))
+          .sort((a, b) => Date.parse(b.createdAt) - Date.parse(a.createdAt)),
+      }),
+      [now],
+    ),
+  });
+}
+
+/** Fetches the rows of `ids`, at most `SUMMARIES_PER_REQUEST`, and gives all rows known so far. */
+export function useReportRows(ids: readonly string[]): ReportRows {
+  useQuery({
+    queryKey: reportKeys.rowRequest(ids),
+    enabled: ids.length > 0,
+    async queryFn({ signal }) {
+      const query = { ids: ids.join(',') };
+      const { items } = await api.get('/reports/summaries', reportSummaries, { query, signal });
+      storeRows(ids, items);
+      return items.length;
+    },
+    staleTime: LIVE_STALE_MS,
+    gcTime: LIVE_STALE_MS,
+    meta: { persist: false },
+  });
+  return useQuery<ReportRows>({ queryKey: reportKeys.rows, queryFn: skipToken }).data ?? NO_ROWS;
+}
+
+export function useReport(id: string): UseQueryResult<Report> {
+  return useQuery({
+    queryKey: reportKeys.detail(id),
+    queryFn: ({ signal }) => api.get(`/reports/${encodeURIComponent(id)}`, report, { signal }),
+  });
+}
+
+export function useMyReports(): PagedQuery<ReportSummaries> {
+  return usePagedQuery({
+    queryKey: reportKeys.mine,
+    path: '/reports/mine',
+    schema: reportSummaries,
+    query: { limit: 5 },
+  });
+}

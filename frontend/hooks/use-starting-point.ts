@@ -1,0 +1,26 @@
+import type { Point } from '@buurtbaken/schemas/geo';
+import { useQuery } from '@tanstack/react-query';
+import { isNearHome } from '@/lib/report-form';
+import { currentLocation, locationPermission } from '@/services/location';
+import { useMe } from './use-me';
+
+async function positionIfAllowed(): Promise<Point | null> {
+  if ((await locationPermission()) !== 'granted') return null;
+  const result = await currentLocation();
+  return result.status === 'found' ? result.point : null;
+}
+
+/** Where a new pin starts: at the device once that is found, without asking for permission. */
+export function useStartingPoint(): Point {
+  const { home, postcode, neighborhood } = useMe();
+  const { data: position } = useQuery({
+    queryKey: ['starting-point'],
+    queryFn: positionIfAllowed,
+    staleTime: 'static',
+    gcTime: 0,
+    meta: { persist: false },
+  });
+  if (position && isNearHome(position, neighborhood)) return position;
+  // A home that came from the device is private, so it is never offered as a pin.
+  return postcode ? home : neighborhood.center;
+}
