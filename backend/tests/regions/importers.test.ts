@@ -180,6 +180,7 @@ describe('postcodes', () => {
       "GeoNames' zip",
       zipSync({ 'readme.txt': Buffer.from('About'), 'NL_full.txt': Buffer.from(geoNames) }),
     ],
+    ["GeoNames' file saved by a spreadsheet", '"NL";"3511 AB";"Utrecht";;;;;;;52,09;5,11;6'],
     ['Zstandard', zstdCompressSync(clean)],
     [
       'a Dutch spreadsheet',

@@ -8,6 +8,7 @@ import { beforeAll, describe, expect, test } from 'vitest';
 import { loadRegion } from '../../services/regions/load.ts';
 import { searchPlaces } from '../../services/regions/search.ts';
 import { realDataPath, realDataTest } from '../support/real-data.ts';
+import { writeSmallRegionSources } from './small-region.ts';
 import { buildArchive } from './support/archive.ts';
 import { ARCHIVE, useInstaller } from './support/sources.ts';
 import { readTile, tileAddress } from './support/tiles.ts';
@@ -168,7 +169,7 @@ test('without an install there is the starter region, and a damaged one is named
 
 describe('the command', () => {
   const main = fileURLToPath(new URL('../../cli/main.ts', import.meta.url));
-  const sources = Object.entries(defaults).flatMap(([name, paths]) => [`--${name}`, paths].flat());
+  const sources = writeSmallRegionSources(newFolder()).flags;
   const run = (...flags) =>
     promisify(execFile)(process.execPath, [main, 'region', ...sources, ...flags], {
       env: { DATA_DIR: newFolder() },

@@ -101,6 +101,7 @@ test('a code that is reused for another area takes nobody along', async () => {
 test('what falls outside a region is kept, and returns with a later one', async () => {
   const resident = await residentWithPosts(SAMPLE_TOWN_CENTER);
   const before = await storedAreas();
+  expect(Object.values(before)).not.toContain(null);
 
   await startWith(installed);
   expect(await storedAreas()).toMatchObject({ user: null, report: null, help: null });

@@ -33,43 +33,47 @@ export interface PostcodeRow {
   lng: string;
 }
 
-const GEONAMES: Layout = {
-  delimiter: '\t',
-  quote: false,
-  firstLine: 1,
-  columns: { postcode: 1, lat: 9, lng: 10 },
-};
-const GEONAMES_ROW = /^\s*[A-Z]{2}\t([^\t]*\t){9}/;
-const BARE_ROW = /^\s*"?\d{4} ?[a-z]{0,2}"? *([\t;,|])/i;
+const GEONAMES_COLUMNS: Layout['columns'] = { postcode: 1, lat: 9, lng: 10 };
+const BARE_COLUMNS: Layout['columns'] = { postcode: 0, lat: 1, lng: 2 };
 
-function layoutFromHeadings(name: string, line: string, index: number): Layout | undefined {
-  for (const delimiter of DELIMITERS) {
-    // A delimiter between quotes has an odd number of them after it.
-    const cells = line.split(new RegExp(`[${delimiter}](?=(?:[^"]*"[^"]*")*[^"]*$)`));
-    const headings = cells.map((cell) => searchForm(cell).replaceAll(' ', ''));
-    const found = Object.values(HEADINGS).flatMap(
-      (names) => names.find((each) => headings.includes(each)) ?? [],
-    );
-    if (found.length < 3) continue;
-    const twice = found.find((each) => headings.indexOf(each) !== headings.lastIndexOf(each));
-    if (twice) throw new OperatorError(`${name} has two columns called ${twice}.`);
-    const [postcode = 0, lat = 0, lng = 0] = found.map((each) => headings.indexOf(each));
-    return { delimiter, quote: '"', firstLine: index + 2, columns: { postcode, lat, lng } };
-  }
-  return undefined;
+/** A line's cells, as bare lower-case letters and digits. */
+function cellsOf(line: string, delimiter: string): string[] {
+  const withoutQuotedDelimiters = line.replace(/"[^"]*"/g, (text) =>
+    text.replaceAll(delimiter, ' '),
+  );
+  return withoutQuotedDelimiters
+    .split(delimiter)
+    .map((cell) => searchForm(cell).replaceAll(' ', ''));
+}
+
+function columnsByHeading(name: string, headings: string[]): Layout['columns'] | undefined {
+  const found = Object.values(HEADINGS).flatMap(
+    (names) => names.find((each) => headings.includes(each)) ?? [],
+  );
+  if (found.length < 3) return undefined;
+  const twice = found.find((each) => headings.indexOf(each) !== headings.lastIndexOf(each));
+  if (twice) throw new OperatorError(`${name} has two columns called ${twice}.`);
+  const [postcode = 0, lat = 0, lng = 0] = found.map((each) => headings.indexOf(each));
+  return { postcode, lat, lng };
 }
 
 function findLayout(name: string, start: string): Layout {
   if (start.trim() === '') throw new OperatorError(`${name} is empty.`);
-  if (GEONAMES_ROW.test(start)) return GEONAMES;
   const lines = start.split(/\r\n|\n|\r/, MAX_LINES_ABOVE_HEADINGS);
   for (const [index, line] of lines.entries()) {
-    const layout = layoutFromHeadings(name, line, index);
-    if (layout) return layout;
+    for (const delimiter of DELIMITERS) {
+      const cells = cellsOf(line, delimiter);
+      const layout = { delimiter, quote: '"', firstLine: index + 1 } as const;
+      const columns = columnsByHeading(name, cells);
+      if (columns) return { ...layout, columns, firstLine: index + 2 };
+      if (cells[0] === 'nl' && cells.length > GEONAMES_COLUMNS.lng) {
+        const isAsPublished = line.startsWith('NL\t');
+        return { ...layout, columns: GEONAMES_COLUMNS, quote: !isAsPublished && '"' };
+      }
+      const isBare = index === 0 && cells.length === 3 && /^\d{4}([a-z]{2})?$/.test(cells[0] ?? '');
+      if (isBare) return { ...layout, columns: BARE_COLUMNS };
+    }
   }
-  const delimiter = BARE_ROW.exec(start)?.[1];
-  if (delimiter)
-    return { delimiter, quote: '"', firstLine: 1, columns: { postcode: 0, lat: 1, lng: 2 } };
   const opening = JSON.stringify(start.trim().slice(0, 60));
   throw new OperatorError(
     `${name} is neither GeoNames' file nor a table with the columns postcode, lat and lon. It starts with ${opening}.`,

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { mkdirSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
-import { dirname, join } from 'node:path';
+import { join } from 'node:path';
 import { afterAll } from 'vitest';
 import { boxRing } from '../../../services/regions/geometry.ts';
 import { installRegion } from '../../../services/regions/install/install.ts';
@@ -54,24 +54,28 @@ Eiland;5854AA;52.01;5.31
 
 export const ARCHIVE = buildArchive();
 
+function writeInto(folder, name, content) {
+  mkdirSync(folder, { recursive: true });
+  writeFileSync(join(folder, name), content);
+  return join(folder, name);
+}
+
+/** Writes the made-up land as files, and returns them as the installer's options. */
+export const writeSources = (folder) => ({
+  areas: [writeInto(folder, 'areas.geojson', collection(ALL_AREAS))],
+  postcodes: [writeInto(folder, 'postcodes.csv', POSTCODE_TABLE)],
+  tiles: writeInto(folder, 'streets.pmtiles', ARCHIVE),
+});
+
 /** A folder for one test file, and an installer whose sources default to the made-up land. */
 export function useInstaller() {
   const root = mkdtempSync(join(tmpdir(), 'buurtbaken-region-'));
   afterAll(() => rmSync(root, { recursive: true, force: true }));
   const newFolder = () => join(root, randomUUID());
 
-  function file(name, content, folder = newFolder()) {
-    const path = join(folder, name);
-    mkdirSync(dirname(path), { recursive: true });
-    writeFileSync(path, content);
-    return path;
-  }
+  const file = (name, content, folder = newFolder()) => writeInto(folder, name, content);
 
-  const defaults = {
-    areas: [file('areas.geojson', collection(ALL_AREAS))],
-    postcodes: [file('postcodes.csv', POSTCODE_TABLE)],
-    tiles: file('streets.pmtiles', ARCHIVE),
-  };
+  const defaults = writeSources(newFolder());
 
   async function install({ dataDir = newFolder(), ...options } = {}) {
     const lines = [];
