@@ -94,3 +94,12 @@ jest.mock('expo-camera', () => {
 jest.mock('@expo/vector-icons/Feather', () =>
   Object.assign(() => null, { loadFont: async () => undefined }),
 );
+
+jest.mock('@maplibre/maplibre-react-native', () => jest.requireActual('./maplibre'));
+jest.mock('@/services/map-glyphs', () => ({
+  unpackGlyphs: async () => ({
+    glyphs: 'file:///glyphs/{fontstack}/{range}.pbf',
+    regular: 'NotoSans',
+    strong: 'NotoSans',
+  }),
+}));
