@@ -30,7 +30,7 @@ export const moderation: readonly string[] = [
     id uuid primary key default gen_random_uuid(),
     target_type text not null,
     target_id uuid not null,
-    revision text,
+    revision text not null,
     action text not null check (action in ('hide', 'dismiss', 'suspend')),
     moderator_id uuid references users on delete set null,
     author_id uuid references users on delete set null,

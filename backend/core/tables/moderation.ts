@@ -24,8 +24,8 @@ export interface FlagsTable extends Target {
 
 export interface DecisionsTable extends Target {
   id: Generated<string>;
-  /** The version that was judged; null where the content was already deleted. */
-  revision: string | null;
+  /** The version that was judged. */
+  revision: string;
   action: ModerationAction;
   moderatorId: string | null;
   authorId: string | null;

@@ -1,0 +1,90 @@
+import { randomUUID } from 'node:crypto';
+import type { ModerationState } from '@buurtbaken/schemas/common';
+import { SUSPENSION_DAYS } from '@buurtbaken/schemas/limits';
+import type { Decision, ModerationAction, NewDecision } from '@buurtbaken/schemas/moderation';
+import { addMs, DAY_MS } from '@buurtbaken/schemas/time';
+import { transaction } from '../../core/context.ts';
+import type { Context } from '../../core/context.ts';
+import { notFound, Refusal } from '../../core/errors.ts';
+import type { Visibility } from '../../core/tables/platform.ts';
+import { announceAccountChange } from '../accounts/profile.ts';
+import type { Resident } from '../accounts/viewer.ts';
+import { FLAGGABLE, readContent } from './targets.ts';
+
+/** Dismissing undoes what flags did, and nothing that a moderator did earlier. */
+function visibilityAfter(action: ModerationAction, before: Visibility): ModerationState {
+  return action === 'dismiss' && before !== 'hidden' ? 'visible' : 'hidden';
+}
+
+async function suspend(tx: Context, userId: string | null): Promise<void> {
+  if (userId === null) throw notFound('author');
+  await tx.db
+    .updateTable('users')
+    .set({ suspendedUntil: addMs(tx.clock.now(), SUSPENSION_DAYS * DAY_MS) })
+    .where('id', '=', userId)
+    .execute();
+  announceAccountChange(tx, userId);
+}
+
+async function findDecision(
+  ctx: Context,
+  moderator: Resident,
+  id: string,
+): Promise<Decision | undefined> {
+  const row = await ctx.db
+    .selectFrom('decisions')
+    .select(['id', 'targetType', 'targetId', 'action', 'moderatorId', 'createdAt'])
+    .where((eb) => eb.and({ id, moderatorId: moderator.id }))
+    .executeTakeFirst();
+  return row && { ...row, createdAt: row.createdAt.toISOString() };
+}
+
+/** Settles all the open flags on an item, and records who did what. */
+export function decide(
+  ctx: Context,
+  moderator: Resident,
+  { id = randomUUID(), action, ...target }: NewDecision,
+): Promise<Decision> {
+  return transaction(ctx, async (tx) => {
+    const now = tx.clock.now();
+    const content = await readContent(tx, target);
+    const settled = await tx.db
+      .updateTable('flags')
+      .set({ status: action === 'dismiss' ? 'dismissed' : 'actioned', decidedAt: now })
+      .where((eb) => eb.and({ ...target, status: 'open' }))
+      .returning('evidenceId')
+      .execute();
+    if (settled.length === 0) {
+      const earlier = await findDecision(tx, moderator, id);
+      if (earlier) return earlier;
+      throw notFound('flagged item');
+    }
+
+    // The moderator saw the flagged copies, so a later edit is not covered by a dismissal.
+    const judged = await tx.db
+      .selectFrom('evidence')
+      .select(['authorId', 'revision'])
+      .where((eb) => eb('id', '=', eb.fn.any(eb.val(settled.map((flag) => flag.evidenceId)))))
+      .orderBy('createdAt', 'desc')
+      .executeTakeFirstOrThrow();
+    if (judged.authorId === moderator.id)
+      throw new Refusal('forbidden', 'Another moderator has to judge what you wrote.');
+
+    const decision = { id, ...target, action, moderatorId: moderator.id };
+    const isRecorded = await tx.db
+      .insertInto('decisions')
+      .values({ ...decision, ...judged, createdAt: now })
+      .onConflict((conflict) => conflict.doNothing())
+      .returning('id')
+      .executeTakeFirst();
+    if (!isRecorded) throw new Refusal('conflict', 'This id is already in use.');
+
+    if (content) {
+      const visibility = visibilityAfter(action, content.visibility);
+      if (visibility !== content.visibility)
+        await FLAGGABLE[target.targetType].setVisibility(tx, target.targetId, visibility);
+    }
+    if (action === 'suspend') await suspend(tx, judged.authorId);
+    return { ...decision, createdAt: now.toISOString() };
+  });
+}

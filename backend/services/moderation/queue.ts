@@ -1,0 +1,90 @@
+import { id as uuid, instant } from '@buurtbaken/schemas/common';
+import type { List, PageQuery } from '@buurtbaken/schemas/common';
+import type { FlaggedVersion, QueueItem, Target } from '@buurtbaken/schemas/moderation';
+import { sql } from 'kysely';
+import * as z from 'zod';
+import type { Context } from '../../core/context.ts';
+import { readCursor, toPage } from '../../core/paging.ts';
+import { presentPerson, selectPerson } from '../accounts/people.ts';
+import type { Resident } from '../accounts/viewer.ts';
+import { selectPhotos } from '../photos/attachments.ts';
+import { presentPhoto } from '../photos/links.ts';
+import { readContent } from './targets.ts';
+
+async function describe(ctx: Context, target: Target, firstFlaggedAt: Date): Promise<QueueItem> {
+  const flags = await ctx.db
+    .selectFrom('flags')
+    .select(['id', 'evidenceId', 'reason', 'createdAt'])
+    .select(selectPerson(ctx, 'flags.reporterId').as('reporter'))
+    .where((eb) => eb.and({ ...target, status: 'open' }))
+    .orderBy('createdAt')
+    .execute();
+  const copies = await ctx.db
+    .selectFrom('evidence')
+    .select(['id', 'title', 'text', 'revision'])
+    .select(selectPhotos('flag', 'evidence.id').as('photos'))
+    .select(selectPerson(ctx, 'evidence.authorId').as('author'))
+    .where(sql<boolean>`id = any(${flags.map(({ evidenceId }) => evidenceId)}::uuid[])`)
+    .orderBy('createdAt')
+    .execute();
+  const current = await readContent(ctx, target);
+
+  const versions = copies.map(({ id, title, text, photos }): FlaggedVersion => ({
+    id,
+    title,
+    text,
+    photos: photos.map((photo) => presentPhoto(ctx, photo)),
+    flags: flags
+      .filter(({ evidenceId }) => evidenceId === id)
+      .map((flag) => ({
+        id: flag.id,
+        reason: flag.reason,
+        reporter: presentPerson(ctx, flag.reporter),
+        createdAt: flag.createdAt.toISOString(),
+      })),
+  }));
+  return {
+    ...target,
+    author: presentPerson(ctx, copies[0]?.author ?? null),
+    state: current?.visibility ?? 'deleted',
+    editedSince:
+      current !== undefined && copies.every(({ revision }) => revision !== current.revision),
+    versions,
+    firstFlaggedAt: firstFlaggedAt.toISOString(),
+  };
+}
+
+/** What has waited longest comes first. A moderator's own content is left to the others. */
+export async function listQueue(
+  ctx: Context,
+  moderator: Resident,
+  { cursor, limit }: PageQuery,
+): Promise<List<QueueItem>> {
+  const last = readCursor(z.tuple([instant, uuid]), cursor);
+  const firstFlaggedAt = sql<Date>`min(flags.created_at)`;
+  const waiting = ctx.db
+    .selectFrom('flags')
+    .innerJoin('evidence', 'evidence.id', 'flags.evidenceId')
+    .select(['flags.targetType', 'flags.targetId', firstFlaggedAt.as('since')])
+    .where('status', '=', sql.lit('open'))
+    .where('evidence.authorId', 'is distinct from', moderator.id)
+    .groupBy(['flags.targetType', 'flags.targetId']);
+  const rest = last
+    ? waiting.having(
+        sql<boolean>`(${firstFlaggedAt}, flags.target_id) > (${new Date(last[0])}, ${last[1]})`,
+      )
+    : waiting;
+  const rows = await rest
+    .orderBy('since')
+    .orderBy('flags.targetId')
+    .limit(limit + 1)
+    .execute();
+
+  const { items, nextCursor } = toPage(
+    rows,
+    limit,
+    ({ since, targetId }) => [since, targetId],
+    ({ since, ...target }) => describe(ctx, target, since),
+  );
+  return { items: await Promise.all(items), nextCursor };
+}
