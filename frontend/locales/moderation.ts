@@ -1,6 +1,129 @@
 import { defineTexts } from './define-texts';
 
 export const moderation = defineTexts({
-  nl: { moderation: {} },
-  en: { moderation: {} },
+  nl: {
+    moderation: {
+      flag: 'Rapporteren',
+      flagTitle: {
+        report: 'Melding rapporteren',
+        help: 'Oproep rapporteren',
+        event: 'Evenement rapporteren',
+        message: 'Bericht rapporteren',
+      },
+      why: 'Wat is er mis?',
+      grounds: {
+        offensive: 'Beledigend of bedreigend',
+        misleading: 'Onwaar of misleidend',
+        privacy: 'Schendt iemands privacy',
+        spam: 'Spam of reclame',
+        other: 'Iets anders',
+      },
+      note: 'Toelichting',
+      noteHint: 'Alleen moderators zien dat dit van jou komt.',
+      sendFlag: 'Naar moderator sturen',
+      flagged: 'Bedankt. Een moderator kijkt ernaar.',
+      notice: {
+        under_review: {
+          title: 'Wordt beoordeeld',
+          text: 'Meerdere buren hebben dit gerapporteerd. Het is verborgen totdat een moderator ernaar heeft gekeken.',
+        },
+        hidden: { title: 'Verborgen door een moderator', text: 'Buren kunnen dit niet meer zien.' },
+      },
+      title: 'Moderatie',
+      empty: 'Er ligt niets te wachten op een beoordeling.',
+      targets: { report: 'Melding', help: 'Oproep', event: 'Evenement', message: 'Bericht' },
+      state: {
+        visible: 'Zichtbaar',
+        under_review: 'Wordt beoordeeld',
+        hidden: 'Verborgen',
+        deleted: 'Verwijderd',
+      },
+      flagCount: { one: '1 klacht', other: '%{count} klachten' },
+      editedSince:
+        'De schrijver heeft dit daarna bewerkt. Je ziet hoe het was toen het werd gerapporteerd.',
+      actions: { dismiss: 'Afwijzen', hide: 'Verbergen', suspend: '%{days} dagen schorsen' },
+      confirm: {
+        dismiss: {
+          title: 'Klachten afwijzen?',
+          text: 'Buren zien dit dan gewoon. Nieuwe klachten verbergen het alleen als het wordt bewerkt.',
+        },
+        hide: {
+          title: 'Dit verbergen?',
+          text: 'Buren zien het dan niet meer. De schrijver ziet dat het is verborgen.',
+        },
+        suspend: {
+          title: '%{name} %{days} dagen schorsen?',
+          text: 'Deze buur kan dan meelezen, maar niets plaatsen of chatten. Wat is gerapporteerd, wordt verborgen.',
+        },
+      },
+      done: {
+        dismiss: 'De klachten zijn afgewezen.',
+        hide: 'Het is verborgen.',
+        suspend: 'De schrijver is geschorst.',
+      },
+    },
+    fields: { choose_one: 'Maak een keuze.' },
+  },
+  en: {
+    moderation: {
+      flag: 'Flag',
+      flagTitle: {
+        report: 'Flag this report',
+        help: 'Flag this post',
+        event: 'Flag this event',
+        message: 'Report this message',
+      },
+      why: "What's wrong?",
+      grounds: {
+        offensive: 'Offensive or threatening',
+        misleading: 'False or misleading',
+        privacy: "Violates someone's privacy",
+        spam: 'Spam or advertising',
+        other: 'Something else',
+      },
+      note: 'Details',
+      noteHint: 'Only moderators see that this came from you.',
+      sendFlag: 'Send to a moderator',
+      flagged: 'Thank you. A moderator will take a look.',
+      notice: {
+        under_review: {
+          title: 'Under review',
+          text: "Several neighbours flagged this. It's hidden until a moderator has looked at it.",
+        },
+        hidden: { title: 'Hidden by a moderator', text: 'Neighbours can no longer see this.' },
+      },
+      title: 'Moderation',
+      empty: 'Nothing is waiting for review.',
+      targets: { report: 'Report', help: 'Help post', event: 'Event', message: 'Message' },
+      state: {
+        visible: 'Visible',
+        under_review: 'Under review',
+        hidden: 'Hidden',
+        deleted: 'Deleted',
+      },
+      flagCount: { one: '1 flag', other: '%{count} flags' },
+      editedSince: "The author has edited this since. You're seeing it as it was when flagged.",
+      actions: { dismiss: 'Dismiss', hide: 'Hide', suspend: 'Suspend for %{days} days' },
+      confirm: {
+        dismiss: {
+          title: 'Dismiss the flags?',
+          text: "Neighbours will see it as before. New flags won't hide it unless it's edited.",
+        },
+        hide: {
+          title: 'Hide this?',
+          text: "Neighbours will no longer see it. The author sees that it's been hidden.",
+        },
+        suspend: {
+          title: 'Suspend %{name} for %{days} days?',
+          text: "They'll be able to read, but not post or chat. The flagged item will be hidden.",
+        },
+      },
+      done: {
+        dismiss: 'The flags were dismissed.',
+        hide: "It's now hidden.",
+        suspend: 'The author is suspended.',
+      },
+    },
+    fields: { choose_one: 'Choose one.' },
+  },
 });

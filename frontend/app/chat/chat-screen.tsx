@@ -1,0 +1,68 @@
+import type { Conversation } from '@buurtbaken/schemas/chat';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { ChatActions } from '@/components/chat/chat-actions';
+import { Composer } from '@/components/chat/composer';
+import { ContextHeader } from '@/components/chat/context-header';
+import { MessageList } from '@/components/chat/message-list';
+import { UnblockButton } from '@/components/chat/unblock-button';
+import { Screen } from '@/components/frame/screen';
+import { Notice } from '@/components/ui/notice';
+import { QueryView } from '@/components/ui/query-view';
+import { Text } from '@/components/ui/text';
+import { useConversation } from '@/hooks/use-conversations';
+import { useIsChatConnected } from '@/hooks/use-messages';
+import { useT } from '@/hooks/use-t';
+import type { ScreenProps } from '@/lib/routes';
+
+function Footer({
+  conversation: { id, partner, blockedByMe },
+}: {
+  conversation: Conversation;
+}): ReactNode {
+  const t = useT();
+  if (!partner) return <Text className="text-center">{t('chat.partnerLeft')}</Text>;
+  if (!blockedByMe) return <Composer conversationId={id} />;
+  return (
+    <>
+      <Text className="text-center">{t('blocks.blocked', { name: partner.displayName })}</Text>
+      <UnblockButton person={partner} />
+    </>
+  );
+}
+
+function ReconnectingNotice(): ReactNode {
+  const t = useT();
+  if (useIsChatConnected()) return null;
+  return <Notice tone="warning" icon="refresh-cw" title={t('chat.reconnecting')} />;
+}
+
+export function ChatScreen({ route }: ScreenProps<'Chat'>): ReactNode {
+  const t = useT();
+  const query = useConversation(route.params.id);
+  const conversation = query.data;
+  if (!conversation) {
+    return (
+      <Screen title={t('chat.title')}>
+        <QueryView query={query}>{() => null}</QueryView>
+      </Screen>
+    );
+  }
+
+  const { id, partner, blockedByMe } = conversation;
+  return (
+    <Screen
+      key={id}
+      scroll={false}
+      title={partner?.displayName ?? t('common.formerResident')}
+      actions={partner && !blockedByMe && <ChatActions conversationId={id} partner={partner} />}
+      footer={<Footer conversation={conversation} />}
+    >
+      <View className="gap-2 px-3 pt-2">
+        <ContextHeader conversation={conversation} />
+        <ReconnectingNotice />
+      </View>
+      <MessageList conversation={conversation} />
+    </Screen>
+  );
+}

@@ -1,0 +1,83 @@
+import { newMessage } from '@buurtbaken/schemas/chat';
+import { fieldErrors } from '@buurtbaken/schemas/errors';
+import type { ReactNode } from 'react';
+import { TextInput, View, type TextInputKeyPressEvent } from 'react-native';
+import { ErrorLine, INPUT_CLASSES } from '@/components/ui/field-frame';
+import { IconButton } from '@/components/ui/icon-button';
+import { useT } from '@/hooks/use-t';
+import { useTheme } from '@/hooks/use-theme';
+import { useWriteGuard } from '@/hooks/use-write-guard';
+import { cn } from '@/lib/cn';
+import { fieldErrorText } from '@/lib/error-text';
+import { newId } from '@/lib/uuid';
+import { post } from '@/services/chat/outbox';
+import { useChatDrafts, useOutbox } from '@/store/chat';
+
+const IS_WEB = process.env.EXPO_OS === 'web';
+const CHARACTERS_PER_ROW = 32;
+const MAX_ROWS = 5;
+
+/** A phone grows the field by itself; a browser has to be told how many rows it needs. */
+function rowsFor(text: string): number | undefined {
+  if (!IS_WEB) return undefined;
+  const rows = text.split('\n').map((line) => Math.floor(line.length / CHARACTERS_PER_ROW) + 1);
+  return Math.min(
+    MAX_ROWS,
+    rows.reduce((sum, count) => sum + count),
+  );
+}
+
+export function Composer({ conversationId }: { conversationId: string }): ReactNode {
+  const t = useT();
+  const { colors } = useTheme();
+  const { canWrite, attempt } = useWriteGuard();
+  const draft = useChatDrafts((drafts) => drafts[conversationId] ?? '');
+  const setDraft = (text: string): void => useChatDrafts.setState({ [conversationId]: text });
+
+  const { data: message, error } = newMessage.safeParse({ conversationId, text: draft });
+  const problem = error && fieldErrors(error.issues).text;
+
+  function send(): void {
+    if (!message) return;
+    attempt(() => {
+      post(useOutbox, { ...message, id: newId() });
+      setDraft('');
+    });
+  }
+
+  // In a browser, Enter sends and Shift+Enter starts a new line.
+  function sendOnEnter(event: TextInputKeyPressEvent): void {
+    const key: { key: string; shiftKey?: boolean; isComposing?: boolean } = event.nativeEvent;
+    if (key.key !== 'Enter' || key.shiftKey || key.isComposing) return;
+    event.preventDefault();
+    send();
+  }
+
+  return (
+    <>
+      {problem && problem.code !== 'required' && <ErrorLine text={fieldErrorText(problem)} />}
+      <View className="flex-row items-end gap-2">
+        <TextInput
+          multiline
+          numberOfLines={rowsFor(draft)}
+          value={draft}
+          onChangeText={setDraft}
+          onKeyPress={IS_WEB ? sendOnEnter : undefined}
+          aria-label={t('chat.field')}
+          placeholder={t('chat.placeholder')}
+          placeholderTextColor={colors.muted}
+          maxFontSizeMultiplier={2}
+          className={cn(INPUT_CLASSES, 'max-h-36 flex-1')}
+        />
+        <IconButton
+          icon="send"
+          variant="primary"
+          label={t('chat.send')}
+          disabled={!message}
+          onPress={send}
+          className={cn('mb-0.5', !canWrite && 'opacity-50')}
+        />
+      </View>
+    </>
+  );
+}

@@ -1,0 +1,129 @@
+import { SUSPENSION_DAYS } from '@buurtbaken/schemas/limits';
+import type {
+  FlaggedVersion,
+  ModerationAction,
+  QueueItem,
+  TargetType,
+} from '@buurtbaken/schemas/moderation';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { CONTEXT_ICONS } from '@/components/chat/context-icons';
+import { PhotoGallery } from '@/components/photos/photo-gallery';
+import { Button } from '@/components/ui/button';
+import { Card } from '@/components/ui/card';
+import { Icon, type IconSource } from '@/components/ui/icon';
+import { IconTile } from '@/components/ui/icon-tile';
+import { Notice } from '@/components/ui/notice';
+import { PersonName } from '@/components/ui/person-name';
+import { Text } from '@/components/ui/text';
+import { useFormat } from '@/hooks/use-format';
+import { useDecide } from '@/hooks/use-moderation';
+import { useT } from '@/hooks/use-t';
+import { newId } from '@/lib/uuid';
+import { askConfirmation } from '@/store/confirmation';
+import { ModerationPill } from './moderation-pill';
+
+const TARGET_ICONS: Record<TargetType, IconSource> = {
+  ...CONTEXT_ICONS,
+  event: 'calendar',
+  message: 'message-circle',
+};
+
+function Version({
+  version: { title, text, photos, flags },
+}: {
+  version: FlaggedVersion;
+}): ReactNode {
+  const t = useT();
+  const format = useFormat();
+  return (
+    <View className="gap-3">
+      <View className="gap-1.5 rounded-xl bg-subtle p-3.5">
+        {title ? <Text variant="subheading">{title}</Text> : null}
+        {text ? (
+          <Text selectable tone="foreground">
+            {text}
+          </Text>
+        ) : null}
+        {photos.length > 0 && <PhotoGallery photos={photos} label={title ?? ''} />}
+      </View>
+      {flags.map(({ id, reason, reporter, createdAt }) => (
+        <View key={id} className="flex-row gap-2.5">
+          <View className="pt-0.5">
+            <Icon icon="flag" size={16} tone="danger" />
+          </View>
+          <View className="flex-1">
+            {reason ? (
+              <Text tone="foreground" className="text-sm">
+                {reason}
+              </Text>
+            ) : null}
+            <Text variant="meta">
+              {`${reporter?.displayName ?? t('common.formerResident')} · ${format.relative(createdAt)}`}
+            </Text>
+          </View>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+function Decisions({ item: { targetType, targetId, author } }: { item: QueueItem }): ReactNode {
+  const t = useT();
+  const decide = useDecide();
+  const days = SUSPENSION_DAYS;
+
+  async function act(action: ModerationAction): Promise<void> {
+    const isConfirmed = await askConfirmation({
+      title: t(`moderation.confirm.${action}.title`, { name: author?.displayName ?? '', days }),
+      message: t(`moderation.confirm.${action}.text`),
+      confirmLabel: t(`moderation.actions.${action}`, { days }),
+      destructive: action !== 'dismiss',
+    });
+    if (isConfirmed) decide.mutate({ id: newId(), targetType, targetId, action });
+  }
+
+  const buttonFor = (action: ModerationAction) => ({
+    label: t(`moderation.actions.${action}`, { days }),
+    loading: decide.isPending && decide.variables.action === action,
+    size: 'small' as const,
+    className: 'grow',
+    onPress: () => act(action),
+  });
+
+  return (
+    <View className="flex-row flex-wrap gap-2 border-t border-border pt-3">
+      <Button variant="outline" icon="check" {...buttonFor('dismiss')} />
+      <Button variant="secondary" icon="eye-off" {...buttonFor('hide')} />
+      {author && <Button variant="dangerSoft" icon="user-x" {...buttonFor('suspend')} />}
+    </View>
+  );
+}
+
+export function QueueCard({ item }: { item: QueueItem }): ReactNode {
+  const t = useT();
+  const count = item.versions.flatMap(({ flags }) => flags).length;
+  return (
+    <Card>
+      <View className="flex-row items-center gap-3">
+        <IconTile icon={TARGET_ICONS[item.targetType]} />
+        <View className="flex-1 gap-1">
+          {item.author || item.targetType !== 'event' ? (
+            <PersonName person={item.author} variant="subheading" />
+          ) : null}
+          <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
+            <ModerationPill state={item.state} />
+            <Text variant="meta">
+              {`${t(`moderation.targets.${item.targetType}`)} · ${t('moderation.flagCount', { count })}`}
+            </Text>
+          </View>
+        </View>
+      </View>
+      {item.versions.map((version) => (
+        <Version key={version.id} version={version} />
+      ))}
+      {item.editedSince && <Notice text={t('moderation.editedSince')} />}
+      <Decisions key={item.targetId} item={item} />
+    </Card>
+  );
+}
