@@ -1,0 +1,62 @@
+import { randomUUID } from 'node:crypto';
+import { expect, onTestFinished, test } from 'vitest';
+import { createStore } from 'zustand/vanilla';
+import { post, runOutbox } from '../../../frontend/services/chat/outbox.ts';
+import { socketTransport } from '../../../frontend/services/chat/transport.ts';
+import { useTestApp } from '../support/test-app.ts';
+import { chatPair, messagesAfter, textsOf } from './factories.ts';
+
+const app = useTestApp();
+const RECONNECTING = { reconnection: true, reconnectionDelay: 20 };
+
+/** Takes live messages while their positions follow on, and otherwise reads what it missed. */
+function follow(resident, socket, conversationId) {
+  const thread = [];
+  let turn = Promise.resolve();
+  const take = (message?) => {
+    turn = turn.then(async () => {
+      if (message?.position === thread.length + 1) thread.push(message);
+      else thread.push(...(await messagesAfter(resident, conversationId, thread.length)));
+    });
+  };
+  socket.on('message:new', take).on('connect', take);
+  return thread;
+}
+
+test('200 messages through the app’s outbox arrive once and in order, with both connections cut midway', async () => {
+  const { id: conversationId, anna, bram } = await chatPair(app);
+  const sending = await bram.connect(RECONNECTING);
+  const receiving = await anna.connect(RECONNECTING);
+  const thread = follow(anna, receiving, conversationId);
+  const texts = Array.from({ length: 200 }, (_, index) => `Bericht ${index + 1}`);
+
+  // A message is published before it is acknowledged, so this loses the acknowledgement of
+  // message 100, which has been stored.
+  const serverSide = app.ctx.sockets.of('/').sockets.get(sending.id);
+  serverSide.onAnyOutgoing((name, { position }) => {
+    if (name === 'message:new' && position === 100) serverSide.conn.close(true);
+  });
+  const cutReceiver = ({ position }) => position === 90 && receiving.io.engine.close();
+  receiving.on('message:new', cutReceiver);
+  const sent = [];
+  sending.onAnyOutgoing((_, { text }) => sent.push(text));
+
+  const outbox = createStore(() => ({ outgoing: [] }));
+  const acknowledged = [];
+  const refusals = [];
+  onTestFinished(
+    runOutbox(outbox, socketTransport(sending), {
+      onSent: (message) => acknowledged.push(message),
+      onRefused: (error) => refusals.push(error),
+    }),
+  );
+  for (const text of texts) post(outbox, { id: randomUUID(), conversationId, text });
+
+  await expect.poll(() => outbox.getState().outgoing.length, { timeout: 50_000 }).toBe(0);
+  expect(refusals).toEqual([]);
+  expect(sent.filter((text) => text === 'Bericht 100')).toHaveLength(2);
+  expect(textsOf(acknowledged)).toEqual(texts);
+  expect(await messagesAfter(anna, conversationId)).toEqual(acknowledged);
+  await expect.poll(() => textsOf(thread)).toEqual(texts);
+  expect(receiving.received('message:new').length).toBeLessThan(texts.length);
+});
