@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { ChatHeaderButton } from '@/components/chat/chat-header-button';
 import { IconButton } from '@/components/ui/icon-button';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useT } from '@/hooks/use-t';
@@ -9,6 +10,7 @@ export function HeaderButtons(): ReactNode {
   const navigation = useAppNavigation();
   return (
     <View className="flex-row">
+      <ChatHeaderButton />
       <IconButton
         icon="user"
         label={t('profile.title')}
