@@ -1,3 +1,6 @@
 import type { Feature } from '@/app/navigation/feature';
+import { lazyScreen } from '@/app/navigation/lazy-screen';
 
-export const game: Feature = {};
+export const game: Feature = {
+  tabs: { Game: lazyScreen(() => import('./game-screen').then((module) => module.GameScreen)) },
+};

@@ -1,0 +1,91 @@
+import type { Guess, Mark } from '@buurtbaken/schemas/game';
+import { GAME_MAX_GUESSES, GAME_WORD_LENGTH } from '@buurtbaken/schemas/limits';
+import { useEffect, useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withSequence,
+  withTiming,
+} from 'react-native-reanimated';
+import { useT } from '@/hooks/use-t';
+import { Tile } from './tile';
+
+const GAP = 6;
+const TILE_SIZE = { min: 32, max: 64 };
+const SHAKE_OFFSETS = [-10, 10, -8, 8, -4, 0];
+
+interface RowProps {
+  number: number;
+  word: string;
+  marks?: Mark[];
+  size: number;
+  /** The row shakes each time this rises. */
+  shakes: number;
+}
+
+function Row({ number, word, marks, size, shakes }: RowProps): ReactNode {
+  const t = useT();
+  const offset = useSharedValue(0);
+  const shaken = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
+  useEffect(() => {
+    if (shakes === 0) return;
+    offset.set(withSequence(...SHAKE_OFFSETS.map((to) => withTiming(to, { duration: 70 }))));
+  }, [shakes, offset]);
+
+  const spoken = [...word.toUpperCase()].map((letter, place) =>
+    marks?.[place] ? `${letter} ${t(`game.marks.${marks[place]}`)}` : letter,
+  );
+  return (
+    <Animated.View
+      accessible
+      role="img"
+      aria-label={t('game.row', { number, letters: spoken.join(', ') || t('game.emptyRow') })}
+      style={[{ flexDirection: 'row', gap: GAP }, shaken]}
+    >
+      {Array.from({ length: GAME_WORD_LENGTH }, (_, place) => (
+        <Tile key={place} letter={word.charAt(place)} mark={marks?.[place]} {...{ place, size }} />
+      ))}
+    </Animated.View>
+  );
+}
+
+interface BoardProps {
+  guesses: Guess[];
+  draft: string;
+  /** How often the row that is being typed has been refused. */
+  refusals: number;
+}
+
+const heightOf = (tileSize: number): number => (tileSize + GAP) * GAME_MAX_GUESSES - GAP;
+
+/** Takes the height that is left, and sizes its tiles to fit. */
+export function Board({ guesses, draft, refusals }: BoardProps): ReactNode {
+  const [height, setHeight] = useState(heightOf(TILE_SIZE.min));
+  const fitting = Math.floor((height + GAP) / GAME_MAX_GUESSES) - GAP;
+  const size = Math.min(TILE_SIZE.max, fitting);
+
+  return (
+    <View
+      className="flex-1"
+      style={{ minHeight: heightOf(TILE_SIZE.min) }}
+      onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
+    >
+      <View className="absolute inset-0 items-center justify-center" style={{ gap: GAP }}>
+        {Array.from({ length: GAME_MAX_GUESSES }, (_, index) => {
+          const isCurrent = index === guesses.length;
+          return (
+            <Row
+              key={index}
+              number={index + 1}
+              word={isCurrent ? draft : ''}
+              size={size}
+              shakes={isCurrent ? refusals : 0}
+              {...guesses[index]}
+            />
+          );
+        })}
+      </View>
+    </View>
+  );
+}
