@@ -16,8 +16,8 @@ test.each([
   expect(markGuess(guess, answer)).toEqual(marks);
 });
 
-test('a tile is correct exactly where the letters agree', () => {
-  fc.assert(
+test('a tile is correct exactly where the letters agree', async () => {
+  await fc.assert(
     fc.property(word, word, (guess, answer) => {
       expect(markGuess(guess, answer).map((mark) => mark === 'correct')).toEqual(
         [...guess].map((letter, place) => letter === answer[place]),
@@ -27,8 +27,8 @@ test('a tile is correct exactly where the letters agree', () => {
   );
 });
 
-test('a letter is coloured as often as both words hold it, from the left', () => {
-  fc.assert(
+test('a letter is coloured as often as both words hold it, from the left', async () => {
+  await fc.assert(
     fc.property(word, word, fc.constantFrom(...'abcd'), (guess, answer, letter) => {
       const marks = markGuess(guess, answer).filter((_, place) => guess[place] === letter);
       expect(marks.length - countOf('absent', marks)).toBe(
@@ -40,9 +40,9 @@ test('a letter is coloured as often as both words hold it, from the left', () =>
   );
 });
 
-test('a win scores 100 for each spare guess, plus what is left of five minutes', () => {
+test('a win scores 100 for each spare guess, plus what is left of five minutes', async () => {
   expect([winningScore(1, 0), winningScore(3, 100), winningScore(6, 301)]).toEqual([900, 600, 100]);
-  fc.assert(
+  await fc.assert(
     fc.property(fc.integer({ min: 1, max: 5 }), fc.nat(600), (guesses, seconds) => {
       const score = winningScore(guesses, seconds);
       expect(score - winningScore(guesses + 1, seconds)).toBe(100);

@@ -23,8 +23,8 @@ test.each([
   expect(readOne({ date }).publishedAt).toEqual(new Date('2026-07-14T08:00:00Z'));
 });
 
-test('any instant reads back from both date formats', () => {
-  fc.assert(
+test('any instant reads back from both date formats', async () => {
+  await fc.assert(
     fc.property(fc.integer({ min: 1e9, max: 4e9 }), (seconds) => {
       const date = new Date(seconds * 1000);
       expect([date.toUTCString(), date.toISOString()].map(readFeedDate)).toEqual([date, date]);
@@ -69,9 +69,9 @@ test.each([
   });
 });
 
-test('whatever an item holds, what comes out is a web link and one line of text', () => {
+test('whatever an item holds, what comes out is a web link and one line of text', async () => {
   const text = fc.string({ unit: 'binary' }).map((value) => `<![CDATA[${value}]]>`);
-  fc.assert(
+  await fc.assert(
     fc.property(text, text, (title, link) => {
       const { articles, leftOut } = read(rss([{ title, link }]));
       expect(articles.length + leftOut.length).toBe(1);
