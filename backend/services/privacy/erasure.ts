@@ -7,6 +7,7 @@ import type { Tables } from '../../core/tables/index.ts';
 import { signOutEverywhere } from '../accounts/sessions.ts';
 import { neighborhoodOf } from '../accounts/viewer.ts';
 import { releaseEventsOf } from '../events/erasure.ts';
+import { searchTextOf } from '../events/search.ts';
 import { removePhotos } from '../photos/removal.ts';
 
 /**
@@ -34,10 +35,33 @@ async function anonymize(
   }
 }
 
+/** An event may have been held at home, so its place and its pin become the neighbourhood's. */
+async function blurEventPlaces(tx: Context, userId: string): Promise<void> {
+  const series = await tx.db
+    .selectFrom('eventSeries')
+    .select(['id', 'title', 'description', 'lat', 'lng', 'province'])
+    .where('authorId', '=', userId)
+    .where('visibility', '<>', 'deleted')
+    .execute();
+  for (const event of series) {
+    const { name: place = event.province, center = { lat: 0, lng: 0 } } =
+      tx.region.locate(event) ?? {};
+    await tx.db
+      .updateTable('eventSeries')
+      .set({ place, ...center, hasPin: false, searchText: searchTextOf({ ...event, place }) })
+      .where('id', '=', event.id)
+      .execute();
+  }
+}
+
 /** What is not released from the user here goes with their row, by its foreign key. */
 async function erase(tx: Context, userId: string): Promise<void> {
   const { db } = tx;
-  await db.updateTable('reports').set({ approximate: true }).where('authorId', '=', userId).execute();
+  await db
+    .updateTable('reports')
+    .set({ approximate: true })
+    .where('authorId', '=', userId)
+    .execute();
   await anonymize(tx, 'reports', userId);
   await db
     .updateTable('helpPosts')
@@ -45,6 +69,7 @@ async function erase(tx: Context, userId: string): Promise<void> {
     .where((eb) => eb.and({ authorId: userId, status: 'open' }))
     .execute();
   await anonymize(tx, 'helpPosts', userId);
+  await blurEventPlaces(tx, userId);
   await releaseEventsOf(tx, userId);
   // Their flags still count against what they flagged, without their words.
   await db.updateTable('flags').set({ reason: '' }).where('reporterId', '=', userId).execute();

@@ -2,6 +2,8 @@ import { dayOf } from '@buurtbaken/schemas/time';
 
 export const ANSWER = 'tafel';
 export const MISSES = ['fiets', 'brood', 'water', 'prijs', 'molen', 'appel'];
+/** Good guesses that are not on the list of answers. */
+export const NEVER_ANSWERS = ['loopt', 'kopje'];
 
 export async function setAnswer(app) {
   await app.ctx.db
@@ -20,4 +22,11 @@ export async function play(app, player, { guesses = 1, seconds = 0 } = {}) {
     reply = await player.post('/game/guesses', { word });
   }
   return reply.body;
+}
+
+/** Learns today's word as anyone can, on a running server: by playing to the end. */
+export async function learnAnswer(rival) {
+  let game = await rival.post('/game/start');
+  while (game.word === null) game = await rival.post('/game/guesses', { word: NEVER_ANSWERS[0] });
+  return game.word;
 }

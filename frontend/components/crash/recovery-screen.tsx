@@ -3,8 +3,8 @@ import { Screen } from '@/components/frame/screen';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { useT } from '@/hooks/use-t';
+import { forgetOpeningLink } from '@/services/opening-link';
 import { queryClient } from '@/services/query-client';
-import { appLink } from '@/services/server-address';
 
 export function RecoveryScreen({ onRecovered }: { onRecovered(): void }): ReactNode {
   const t = useT();
@@ -12,9 +12,7 @@ export function RecoveryScreen({ onRecovered }: { onRecovered(): void }): ReactN
   /** Leaves behind the two things that would crash it again: cached data and the open link. */
   function restart(): void {
     queryClient.clear();
-    if (process.env.EXPO_OS === 'web') {
-      window.history.replaceState(null, '', new URL(appLink('')).pathname);
-    }
+    forgetOpeningLink();
     onRecovered();
   }
 

@@ -1,0 +1,59 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { shareAsync } from 'expo-sharing';
+import { openBrowserAsync } from 'expo-web-browser';
+import { fill, press, renderApp, resident, setOffline } from './support/app';
+
+const mockFiles = new Map();
+jest.mock('expo-web-browser', () => ({ openBrowserAsync: jest.fn(async () => ({})) }));
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => undefined) }));
+jest.mock('expo-file-system', () => ({
+  Paths: { cache: 'file:///cache' },
+  File: function File(folder, name) {
+    const uri = `${folder}/${name}`;
+    return { uri, write: async (text) => void mockFiles.set(uri, text) };
+  },
+}));
+
+test('an article opens in the in-app browser, and Zeeland has the coverage banner', async () => {
+  await renderApp(await resident({ email: 'resident@example.test' }), 'news');
+  await press(/Nieuwe fietsbrug/, 'link');
+  expect(openBrowserAsync).toHaveBeenCalledWith('https://example.org/#0');
+
+  await press('Province: Flevoland');
+  await press('Zeeland', 'radio');
+  expect(await screen.findByText('No news yet for your area.')).toBeOnTheScreen();
+  expect(screen.getByText('News for this province is still being expanded.')).toBeOnTheScreen();
+});
+
+test('acceptance check 12: feedback outlasts a failed send, and is then confirmed', async () => {
+  const anna = await resident();
+  await renderApp(anna, 'feedback');
+  await fill('Your feedback', 'Fijne app');
+  await setOffline(true);
+  await press('Send');
+  await screen.findByText("You're offline; try again when connected.");
+  await setOffline(false);
+  await press('Send');
+
+  expect(await screen.findByText('Thanks for your feedback')).toBeOnTheScreen();
+  expect((await anna.get('/me/data')).feedback).toMatchObject([{ text: 'Fijne app' }]);
+});
+
+test('my data goes to the share sheet as a file', async () => {
+  const anna = await resident();
+  await renderApp(anna, 'my-data');
+  await press('Download my data');
+  await waitFor(() => expect(shareAsync).toHaveBeenCalled());
+  const [uri] = shareAsync.mock.calls[0];
+  expect(JSON.parse(mockFiles.get(uri)).account.email).toBe(anna.email);
+});
+
+test('someone who signs in during the fourteen days can let the deletion stand', async () => {
+  const anna = await resident();
+  await anna.post('/deletion-requests');
+  const back = await resident({ email: anna.email });
+  await renderApp(back);
+  await press('Delete anyway and sign out');
+  expect(await screen.findByLabelText('E-mail address')).toBeOnTheScreen();
+  expect((await resident({ email: anna.email })).deletionRequestedAt).not.toBeNull();
+});
