@@ -1,5 +1,7 @@
 import { registerRootComponent } from 'expo';
 import './global.css';
 import { App } from '@/app/app';
+import { startCrashReports } from '@/services/crash-reports';
 
+startCrashReports(process.env.EXPO_PUBLIC_SENTRY_DSN);
 registerRootComponent(App);

@@ -3,6 +3,8 @@ import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { CrashBoundary } from '@/components/crash/crash-boundary';
+import { DeletionOffer } from '@/components/privacy/deletion-offer';
 import { FeedbackLayer } from '@/components/ui/feedback-layer';
 import { watchConnection } from '@/services/connectivity';
 import { loadFonts } from '@/services/fonts';
@@ -21,6 +23,7 @@ const OnboardingScreen = lazyScreen<object>(() =>
 function Stage(): ReactNode {
   const user = useSession((session) => session.user);
   if (!user) return <WelcomeScreen />;
+  if (user.deletionRequestedAt) return <DeletionOffer requestedAt={user.deletionRequestedAt} />;
   return isResident(user) ? <Navigator /> : <OnboardingScreen />;
 }
 
@@ -37,7 +40,7 @@ export function App(): ReactNode {
     <SafeAreaProvider initialMetrics={initialWindowMetrics}>
       <QueryClientProvider client={queryClient}>
         <View role="main" className="flex-1 bg-background">
-          {isReady && <Stage />}
+          <CrashBoundary>{isReady && <Stage />}</CrashBoundary>
           <FeedbackLayer />
         </View>
         <StatusBar style="auto" />

@@ -67,6 +67,7 @@ export function FeedbackScreen({ navigation }: ScreenProps<'Feedback'>): ReactNo
           label={t('feedback.screenshot')}
           hint={t('feedback.screenshotHint')}
           max={1}
+          camera={false}
           value={screenshots}
           onChange={setScreenshots}
           onPendingChange={setIsUploading}
