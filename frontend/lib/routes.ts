@@ -24,7 +24,7 @@ export type StackParams = {
   EventDetail: ById;
   NewEvent: { copyOf?: string } | undefined;
   EditEvent: ById;
-  MyEvents: undefined;
+  MyEvents: { view?: string } | undefined;
   Subscription: undefined;
 
   NewHelpPost: undefined;

@@ -3,6 +3,7 @@ import { alerts } from './alerts';
 import { chat } from './chat';
 import { common } from './common';
 import { errors } from './errors';
+import { eventOrganizing } from './event-organizing';
 import { events } from './events';
 import { feedback } from './feedback';
 import { game } from './game';
@@ -24,6 +25,7 @@ export const LOCALE_FILES = [
   chat,
   common,
   errors,
+  eventOrganizing,
   events,
   feedback,
   game,

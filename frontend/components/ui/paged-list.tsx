@@ -1,6 +1,6 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import { useCallback, useEffect, useRef, useState, type ReactNode } from 'react';
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import { useCallback, useEffect, useRef, useState, type ReactNode, type Ref } from 'react';
 import { View } from 'react-native';
 import { useT } from '@/hooks/use-t';
 import { Button } from './button';
@@ -22,6 +22,7 @@ interface PagedListProps<Item> extends Omit<
   FlashListProps<Item>,
   'data' | 'renderItem' | 'keyExtractor'
 > {
+  ref?: Ref<FlashListRef<Item>>;
   query: ListQuery;
   items: readonly Item[];
   keyOf(item: Item): string;

@@ -1,0 +1,81 @@
+import { useEffect, useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { lazyScreen } from '@/app/navigation/lazy-screen';
+import { CalendarSheet } from '@/components/events/discover/calendar-sheet';
+import { DateChips } from '@/components/events/discover/date-chips';
+import { RefineChips } from '@/components/events/discover/refine-chips';
+import { ResultList } from '@/components/events/discover/result-list';
+import { ResultMap } from '@/components/events/discover/result-map';
+import { ScopeBar } from '@/components/events/discover/scope-bar';
+import { ViewSwitch } from '@/components/events/discover/view-switch';
+import { TabScreen } from '@/components/frame/tab-header';
+import { Fab } from '@/components/ui/fab';
+import { useAppNavigation } from '@/hooks/use-app-navigation';
+import { useEventFilters } from '@/hooks/use-event-filters';
+import { useMe } from '@/hooks/use-me';
+import { useT } from '@/hooks/use-t';
+import { useWideLayout } from '@/hooks/use-wide-layout';
+
+const MonthCalendar = lazyScreen(() =>
+  import('@/components/events/discover/month-calendar').then((file) => file.MonthCalendar),
+);
+
+export function EventsScreen(): ReactNode {
+  const t = useT();
+  const navigation = useAppNavigation();
+  const { municipality, province } = useMe().neighborhood;
+  const isWide = useWideLayout();
+  const { typed, applied } = useEventFilters();
+  const [prefersMap, setPrefersMap] = useState(false);
+  const [isPickingDates, setIsPickingDates] = useState(false);
+  const showsMap = prefersMap && !isWide;
+
+  useEffect(() => {
+    // Fetched ahead for offline use. After a failure, opening the calendar tries again.
+    MonthCalendar.preload?.().catch(() => undefined);
+  }, []);
+
+  const floating = (
+    <>
+      {!isWide && (
+        <ViewSwitch to={showsMap ? 'list' : 'map'} onPress={() => setPrefersMap(!showsMap)} />
+      )}
+      <Fab label={t('events.form.newTitle')} onPress={() => navigation.navigate('NewEvent')} />
+    </>
+  );
+
+  return (
+    <View className="flex-1 flex-row">
+      <View className={isWide ? 'w-[520px] border-r border-border' : 'flex-1'}>
+        <TabScreen
+          title={t('tabs.Events')}
+          place={
+            typed.filters.scope === 'local' ? municipality : t('events.province', { province })
+          }
+        >
+          <ScopeBar {...typed} />
+          <DateChips {...typed} onOpenCalendar={() => setIsPickingDates(true)} />
+          {showsMap ? (
+            <>
+              <RefineChips {...typed} />
+              <ResultMap filters={applied.filters}>{floating}</ResultMap>
+            </>
+          ) : (
+            <>
+              <ResultList {...applied} />
+              {floating}
+            </>
+          )}
+        </TabScreen>
+      </View>
+      {isWide && <ResultMap filters={applied.filters} />}
+      {isPickingDates && (
+        <CalendarSheet
+          {...applied}
+          MonthCalendar={MonthCalendar}
+          onClose={() => setIsPickingDates(false)}
+        />
+      )}
+    </View>
+  );
+}

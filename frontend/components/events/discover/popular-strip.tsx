@@ -1,0 +1,71 @@
+import type { PopularEvent } from '@buurtbaken/schemas/events';
+import type { ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import { CARD_CLASSES, Section } from '@/components/ui/card';
+import { Icon } from '@/components/ui/icon';
+import { Tap } from '@/components/ui/tap';
+import { Text } from '@/components/ui/text';
+import { useAppNavigation } from '@/hooks/use-app-navigation';
+import { useEventWording } from '@/hooks/use-event-wording';
+import { usePopularEvents } from '@/hooks/use-events';
+import { useNow } from '@/hooks/use-now';
+import { useT } from '@/hooks/use-t';
+import { useWideLayout } from '@/hooks/use-wide-layout';
+import { cn } from '@/lib/cn';
+import { stillToCome } from '@/lib/events/status';
+import { CATEGORY_LOOKS } from '../category-looks';
+import { EventCover } from '../event-cover';
+
+function PopularCard({ event }: { event: PopularEvent }): ReactNode {
+  const t = useT();
+  const wording = useEventWording();
+  const navigation = useAppNavigation();
+  return (
+    <Tap
+      onPress={() => navigation.navigate('EventDetail', { id: event.id })}
+      className={cn(CARD_CLASSES, 'w-56 overflow-hidden')}
+    >
+      <EventCover event={event} className="h-24" />
+      <View className="gap-0.5 px-3 py-2">
+        <Text
+          variant="meta"
+          tone={CATEGORY_LOOKS[event.category].tone}
+          numberOfLines={1}
+          className="font-bold"
+        >
+          {wording.when(event)}
+        </Text>
+        <Text variant="label" numberOfLines={1} className="font-bold">
+          {event.title}
+        </Text>
+      </View>
+      <View className="absolute left-2 top-2 flex-row items-center gap-1 rounded-full bg-card px-2 py-0.5">
+        <Icon icon="users" size={12} />
+        <Text variant="meta" tone="foreground">
+          {t('events.popular.neighbors', { count: event.neighborCount })}
+        </Text>
+      </View>
+    </Tap>
+  );
+}
+
+export function PopularStrip(): ReactNode {
+  const t = useT();
+  const isWide = useWideLayout();
+  const events = stillToCome(usePopularEvents().data?.items ?? [], useNow());
+  if (events.length === 0) return null;
+  return (
+    <Section title={t('events.popular.title')}>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={isWide}
+        className="-mx-3"
+        contentContainerClassName="gap-2.5 px-3"
+      >
+        {events.map((event) => (
+          <PopularCard key={event.id} event={event} />
+        ))}
+      </ScrollView>
+    </Section>
+  );
+}

@@ -1,0 +1,143 @@
+import { lastRepeatDay } from '@buurtbaken/schemas/event-rules';
+import { repeatInterval } from '@buurtbaken/schemas/events';
+import { addDays, dayOf, type Day } from '@buurtbaken/schemas/time';
+import { useState, type ReactNode } from 'react';
+import { useController } from 'react-hook-form';
+import { View } from 'react-native';
+import { Chip, ChipRow } from '@/components/ui/chip';
+import { DateField, TimeField } from '@/components/ui/date-time-field';
+import { ErrorLine, FieldFrame } from '@/components/ui/field-frame';
+import { Text } from '@/components/ui/text';
+import { useFormat } from '@/hooks/use-format';
+import { useNow } from '@/hooks/use-now';
+import { useT } from '@/hooks/use-t';
+import { isComplete, movedEnd, type WallClock } from '@/lib/events/form';
+import { FormSection, type SectionProps } from './form-section';
+
+const SUGGESTED_SERIES_DAYS = 12 * 7;
+
+interface ClockFieldsProps {
+  name: 'start' | 'end';
+  value: WallClock;
+  onChange(value: WallClock): void;
+  min: Day;
+  error?: string;
+  isDayFixed?: boolean;
+}
+
+function ClockFields({
+  name,
+  value,
+  onChange,
+  min,
+  error,
+  isDayFixed,
+}: ClockFieldsProps): ReactNode {
+  const t = useT();
+  const format = useFormat();
+  const dayLabel = t(`events.form.${name}Day`);
+  return (
+    <View className="gap-1.5">
+      <View className="flex-row flex-wrap gap-2.5">
+        <View className="min-w-[144px] flex-[4]">
+          {isDayFixed ? (
+            <FieldFrame label={dayLabel}>
+              <View className="min-h-12 justify-center rounded-xl bg-subtle px-3">
+                <Text>{format.date(value.day)}</Text>
+              </View>
+            </FieldFrame>
+          ) : (
+            <DateField
+              label={dayLabel}
+              min={min}
+              value={value.day}
+              onChange={(day) => onChange({ ...value, day })}
+            />
+          )}
+        </View>
+        <TimeField
+          label={t(`events.form.${name}Time`)}
+          value={value.time}
+          onChange={(time) => onChange({ ...value, time })}
+          className="min-w-[104px] flex-[3]"
+        />
+      </View>
+      {error ? (
+        <ErrorLine text={isComplete(value) ? error : t('events.form.incompleteMoment')} />
+      ) : null}
+    </View>
+  );
+}
+
+export function WhenSection({
+  control,
+  isSavedSeries,
+}: SectionProps & { isSavedSeries: boolean }): ReactNode {
+  const t = useT();
+  const today = dayOf(useNow());
+  const start = useController({ control, name: 'startsAt' });
+  const end = useController({ control, name: 'endsAt' });
+  const every = useController({ control, name: 'repeat.every' });
+  const until = useController({ control, name: 'repeat.until' });
+  // A browser empties a date or time while it is typed; the end follows the last whole start.
+  const [wholeStart, setWholeStart] = useState(start.field.value);
+
+  function changeStart(next: WallClock): void {
+    start.field.onChange(next);
+    if (!isComplete(next)) return;
+    end.field.onChange(movedEnd(end.field.value, wholeStart, next));
+    setWholeStart(next);
+  }
+
+  function changeInterval(interval: typeof every.field.value): void {
+    every.field.onChange(interval);
+    if (interval !== 'never' && until.field.value === '')
+      until.field.onChange(addDays(wholeStart.day, SUGGESTED_SERIES_DAYS));
+  }
+
+  return (
+    <FormSection title={t('events.form.when')}>
+      <ClockFields
+        name="start"
+        min={wholeStart.day < today ? wholeStart.day : today}
+        isDayFixed={isSavedSeries}
+        value={start.field.value}
+        onChange={changeStart}
+        error={start.fieldState.error?.message}
+      />
+      <ClockFields
+        name="end"
+        min={wholeStart.day}
+        value={end.field.value}
+        onChange={end.field.onChange}
+        error={end.fieldState.error?.message}
+      />
+      {!isSavedSeries && (
+        <FieldFrame label={t('events.form.repeat')}>
+          <ChipRow wrap label={t('events.form.repeat')}>
+            {(['never', ...repeatInterval.options] as const).map((interval) => (
+              <Chip
+                key={interval}
+                role="radio"
+                label={t(`events.every.${interval}`)}
+                selected={interval === every.field.value}
+                onPress={() => changeInterval(interval)}
+              />
+            ))}
+          </ChipRow>
+        </FieldFrame>
+      )}
+      {every.field.value !== 'never' && (
+        <DateField
+          label={t('events.form.until')}
+          hint={t('events.form.untilHint')}
+          min={wholeStart.day}
+          max={lastRepeatDay(wholeStart.day)}
+          value={until.field.value}
+          onChange={until.field.onChange}
+          error={until.fieldState.error?.message}
+        />
+      )}
+    </FormSection>
+  );
+}

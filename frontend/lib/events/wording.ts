@@ -1,0 +1,66 @@
+import { daysOfEvent, type DayRange } from '@buurtbaken/schemas/event-rules';
+import type { EventSummary } from '@buurtbaken/schemas/events';
+import { addDays, DAY_MS, dayOf, type Day } from '@buurtbaken/schemas/time';
+import type { Format } from '@/lib/format';
+import type { Translate } from '@/lib/i18n';
+
+type Timed = Pick<EventSummary, 'startsAt' | 'endsAt' | 'allDay'>;
+
+/** Further off than this, a date without its year could be mistaken. */
+const YEAR_AFTER_DAYS = 300;
+
+export interface EventWording {
+  /** "Sat 5 Jun · 19:00 – 21:00", "Fri 4 Jun – Sun 6 Jun" */
+  when(event: Timed): string;
+  /** The same in full, as a line of dates and a line of times. */
+  whenInFull(event: Timed): { dates: string; times: string };
+  /** "until 02:00" on its last day, and "until 6 Jun" before that. */
+  until(event: Timed, day: Day): string;
+  /** "5 Jun", "4 Jun – 6 Jun" */
+  range(range: DayRange): string;
+}
+
+export const capitalize = (text: string): string => text.charAt(0).toUpperCase() + text.slice(1);
+
+/** A party that runs past midnight is one evening to its guests, not two days. */
+function lastsDays(event: Timed): boolean {
+  const { from, to } = daysOfEvent(event);
+  const isShort = Date.parse(event.endsAt) - Date.parse(event.startsAt) <= DAY_MS / 2;
+  return from !== to && !isShort;
+}
+
+export function createEventWording(t: Translate, format: Format, now: Date): EventWording {
+  const today = dayOf(now);
+  const isFar = (day: Day): boolean =>
+    day > addDays(today, YEAR_AFTER_DAYS) || day < addDays(today, -YEAR_AFTER_DAYS);
+  const year = (day: Day): string => (isFar(day) ? ` ${day.slice(0, 4)}` : '');
+  const short = (day: Day): string => format.date(day) + year(day);
+  const long = (day: Day): string => format.date(day, 'long') + year(day);
+  const hours = ({ startsAt, endsAt, allDay }: Timed): string =>
+    allDay ? t('events.allDay') : `${format.time(startsAt)}–${format.time(endsAt)}`;
+
+  return {
+    when(event) {
+      const { from, to } = daysOfEvent(event);
+      if (lastsDays(event)) return capitalize(`${short(from)} – ${short(to)}`);
+      return capitalize(`${format.day(from)}${year(from)} · ${hours(event)}`);
+    },
+    whenInFull(event) {
+      const { from, to } = daysOfEvent(event);
+      if (!lastsDays(event)) return { dates: capitalize(long(from)), times: hours(event) };
+      const [start, end] = [format.dateTime(event.startsAt), format.dateTime(event.endsAt)];
+      return {
+        dates: capitalize(t('events.dayRange', { from: long(from), to: long(to) })),
+        times: event.allDay ? t('events.allDay') : t('events.timeRange', { start, end }),
+      };
+    },
+    until(event, day) {
+      const { to } = daysOfEvent(event);
+      return to === day && !event.allDay
+        ? t('events.untilTime', { time: format.time(event.endsAt) })
+        : t('events.untilDay', { day: format.date(to, 'plain') + year(to) });
+    },
+    range: ({ from, to }) =>
+      [...new Set([from, to])].map((day) => format.date(day, 'plain')).join(' – '),
+  };
+}
