@@ -7,7 +7,7 @@ import { IconTile } from '@/components/ui/icon-tile';
 import { Avatar, PersonName } from '@/components/ui/person-name';
 import { Text } from '@/components/ui/text';
 import { useT } from '@/hooks/use-t';
-import { openInAppBrowser } from '@/services/browser';
+import { openOutside } from '@/services/outside-apps';
 
 function Organizer({ event: { source, organizer } }: { event: EventDetail }): ReactNode {
   const t = useT();
@@ -26,7 +26,7 @@ function Organizer({ event: { source, organizer } }: { event: EventDetail }): Re
           icon="external-link"
           tone="primary"
           label={t('events.detail.website')}
-          onPress={() => openInAppBrowser(website)}
+          onPress={() => openOutside(website)}
         />
       ) : null}
     </View>
