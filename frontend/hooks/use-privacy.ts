@@ -16,7 +16,7 @@ export function useDownloadMyData(): UseMutationResult<void, Error, void> {
         mimeType: 'application/json',
       });
     },
-    onError: showError,
+    onError: (error) => showError(error),
   });
 }
 
@@ -30,6 +30,6 @@ export function useRequestDeletion(
       await endSession();
       onRequested(request);
     },
-    onError: showError,
+    onError: (error) => showError(error),
   });
 }

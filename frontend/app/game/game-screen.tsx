@@ -27,7 +27,7 @@ export function GameScreen(): ReactNode {
           { value: 'leaderboard', label: t('game.leaderboard.title'), icon: 'award' },
         ]}
         value={view}
-        onChange={setView}
+        onChange={(next) => setView(next)}
         className="mx-3 mb-1 mt-2"
       />
       {view === 'leaderboard' ? (
