@@ -9,7 +9,10 @@ import type { Viewer } from './accounts/viewer.ts';
  */
 
 /** What belongs in the viewer's lists and counts: not hidden, deleted or from someone blocked. */
-export function isListedFor(viewer: Viewer, table: string): RawBuilder<SqlBool> {
+export function isListedFor(
+  viewer: Pick<Viewer, 'blockedIds'>,
+  table: string,
+): RawBuilder<SqlBool> {
   const isVisible = sql<SqlBool>`${sql.ref(`${table}.visibility`)} = 'visible'`;
   if (viewer.blockedIds.length === 0) return isVisible;
   // The author is null once erased.
