@@ -1,24 +1,26 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef } from 'react';
+import { translate } from '@/lib/i18n';
 import { askConfirmation } from '@/store/confirmation';
-import { useT } from './use-t';
+
+/** Resolves to whether the user is willing to lose what they typed. */
+export function askToDiscard(): Promise<boolean> {
+  return askConfirmation({
+    title: translate('common.discardTitle'),
+    message: translate('common.discardMessage'),
+    confirmLabel: translate('common.discard'),
+    cancelLabel: translate('common.keepEditing'),
+    destructive: true,
+  });
+}
 
 /** Asks before unsaved input is left. Call the returned function before leaving after a save. */
 export function useLeaveGuard(hasUnsavedInput: boolean): () => void {
-  const t = useT();
   const navigation = useNavigation();
   const isSaved = useRef(false);
 
   usePreventRemove(hasUnsavedInput, async ({ data }) => {
-    const mayLeave =
-      isSaved.current ||
-      (await askConfirmation({
-        title: t('common.discardTitle'),
-        message: t('common.discardMessage'),
-        confirmLabel: t('common.discard'),
-        cancelLabel: t('common.keepEditing'),
-        destructive: true,
-      }));
+    const mayLeave = isSaved.current || (await askToDiscard());
     if (mayLeave) navigation.dispatch(data.action);
   });
 

@@ -1,4 +1,4 @@
-import { distanceMeters, type Point } from '@buurtbaken/schemas/geo';
+import { approximatePoint, distanceMeters, type Point } from '@buurtbaken/schemas/geo';
 import { VISIBLE_RADIUS_METERS } from '@buurtbaken/schemas/limits';
 import type { Neighborhood } from '@buurtbaken/schemas/neighborhoods';
 import { photo } from '@buurtbaken/schemas/photos';
@@ -50,8 +50,9 @@ export function valuesOf(report: Report): ReportFormValues {
   };
 }
 
+/** An exact spot that is to be approximate never leaves the device. */
 export function requestOf(values: ReportFormValues): NewReport {
-  return newReport.parse(values);
+  return newReport.parse({ ...values, ...(values.approximate && approximatePoint(values)) });
 }
 
 export function isWorthKeeping({ title, description, photos }: ReportFormValues): boolean {

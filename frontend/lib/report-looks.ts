@@ -7,7 +7,7 @@ import DoorOpen from 'lucide-react-native/icons/door-open';
 import Eye from 'lucide-react-native/icons/eye';
 import Flame from 'lucide-react-native/icons/flame';
 import Info from 'lucide-react-native/icons/info';
-import PawPrint from 'lucide-react-native/icons/paw-print';
+import Search from 'lucide-react-native/icons/search';
 import Volume2 from 'lucide-react-native/icons/volume-2';
 import { REPORT_CATEGORY_TONES, type Tone } from './theme';
 
@@ -22,7 +22,7 @@ const PICTOGRAMS: Record<ReportCategory, LucideIcon> = {
   nuisance: Volume2,
   burglary: DoorOpen,
   traffic: CarFront,
-  lost_found: PawPrint,
+  lost_found: Search,
   other: Info,
 };
 

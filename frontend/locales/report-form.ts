@@ -22,7 +22,7 @@ export const reportForm = defineTexts({
       where: 'Waar is het?',
       approximate: 'Plek bij benadering',
       approximateHint:
-        'De pin verschuift naar een raster van zo’n 100 m. De precieze plek wordt nooit bewaard.',
+        'De pin verschuift naar een raster van zo’n 100\u00a0m. De precieze plek wordt nooit bewaard.',
       similarTitle: 'Is dit al gemeld?',
       similarHint: 'Tik op ‘Ook gezien’ als het om hetzelfde gaat. Zelf melden kan altijd.',
       when: 'Wanneer gebeurde het?',
@@ -40,6 +40,8 @@ export const reportForm = defineTexts({
       notYours: 'Alleen de melder kan een melding bewerken.',
     },
     fields: {
+      photo_unknown: 'Een foto is verlopen. Haal hem weg en voeg hem opnieuw toe.',
+      too_many_updates: 'Een melding kan hooguit %{limit} updates hebben.',
       in_future: 'Kies een moment dat al is geweest.',
     },
   },
@@ -63,7 +65,8 @@ export const reportForm = defineTexts({
       calledHint: 'Neighbours see this as your word.',
       where: 'Where is it?',
       approximate: 'Approximate location',
-      approximateHint: 'The pin moves to a grid of about 100 m. The exact spot is never stored.',
+      approximateHint:
+        'The pin moves to a grid of about 100\u00a0m. The exact spot is never stored.',
       similarTitle: 'Has this been reported already?',
       similarHint: "Tap 'Seen too' if it's the same thing. You can still post your own.",
       when: 'When did it happen?',
@@ -81,6 +84,8 @@ export const reportForm = defineTexts({
       notYours: 'Only the author can edit a report.',
     },
     fields: {
+      photo_unknown: 'A photo has expired. Remove it and add it again.',
+      too_many_updates: 'A report can have at most %{limit} updates.',
       in_future: 'Choose a time that has already passed.',
     },
   },

@@ -31,10 +31,11 @@ export const reports = defineTexts({
     report: {
       title: 'Melding',
       seenToo: 'Ook gezien',
-      seenDone: 'Je hebt dit ook gezien',
+      seenDone: 'Ook gezien, bevestigd',
+      seenAlready: 'Je hebt dit al bevestigd.',
       seenNone: 'Nog niemand heeft dit bevestigd',
       seenThanks: 'Bedankt. Je hoort het als er nieuws is.',
-      messageAuthor: 'Bericht aan melder',
+      messageAuthor: 'Stuur bericht',
       happened: 'Gebeurd: %{when}',
       fromHome: '%{distance} van huis',
       approximate: 'Plek bij benadering',
@@ -101,7 +102,8 @@ export const reports = defineTexts({
     report: {
       title: 'Report',
       seenToo: 'Seen too',
-      seenDone: 'You saw this too',
+      seenDone: 'Seen too, confirmed',
+      seenAlready: "You've already confirmed this.",
       seenNone: 'Nobody has confirmed this yet',
       seenThanks: "Thanks. You'll hear when there's news.",
       messageAuthor: 'Message author',

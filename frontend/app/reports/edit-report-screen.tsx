@@ -10,7 +10,7 @@ import { useLeaveGuard } from '@/hooks/use-leave-guard';
 import { useReport } from '@/hooks/use-reports';
 import { useSchemaForm } from '@/hooks/use-schema-form';
 import { useT } from '@/hooks/use-t';
-import { reportForm, valuesOf } from '@/lib/report-form';
+import { reportForm, requestOf, valuesOf } from '@/lib/report-form';
 import type { ScreenProps } from '@/lib/routes';
 import { editReport } from '@/services/report-actions';
 import { showToast } from '@/store/toast';
@@ -22,7 +22,7 @@ function EditReportForm({ report }: { report: Report }): ReactNode {
     schema: reportForm,
     defaultValues: valuesOf(report),
     async onSubmit(values) {
-      await editReport(report.id, reportChange.parse(values));
+      await editReport(report.id, reportChange.parse(requestOf(values)));
       showToast(t('reportForm.saved'));
       allowLeave();
       navigation.popTo('ReportDetail', { id: report.id });

@@ -48,16 +48,15 @@ export function MapScreen(): ReactNode {
       >
         <ReportsMap query={query} reports={reports} isBesideList={showsList} />
       </View>
-      <View
-        pointerEvents="box-none"
-        className={cn(
-          'absolute bottom-6 right-20 flex-row flex-wrap gap-2',
-          isWide ? 'left-[436px]' : 'left-3',
-        )}
-      >
-        <RangeToggle className={FLOATING} />
-        {!isWide && <ViewToggle />}
-      </View>
+      {!isWide && (
+        <View
+          pointerEvents="box-none"
+          className="absolute bottom-6 left-3 right-20 flex-row flex-wrap gap-2"
+        >
+          <ViewToggle />
+          {!showsList && <RangeToggle className={FLOATING} />}
+        </View>
+      )}
       <Fab label={t('reports.add')} onPress={() => navigation.navigate('NewReport')} />
     </View>
   );

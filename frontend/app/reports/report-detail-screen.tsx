@@ -1,7 +1,11 @@
 import { isEmergencyCategory } from '@buurtbaken/schemas/report-categories';
 import type { Report } from '@buurtbaken/schemas/reports';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { MessageButton } from '@/components/chat/message-button';
 import { Screen } from '@/components/frame/screen';
+import { FlagButton } from '@/components/moderation/flag-button';
+import { ModerationNotice } from '@/components/moderation/moderation-notice';
 import { PhotoGallery } from '@/components/photos/photo-gallery';
 import { AuthorActions } from '@/components/reports/author-actions';
 import { EmergencyStrip } from '@/components/reports/emergency';
@@ -20,7 +24,8 @@ function ReportContent({ report }: { report: Report }): ReactNode {
   const t = useT();
   return (
     <>
-      {report.photos.length > 0 && <PhotoGallery photos={report.photos} label={report.title} />}
+      <ModerationNotice state={report.moderation} />
+      <PhotoGallery photos={report.photos} label={report.title} />
       <ReportStory report={report} />
       {isEmergencyCategory(report.category) && (
         <EmergencyStrip
@@ -31,7 +36,25 @@ function ReportContent({ report }: { report: Report }): ReactNode {
       {report.isMine && <AuthorActions report={report} />}
       <ReportPlace report={report} />
       <ReportTimeline entries={report.timeline} />
+      {!report.isMine && <FlagButton targetType="report" targetId={report.id} />}
     </>
+  );
+}
+
+function ReportFooter({ report }: { report: Report }): ReactNode {
+  const t = useT();
+  return (
+    <View className="flex-row flex-wrap gap-2">
+      <SeenTooButton report={report} className="max-w-full grow" />
+      {report.author && !report.isMine && (
+        <MessageButton
+          contextType="report"
+          contextId={report.id}
+          label={t('report.messageAuthor')}
+          className="grow self-start px-3"
+        />
+      )}
+    </View>
   );
 }
 
@@ -51,7 +74,7 @@ export function ReportDetailScreen({ route }: ScreenProps<'ReportDetail'>): Reac
           />
         )
       }
-      footer={report && <SeenTooButton key={report.id} report={report} />}
+      footer={report && <ReportFooter key={report.id} report={report} />}
     >
       <QueryView query={query}>{(loaded) => <ReportContent report={loaded} />}</QueryView>
     </Screen>

@@ -5,11 +5,11 @@ import * as z from 'zod';
 import { Field } from '@/components/ui/field';
 import { SubmitButton } from '@/components/ui/form';
 import { Sheet } from '@/components/ui/sheet';
+import { askToDiscard } from '@/hooks/use-leave-guard';
 import { useSchemaForm } from '@/hooks/use-schema-form';
 import { useT } from '@/hooks/use-t';
 import { newId } from '@/lib/uuid';
 import { postUpdate, resolveReport } from '@/services/report-actions';
-import { askConfirmation } from '@/store/confirmation';
 import { showToast } from '@/store/toast';
 
 export type FollowUp = 'update' | 'resolution';
@@ -42,15 +42,7 @@ export function FollowUpSheet({ type, reportId, onClose }: FollowUpSheetProps): 
   const typed = useWatch({ control: form.control, name: 'text' });
 
   async function close(): Promise<void> {
-    const mayClose =
-      typed.trim() === '' ||
-      (await askConfirmation({
-        title: t('common.discardTitle'),
-        confirmLabel: t('common.discard'),
-        cancelLabel: t('common.keepEditing'),
-        destructive: true,
-      }));
-    if (mayClose) onClose();
+    if (typed.trim() === '' || (await askToDiscard())) onClose();
   }
 
   return (

@@ -5,6 +5,7 @@ import {
   type ReportSummary,
 } from '@buurtbaken/schemas/reports';
 import type { ReactNode } from 'react';
+import { ModerationPill } from '@/components/moderation/moderation-pill';
 import { ListCard } from '@/components/ui/list-card';
 import { Pill } from '@/components/ui/pill';
 import { useFormat } from '@/hooks/use-format';
@@ -36,9 +37,13 @@ export function ReportCard({ pin, row, from, onOpen }: ReportCardProps): ReactNo
       thumbnailUrl={row?.thumbnailUrl}
       pills={
         <>
-          <StatusPill pin={pin} />
+          {row && row.moderation !== 'visible' ? (
+            <ModerationPill state={row.moderation} />
+          ) : (
+            <StatusPill pin={pin} />
+          )}
           {row && row.seenCount > 0 && (
-            <Pill icon="eye" label={t('reports.seenShort', { count: row.seenCount })} />
+            <Pill icon="users" label={t('reports.seenShort', { count: row.seenCount })} />
           )}
         </>
       }

@@ -53,7 +53,7 @@ export function ReportStory({ report }: { report: Report }): ReactNode {
         <Fact icon="clock" text={t('report.happened', { when: format.dateTime(happenedAt) })} />
       )}
       <Fact
-        icon="eye"
+        icon="users"
         text={seenCount > 0 ? t('reports.seenBy', { count: seenCount }) : t('report.seenNone')}
       />
       <View className="flex-row items-center gap-3 border-t border-border pt-3">

@@ -2,6 +2,7 @@ import { nearestFirst } from '@buurtbaken/schemas/report-rules';
 import type { ReportPins } from '@buurtbaken/schemas/reports';
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { PagedList } from '@/components/ui/paged-list';
 import { Segmented } from '@/components/ui/segmented';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
@@ -12,7 +13,7 @@ import { useReportMap } from '@/store/report-map';
 import { CappedNotice } from './capped-notice';
 import { NoReports } from './no-reports';
 import { batchAround, PinCard } from './report-card';
-import { CategoryFilter } from './report-filters';
+import { CategoryFilter, RangeToggle } from './report-filters';
 
 interface ReportsListProps {
   query: UseQueryResult<ReportPins>;
@@ -41,17 +42,19 @@ export function ReportsList({ query, reports }: ReportsListProps): ReactNode {
         <>
           <CappedNotice pins={query.data} />
           <CategoryFilter as="tiles" reports={reports} className="-mx-3" />
-          {pins.length > 1 && (
+          <View className="flex-row flex-wrap gap-2">
+            <RangeToggle className="grow" />
             <Segmented
+              className="grow"
               label={t('reports.order.label')}
               options={[
-                { value: 'newest', label: t('reports.order.newest'), icon: 'clock' },
-                { value: 'nearest', label: t('reports.order.nearest'), icon: 'home' },
+                { value: 'newest', label: t('reports.order.newest') },
+                { value: 'nearest', label: t('reports.order.nearest') },
               ]}
               value={order}
               onChange={(chosen) => useReportMap.setState({ order: chosen })}
             />
-          )}
+          </View>
         </>
       }
     />

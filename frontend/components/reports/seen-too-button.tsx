@@ -8,6 +8,7 @@ import { ErrorLine } from '@/components/ui/field-frame';
 import { useT } from '@/hooks/use-t';
 import { useWriteGuard } from '@/hooks/use-write-guard';
 import { ApiError } from '@/lib/api-error';
+import { cn } from '@/lib/cn';
 import { errorText } from '@/lib/error-text';
 import { confirmReport } from '@/services/report-actions';
 import { showToast } from '@/store/toast';
@@ -15,10 +16,11 @@ import { showToast } from '@/store/toast';
 interface SeenTooButtonProps {
   report: ReportSummary;
   onConfirmed?(): void;
+  className?: string;
 }
 
 /** Everyone gets the button. Whoever may not use it is told why. */
-export function SeenTooButton({ report, onConfirmed }: SeenTooButtonProps): ReactNode {
+export function SeenTooButton({ report, onConfirmed, className }: SeenTooButtonProps): ReactNode {
   const t = useT();
   const { canWrite, attempt } = useWriteGuard();
   const confirmation = useMutation({
@@ -35,15 +37,21 @@ export function SeenTooButton({ report, onConfirmed }: SeenTooButtonProps): Reac
   });
   const isDone = report.seenByMe;
 
+  function press(): void {
+    if (isDone) showToast(t('report.seenAlready'));
+    else if (!confirmation.isPending) attempt(confirmation.mutate);
+  }
+
   return (
-    <View className="gap-2">
+    <View className={cn('gap-2', className)}>
       <Button
-        label={t(isDone ? 'report.seenDone' : 'report.seenToo')}
+        label={t('report.seenToo')}
+        aria-label={t(isDone ? 'report.seenDone' : 'report.seenToo')}
         icon={isDone ? 'check' : 'eye'}
         variant={isDone || report.isMine ? 'secondary' : 'primary'}
         dimmed={!isDone && (!canWrite || report.status !== 'active')}
-        aria-disabled={isDone}
-        onPress={() => isDone || confirmation.isPending || attempt(confirmation.mutate)}
+        className="px-3"
+        onPress={press}
       />
       {confirmation.error && <ErrorLine text={errorText(confirmation.error)} />}
     </View>

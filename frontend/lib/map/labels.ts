@@ -97,6 +97,7 @@ const LABELS: Label[] = [
   {
     id: 'towns',
     'source-layer': 'places',
+    maxzoom: 15,
     filter: ['==', ['get', 'kind'], 'locality'],
     layout: {
       'text-size': ['interpolate', ['linear'], ['zoom'], 6, 12, 13, 17],

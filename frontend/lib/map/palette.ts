@@ -2,18 +2,18 @@ import { DARK, LIGHT, type Flavor } from '@protomaps/basemaps';
 
 export type MapScheme = 'light' | 'dark';
 
-/** The ground is kept pale and cool, so that the only strong colours on the map are the pins. */
+/** The ground is kept pale, so that the only strong colours on the map are the pins. */
 export const MAP_PALETTES = {
   light: {
-    land: '#F3F4F1',
-    campus: '#ECEDE9',
-    green: '#D5EBD0',
-    wood: '#C5E3C3',
+    land: '#F4F2ED',
+    campus: '#EDE9E1',
+    green: '#CFEAC4',
+    wood: '#BCE0B6',
     sand: '#F3EDD7',
-    water: '#B9DCF4',
-    building: '#CDD2D6',
+    water: '#A9D6F5',
+    building: '#D6CFC3',
     street: '#FFFFFF',
-    streetEdge: '#D9DDE1',
+    streetEdge: '#DAD5CB',
     highway: '#FDEFC8',
     highwayEdge: '#E8D19A',
     rail: '#A9B2BE',
@@ -32,9 +32,9 @@ export const MAP_PALETTES = {
     green: '#17322F',
     wood: '#153630',
     sand: '#2A2C33',
-    water: '#0C3050',
-    building: '#33405A',
-    street: '#35435E',
+    water: '#0E3A61',
+    building: '#2C3952',
+    street: '#42526F',
     streetEdge: '#141C2E',
     highway: '#566180',
     highwayEdge: '#141C2E',

@@ -1,6 +1,6 @@
 import type { Bounds, Point } from '@buurtbaken/schemas/geo';
 
-export const ZOOM = { min: 5.5, neighborhood: 14, street: 16, max: 19 } as const;
+export const ZOOM = { min: 5.5, neighborhood: 13.6, street: 16, max: 19 } as const;
 
 /** Where the map is told to look. */
 export type MapTarget = { center: Point; zoom: number } | { bounds: Bounds };
