@@ -19,7 +19,7 @@ const config = { access: 'resident' } as const;
 const signedLink = z.object({ id, signature: z.string() });
 const produces = ['text/calendar'];
 
-function sendCalendar(reply: FastifyReply, text: string): FastifyReply {
+export function sendCalendar(reply: FastifyReply, text: string): FastifyReply {
   return reply
     .type('text/calendar; charset=utf-8')
     .header('content-disposition', 'inline; filename="buurtbaken.ics"')

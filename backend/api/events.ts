@@ -8,6 +8,7 @@ import { editEvent } from '../services/events/editing.ts';
 import { getQuota } from '../services/events/quota.ts';
 import { eventCalendarRoutes } from './event-calendars.ts';
 import { eventDiscoveryRoutes } from './event-discovery.ts';
+import { eventPageRoutes } from './event-page.ts';
 import { readerOf } from './event-reader.ts';
 import type { Routes } from './route.ts';
 
@@ -25,6 +26,7 @@ const ACTIONS = [
 export const eventRoutes: Routes = (api, ctx) => {
   eventDiscoveryRoutes(api, ctx);
   eventCalendarRoutes(api, ctx);
+  eventPageRoutes(api, ctx);
 
   api.get(
     '/events/quota',

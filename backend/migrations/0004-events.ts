@@ -24,6 +24,7 @@ export const events: readonly string[] = [
     repeat_until date,
     repeat_from date,
     source_id text,
+    source_uid text,
     source_name text,
     source_url text,
     created_at timestamptz not null,

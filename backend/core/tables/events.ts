@@ -34,6 +34,7 @@ export interface EventSeriesTable extends EventArea {
   repeatUntil: Day | null;
   /** Set for an imported event. */
   sourceId: string | null;
+  sourceUid: string | null;
   sourceName: string | null;
   sourceUrl: string | null;
   createdAt: Date;

@@ -78,6 +78,10 @@ export function whereUpcoming(ctx: Context): RawBuilder<SqlBool> {
   return sql`(e.state = 'scheduled' and e.ends_at > ${ctx.clock.now()})`;
 }
 
+export function isCalledOff({ state }: EventRow): boolean {
+  return state === 'cancelled' || state === 'skipped';
+}
+
 export function refuseIfClosed(ctx: Context, event: EventRow): void {
   if (!isUpcoming(ctx, event) || event.visibility !== 'visible') {
     throw new Refusal('event_closed', 'This event is over, cancelled or hidden.');

@@ -14,7 +14,7 @@ export type Placement = Pick<EventRow, 'municipalityId' | 'province' | 'lat' | '
 /** By the pin, or without one by the organiser's neighbourhood: never by their home. */
 export function placeEvent(
   ctx: Context,
-  organizer: Resident,
+  organizer: Pick<Resident, 'neighborhood'>,
   { lat, lng }: EventChange,
 ): Placement {
   const pin = typeof lat === 'number' && typeof lng === 'number' ? { lat, lng } : undefined;

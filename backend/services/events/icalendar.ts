@@ -1,13 +1,13 @@
 import { dayOf } from '@buurtbaken/schemas/time';
 import { ICalCalendar, ICalCalendarMethod, ICalEventStatus } from 'ical-generator';
 import type { ICalCalendarData, ICalEventData } from 'ical-generator';
+import { isCalledOff } from './access.ts';
 import type { EventRow } from './access.ts';
 import { shareLink } from './detail.ts';
 
 function toCalendarEvent(origin: string, event: EventRow): ICalEventData {
   // Times go out in UTC, which every calendar app reads alike. Whole days are Amsterdam's.
   const written = (instant: Date): Date => (event.allDay ? new Date(dayOf(instant)) : instant);
-  const isOff = event.state === 'cancelled' || event.state === 'skipped';
   return {
     id: `${event.id}@buurtbaken`,
     sequence: event.revision,
@@ -22,7 +22,7 @@ function toCalendarEvent(origin: string, event: EventRow): ICalEventData {
       ...(event.hasPin && { geo: { lat: event.lat, lon: event.lng } }),
     },
     url: shareLink(origin, event),
-    status: isOff ? ICalEventStatus.CANCELLED : ICalEventStatus.CONFIRMED,
+    status: isCalledOff(event) ? ICalEventStatus.CANCELLED : ICalEventStatus.CONFIRMED,
   };
 }
 
