@@ -2,9 +2,9 @@
 <html lang="%LANG_ISO_CODE%">
   <head>
     <meta charset="utf-8" />
-    <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover" />
+    <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content" />
     <meta name="color-scheme" content="light dark" />
-    <link rel="icon" href="data:," />
+    <meta name="description" content="Weet wat er speelt in je buurt. Meldingen, evenementen en hulp van je buren." />
     <title>%WEB_TITLE%</title>
     <style>
       html,
@@ -20,14 +20,39 @@
       #root {
         display: flex;
       }
-      #root :focus-visible,
-      [aria-modal] :focus-visible {
+      body :focus-visible {
         outline: 2px solid hsl(var(--primary));
         outline-offset: 1px;
+      }
+      body :is(input, textarea):focus-visible {
+        outline-offset: -1px;
+      }
+      body [aria-invalid='true']:focus-visible {
+        outline-color: hsl(var(--danger));
+      }
+      /* Painted while the script loads, and replaced by the app. */
+      #shell {
+        margin: auto;
+        text-align: center;
+        font: 800 1.5rem system-ui, sans-serif;
+        color: hsl(var(--foreground));
+      }
+      #shell svg {
+        display: block;
+        margin: 0 auto 0.5rem;
+        fill: hsl(var(--primary));
       }
     </style>
   </head>
   <body>
-    <div id="root"></div>
+    <div id="root">
+      <div id="shell">
+        <svg viewBox="-47 -35 94 94" width="72" height="72" aria-hidden="true">
+          <path fill-rule="evenodd" d="M0 58C-12 42-35 23-35 0a35 35 0 0 1 70 0C35 23 12 42 0 58zM0-19l18 16v19H5V4H-5v12h-13V-3z" />
+        </svg>
+        Buurtbaken
+        <noscript><p>Zet JavaScript aan. Turn on JavaScript.</p></noscript>
+      </div>
+    </div>
   </body>
 </html>

@@ -1,0 +1,68 @@
+import {
+  notificationSettings,
+  type NotificationSettings,
+  type NotificationSettingsChange,
+} from '@buurtbaken/schemas/alerts';
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { TimeField } from '@/components/ui/date-time-field';
+import { ErrorLine } from '@/components/ui/field-frame';
+import { RowGroup, SwitchRow } from '@/components/ui/rows';
+import { useT } from '@/hooks/use-t';
+
+type Hours = NonNullable<NotificationSettings['quietHours']>;
+
+const NIGHT: Hours = { from: '22:00', until: '07:00' };
+
+function HoursFields({ hours, onChange }: { hours: Hours; onChange(hours: Hours): void }): ReactNode {
+  const t = useT();
+  // Held here only while it cannot be saved.
+  const [invalid, setInvalid] = useState<Hours | null>(null);
+  const shown = invalid ?? hours;
+
+  function edit(change: Partial<Hours>): void {
+    const next = { ...shown, ...change };
+    const { success } = notificationSettings.shape.quietHours.safeParse(next);
+    setInvalid(success ? null : next);
+    if (success) onChange(next);
+  }
+
+  return (
+    <View className="gap-2 py-3">
+      <View className="flex-row gap-3">
+        <TimeField label={t('notifications.from')} value={shown.from} onChange={(from) => edit({ from })} className="flex-1" />
+        <TimeField label={t('notifications.until')} value={shown.until} onChange={(until) => edit({ until })} className="flex-1" />
+      </View>
+      {invalid && <ErrorLine text={t('notifications.twoTimes')} />}
+    </View>
+  );
+}
+
+interface QuietHoursProps {
+  settings: NotificationSettings;
+  onChange(change: NotificationSettingsChange): void;
+}
+
+export function QuietHours({ settings: { quietHours, fireBreaksThrough }, onChange }: QuietHoursProps): ReactNode {
+  const t = useT();
+  return (
+    <RowGroup>
+      <SwitchRow
+        icon="moon"
+        tone="violet"
+        label={t('notifications.quietHours')}
+        hint={t('notifications.quietHint')}
+        value={quietHours !== null}
+        onChange={(isOn) => onChange({ quietHours: isOn ? NIGHT : null })}
+      />
+      {quietHours && <HoursFields hours={quietHours} onChange={(hours) => onChange({ quietHours: hours })} />}
+      {quietHours && (
+        <SwitchRow
+          label={t('notifications.fireBreaksThrough')}
+          value={fireBreaksThrough}
+          onChange={(isOn) => onChange({ fireBreaksThrough: isOn })}
+        />
+      )}
+    </RowGroup>
+  );
+}

@@ -1,0 +1,21 @@
+import type { Alert } from '@buurtbaken/schemas/alerts';
+import type { PushMessage } from '@/services/push-service';
+import type { Translate } from './i18n';
+
+export const reportPath = (id: string): string => `reports/${id}`;
+
+export function alertPath({ reportId, eventId }: Alert): string {
+  return reportId ? reportPath(reportId) : `events/${eventId}`;
+}
+
+/** What kind of news it is: a new report's category, or what happened to the post. */
+export function alertKind({ type, category }: Alert, t: Translate): string {
+  return type === 'report_new' && category ? t(`categories.${category}.name`) : t(`alerts.types.${type}`);
+}
+
+/** Its id is the post's path, so that newer news replaces it and removing the post takes it back. */
+export function alertMessage(alert: Alert, t: Translate): PushMessage {
+  const path = alertPath(alert);
+  const title = [alertKind(alert, t), alert.place].filter(Boolean).join(' · ');
+  return { id: path, path, title, body: [alert.title, alert.text].filter(Boolean).join(': ') };
+}

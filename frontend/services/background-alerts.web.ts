@@ -1,0 +1,4 @@
+/** A browser runs nothing for a closed page. */
+export function scheduleAlertChecks(): Promise<void> {
+  return Promise.resolve();
+}
