@@ -13,17 +13,23 @@ const linkHosts = server.protocol === 'https:' ? [server.hostname] : [];
 const REASONS = {
   nl: {
     NSCameraUsageDescription: 'Met de camera maak je een foto bij je melding of evenement.',
-    NSLocationWhenInUseUsageDescription: 'Met je locatie vinden we je buurt en zet je een melding op de juiste plek.',
+    NSLocationWhenInUseUsageDescription:
+      'Met je locatie vinden we je buurt en zet je een melding op de juiste plek.',
     NSPhotoLibraryUsageDescription: 'Zo kies je een foto bij je melding, evenement of feedback.',
   },
   en: {
     NSCameraUsageDescription: 'The camera lets you take a photo for your report or event.',
-    NSLocationWhenInUseUsageDescription: 'Your location finds your neighbourhood and puts a report in the right place.',
-    NSPhotoLibraryUsageDescription: 'This lets you choose a photo for your report, event or feedback.',
+    NSLocationWhenInUseUsageDescription:
+      'Your location finds your neighbourhood and puts a report in the right place.',
+    NSPhotoLibraryUsageDescription:
+      'This lets you choose a photo for your report, event or feedback.',
   },
 };
 
-const camera = { cameraPermission: REASONS.nl.NSCameraUsageDescription, microphonePermission: false };
+const camera = {
+  cameraPermission: REASONS.nl.NSCameraUsageDescription,
+  microphonePermission: false,
+};
 
 const config: ExpoConfig = {
   name: 'Buurtbaken',
@@ -48,9 +54,11 @@ const config: ExpoConfig = {
       monochromeImage: './assets/adaptive-icon.png',
       backgroundColor: BLUE,
     },
-    blockedPermissions: ['READ_EXTERNAL_STORAGE', 'WRITE_EXTERNAL_STORAGE', 'SYSTEM_ALERT_WINDOW'].map(
-      (name) => `android.permission.${name}`,
-    ),
+    blockedPermissions: [
+      'READ_EXTERNAL_STORAGE',
+      'WRITE_EXTERNAL_STORAGE',
+      'SYSTEM_ALERT_WINDOW',
+    ].map((name) => `android.permission.${name}`),
     intentFilters: linkHosts.map((host) => ({
       action: 'VIEW',
       autoVerify: true,
@@ -65,7 +73,10 @@ const config: ExpoConfig = {
     'expo-background-task',
     'expo-web-browser',
     ['expo-camera', { ...camera, recordAudioAndroid: false, barcodeScannerEnabled: false }],
-    ['expo-image-picker', { ...camera, photosPermission: REASONS.nl.NSPhotoLibraryUsageDescription }],
+    [
+      'expo-image-picker',
+      { ...camera, photosPermission: REASONS.nl.NSPhotoLibraryUsageDescription },
+    ],
     ['expo-localization', { supportedLocales: Object.keys(REASONS) }],
     [
       'expo-location',
@@ -76,11 +87,19 @@ const config: ExpoConfig = {
         motionUsagePermission: false,
       },
     ],
-    ['expo-notifications', { icon: './assets/notification-icon.png', color: BLUE, enableRemoteNotifications: false }],
+    [
+      'expo-notifications',
+      { icon: './assets/notification-icon.png', color: BLUE, enableRemoteNotifications: false },
+    ],
     ['expo-secure-store', { faceIDPermission: false }],
     [
       'expo-splash-screen',
-      { image: './assets/splash.png', imageWidth: 112, backgroundColor: PAGE.light, dark: { backgroundColor: PAGE.dark } },
+      {
+        image: './assets/splash.png',
+        imageWidth: 112,
+        backgroundColor: PAGE.light,
+        dark: { backgroundColor: PAGE.dark },
+      },
     ],
   ],
   experiments: { baseUrl: '/app', reactCompiler: true },

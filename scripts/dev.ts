@@ -8,12 +8,16 @@ const serverUrl = process.env.EXPO_PUBLIC_SERVER_URL ?? `http://127.0.0.1:${PORT
 // Expo is reachable from the network only when the server is.
 const reach = process.env.HOST ? '--lan' : '--localhost';
 
-const server = spawn(process.execPath, ['--watch', '--watch-preserve-output', 'backend/cli/main.ts', 'start'], {
-  cwd: ROOT,
-  // The keyboard is Expo's.
-  stdio: ['ignore', 'inherit', 'inherit'],
-  env: { CORS_ORIGINS: expoOrigins.join(), ...process.env, PORT },
-});
+const server = spawn(
+  process.execPath,
+  ['--watch', '--watch-preserve-output', 'backend/cli/main.ts', 'start'],
+  {
+    cwd: ROOT,
+    // The keyboard is Expo's.
+    stdio: ['ignore', 'inherit', 'inherit'],
+    env: { CORS_ORIGINS: expoOrigins.join(), ...process.env, PORT },
+  },
+);
 const expo = spawnExpo(['start', '--port', EXPO_PORT, reach, ...process.argv.slice(2)], {
   EXPO_PUBLIC_SERVER_URL: serverUrl,
 });

@@ -19,9 +19,15 @@ const ICONS: { name: string; side: number; share: number; corner?: number }[] = 
 ];
 
 for (const { name, side, share, corner } of ICONS) {
-  const ground = corner === undefined ? '' : `<rect width="100" height="100" rx="${corner}" fill="${BLUE}"/>`;
+  const ground =
+    corner === undefined ? '' : `<rect width="100" height="100" rx="${corner}" fill="${BLUE}"/>`;
   const [margin, size] = [50 * (1 - share), 100 * share];
-  const mark = beacon.replace('<svg', `<svg x="${margin}" y="${margin}" width="${size}" height="${size}"`);
+  const mark = beacon.replace(
+    '<svg',
+    `<svg x="${margin}" y="${margin}" width="${size}" height="${size}"`,
+  );
   const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="${side}" height="${side}" viewBox="0 0 100 100" color="#fff">${ground}${mark}</svg>`;
-  await sharp(Buffer.from(svg)).png({ palette: true }).toFile(path.join(assets, `${name}.png`));
+  await sharp(Buffer.from(svg))
+    .png({ palette: true })
+    .toFile(path.join(assets, `${name}.png`));
 }

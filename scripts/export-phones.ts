@@ -13,12 +13,21 @@ const hasHermes = !(process.platform === 'linux' && process.arch === 'arm64');
 // One after the other, since two exports at once break NativeWind's cache.
 for (const platform of platforms) {
   const folder = mkdtempSync(path.join(tmpdir(), 'buurtbaken-export-'));
-  await runExpo(['export', '--platform', platform, '--output-dir', folder, ...(hasHermes ? [] : ['--no-bytecode'])]);
+  await runExpo([
+    'export',
+    '--platform',
+    platform,
+    '--output-dir',
+    folder,
+    ...(hasHermes ? [] : ['--no-bytecode']),
+  ]);
   const bundles = globSync(path.join(folder, '_expo/static/js/**/*.{hbc,js}'));
   const megabytes = bundles.reduce((sum, file) => sum + statSync(file).size, 0) / 1e6;
   rmSync(folder, { recursive: true });
 
-  console.log(`${platform}: ${megabytes.toFixed(2)} MB of ${hasHermes ? 'Hermes bytecode' : 'script'}`);
+  console.log(
+    `${platform}: ${megabytes.toFixed(2)} MB of ${hasHermes ? 'Hermes bytecode' : 'script'}`,
+  );
   if (platform === 'android' && megabytes > MAX_ANDROID_MEGABYTES) {
     console.error(`That is over the budget of ${MAX_ANDROID_MEGABYTES} MB.`);
     process.exitCode = 1;

@@ -42,6 +42,8 @@ export async function markAlertsRead(ids?: string[]): Promise<void> {
 /** For a post that was opened from its notification. */
 export async function markAlertsReadFor(path: string): Promise<void> {
   const { items } = await api.get('/alerts', alertInbox);
-  const ids = items.filter((alert) => !alert.isRead && alertPath(alert) === path).map(({ id }) => id);
+  const ids = items
+    .filter((alert) => !alert.isRead && alertPath(alert) === path)
+    .map(({ id }) => id);
   if (ids.length > 0) await markAlertsRead(ids);
 }

@@ -3,7 +3,13 @@ import {
   type NotificationSettings,
   type NotificationSettingsChange,
 } from '@buurtbaken/schemas/alerts';
-import { useMutation, useMutationState, useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
+import {
+  useMutation,
+  useMutationState,
+  useQuery,
+  useQueryClient,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 import { api } from '@/services/api';
 import { pushService } from '@/services/push';
 import type { PushPermission } from '@/services/push-service';
@@ -30,7 +36,8 @@ export function useNotificationSettings(): SettingsQuery & {
   const { mutate } = useMutation({
     mutationKey: queryKey,
     scope: { id: PATH },
-    mutationFn: (change: NotificationSettingsChange) => api.patch(PATH, notificationSettings, change),
+    mutationFn: (change: NotificationSettingsChange) =>
+      api.patch(PATH, notificationSettings, change),
     onMutate: () => queryClient.cancelQueries({ queryKey }),
     onSuccess: (saved) => queryClient.setQueryData(queryKey, saved),
     onError: showError,

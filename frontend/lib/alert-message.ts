@@ -10,7 +10,9 @@ export function alertPath({ reportId, eventId }: Alert): string {
 
 /** What kind of news it is: a new report's category, or what happened to the post. */
 export function alertKind({ type, category }: Alert, t: Translate): string {
-  return type === 'report_new' && category ? t(`categories.${category}.name`) : t(`alerts.types.${type}`);
+  return type === 'report_new' && category
+    ? t(`categories.${category}.name`)
+    : t(`alerts.types.${type}`);
 }
 
 /** Its id is the post's path, so that newer news replaces it and removing the post takes it back. */

@@ -8,7 +8,15 @@ export const account = defineTexts({
       myPosts: 'Door mij geplaatst',
       editName: 'Naam wijzigen',
       badge: 'Je badge',
-      badges: { star: 'Ster', heart: 'Hart', shield: 'Schild', sun: 'Zon', anchor: 'Anker', feather: 'Veer', none: 'Geen badge' },
+      badges: {
+        star: 'Ster',
+        heart: 'Hart',
+        shield: 'Schild',
+        sun: 'Zon',
+        anchor: 'Anker',
+        feather: 'Veer',
+        none: 'Geen badge',
+      },
       moderation: 'Moderatie',
       subscription: 'Abonnement',
       changeHome: 'Buurt wijzigen',
@@ -22,14 +30,22 @@ export const account = defineTexts({
       signOut: 'Uitloggen',
       signOutEverywhere: 'Uitloggen op alle apparaten',
       signOutEverywhereTitle: 'Overal uitloggen?',
-      signOutEverywhereText: 'Handig als je een telefoon kwijt bent. Je logt daarna opnieuw in met een code.',
+      signOutEverywhereText:
+        'Handig als je een telefoon kwijt bent. Je logt daarna opnieuw in met een code.',
     },
     about: {
       title: 'Over Buurtbaken',
       version: 'Versie %{version}',
-      emergency: 'Politie en brandweer lezen niet mee. Bel bij spoed 112. Geen spoed, wel politie: 0900-8844.',
+      emergency:
+        'Politie en brandweer lezen niet mee. Bel bij spoed 112. Geen spoed, wel politie: 0900-8844.',
       credits: 'Met dank aan',
-      uses: { places: 'Plaatsen en kaartgegevens', words: 'Woordenlijst van het spel', map: 'Kaartweergave', font: 'Lettertype', icons: 'Pictogrammen' },
+      uses: {
+        places: 'Plaatsen en kaartgegevens',
+        words: 'Woordenlijst van het spel',
+        map: 'Kaartweergave',
+        font: 'Lettertype',
+        icons: 'Pictogrammen',
+      },
     },
   },
   en: {
@@ -39,7 +55,15 @@ export const account = defineTexts({
       myPosts: 'My posts',
       editName: 'Change name',
       badge: 'Your badge',
-      badges: { star: 'Star', heart: 'Heart', shield: 'Shield', sun: 'Sun', anchor: 'Anchor', feather: 'Feather', none: 'No badge' },
+      badges: {
+        star: 'Star',
+        heart: 'Heart',
+        shield: 'Shield',
+        sun: 'Sun',
+        anchor: 'Anchor',
+        feather: 'Feather',
+        none: 'No badge',
+      },
       moderation: 'Moderation',
       subscription: 'Subscription',
       changeHome: 'Change neighbourhood',
@@ -58,9 +82,16 @@ export const account = defineTexts({
     about: {
       title: 'About Buurtbaken',
       version: 'Version %{version}',
-      emergency: "The police and fire service don't read along. In an emergency, call 112. For the police otherwise: 0900-8844.",
+      emergency:
+        "The police and fire service don't read along. In an emergency, call 112. For the police otherwise: 0900-8844.",
       credits: 'With thanks to',
-      uses: { places: 'Places and map data', words: "The game's word list", map: 'Map drawing', font: 'Typeface', icons: 'Icons' },
+      uses: {
+        places: 'Places and map data',
+        words: "The game's word list",
+        map: 'Map drawing',
+        font: 'Typeface',
+        icons: 'Icons',
+      },
     },
   },
 });

@@ -5,7 +5,8 @@ export const alerts = defineTexts({
     alerts: {
       title: 'Notificaties',
       empty: 'Nog geen notificaties',
-      emptyHint: 'Hier zie je meldingen binnen %{km} km van je huis, en nieuws over evenementen waar je naartoe gaat.',
+      emptyHint:
+        'Hier zie je meldingen binnen %{km} km van je huis, en nieuws over evenementen waar je naartoe gaat.',
       unread: 'Ongelezen',
       unreadCount: '%{count} ongelezen',
       readAll: 'Alles gelezen',
@@ -34,15 +35,18 @@ export const alerts = defineTexts({
       test: 'Stuur een testnotificatie',
       testTitle: 'Testnotificatie',
       testBody: 'Zo hoor je het als er iets speelt in je buurt.',
-      closedApp: 'Is de app dicht, dan kan een notificatie een kwartier of veel langer op zich laten wachten. Bel bij gevaar altijd 112.',
-      closedPage: 'Je krijgt alleen notificaties zolang deze pagina openstaat. Bel bij gevaar altijd 112.',
+      closedApp:
+        'Is de app dicht, dan kan een notificatie een kwartier of veel langer op zich laten wachten. Bel bij gevaar altijd 112.',
+      closedPage:
+        'Je krijgt alleen notificaties zolang deze pagina openstaat. Bel bij gevaar altijd 112.',
     },
   },
   en: {
     alerts: {
       title: 'Alerts',
       empty: 'No alerts yet',
-      emptyHint: "Reports within %{km} km of your home show up here, as does news about events you're going to.",
+      emptyHint:
+        "Reports within %{km} km of your home show up here, as does news about events you're going to.",
       unread: 'Unread',
       unreadCount: '%{count} unread',
       readAll: 'Mark all as read',
@@ -71,7 +75,8 @@ export const alerts = defineTexts({
       test: 'Send a test notification',
       testTitle: 'Test notification',
       testBody: "This is how you'll hear when something happens nearby.",
-      closedApp: 'While the app is closed, an alert can take a quarter of an hour or much longer. In danger, always call 112.',
+      closedApp:
+        'While the app is closed, an alert can take a quarter of an hour or much longer. In danger, always call 112.',
       closedPage: 'You only get notifications while this page is open. In danger, always call 112.',
     },
   },

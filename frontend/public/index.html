@@ -2,9 +2,15 @@
 <html lang="%LANG_ISO_CODE%">
   <head>
     <meta charset="utf-8" />
-    <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content" />
+    <meta
+      name="viewport"
+      content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
+    />
     <meta name="color-scheme" content="light dark" />
-    <meta name="description" content="Weet wat er speelt in je buurt. Meldingen, evenementen en hulp van je buren." />
+    <meta
+      name="description"
+      content="Weet wat er speelt in je buurt. Meldingen, evenementen en hulp van je buren."
+    />
     <title>%WEB_TITLE%</title>
     <style>
       html,
@@ -34,7 +40,9 @@
       #shell {
         margin: auto;
         text-align: center;
-        font: 800 1.5rem system-ui, sans-serif;
+        font:
+          800 1.5rem system-ui,
+          sans-serif;
         color: hsl(var(--foreground));
       }
       #shell svg {
@@ -48,7 +56,10 @@
     <div id="root">
       <div id="shell">
         <svg viewBox="-47 -35 94 94" width="72" height="72" aria-hidden="true">
-          <path fill-rule="evenodd" d="M0 58C-12 42-35 23-35 0a35 35 0 0 1 70 0C35 23 12 42 0 58zM0-19l18 16v19H5V4H-5v12h-13V-3z" />
+          <path
+            fill-rule="evenodd"
+            d="M0 58C-12 42-35 23-35 0a35 35 0 0 1 70 0C35 23 12 42 0 58zM0-19l18 16v19H5V4H-5v12h-13V-3z"
+          />
         </svg>
         Buurtbaken
         <noscript><p>Zet JavaScript aan. Turn on JavaScript.</p></noscript>

@@ -20,7 +20,10 @@ const BUNDLED_CREDITS = [
 
 export function AboutScreen(): ReactNode {
   const t = useT();
-  const regionCredits = (useRegion()?.attribution ?? []).map((credit) => ({ ...credit, use: 'places' as const }));
+  const regionCredits = (useRegion()?.attribution ?? []).map((credit) => ({
+    ...credit,
+    use: 'places' as const,
+  }));
   return (
     <Screen title={t('about.title')}>
       <Card className="gap-0 overflow-hidden p-0">
@@ -30,14 +33,23 @@ export function AboutScreen(): ReactNode {
         <View className="gap-1 p-4">
           <Text variant="heading">{t('common.appName')}</Text>
           <Text>{t('signIn.tagline')}</Text>
-          <Text variant="meta">{t('about.version', { version: Constants.expoConfig?.version ?? '' })}</Text>
+          <Text variant="meta">
+            {t('about.version', { version: Constants.expoConfig?.version ?? '' })}
+          </Text>
         </View>
       </Card>
       <Notice tone="warning" icon="phone" text={t('about.emergency')} />
       <Section title={t('about.credits')}>
         <RowGroup>
           {[...regionCredits, ...BUNDLED_CREDITS].map(({ use, text, url }) => (
-            <MenuRow key={text} role="link" label={text} hint={t(`about.uses.${use}`)} trailing="external-link" onPress={() => openInAppBrowser(url)} />
+            <MenuRow
+              key={text}
+              role="link"
+              label={text}
+              hint={t(`about.uses.${use}`)}
+              trailing="external-link"
+              onPress={() => openInAppBrowser(url)}
+            />
           ))}
         </RowGroup>
       </Section>

@@ -9,7 +9,9 @@ export const account: Feature = {
     },
     ChangeHome: {
       path: 'profile/home',
-      screen: lazyScreen(() => import('./change-home-screen').then((module) => module.ChangeHomeScreen)),
+      screen: lazyScreen(() =>
+        import('./change-home-screen').then((module) => module.ChangeHomeScreen),
+      ),
     },
     About: {
       path: 'about',

@@ -35,7 +35,11 @@ export function AlertsScreen({ navigation }: ScreenProps<'Alerts'>): ReactNode {
   }
 
   return (
-    <Screen title={t('alerts.title')} scroll={false} actions={<IconButton icon="settings" {...settings} />}>
+    <Screen
+      title={t('alerts.title')}
+      scroll={false}
+      actions={<IconButton icon="settings" {...settings} />}
+    >
       <PagedList
         query={inbox}
         items={itemsOf(inbox.data)}
@@ -45,11 +49,20 @@ export function AlertsScreen({ navigation }: ScreenProps<'Alerts'>): ReactNode {
           unreadCount > 0 && (
             <View className="flex-row flex-wrap items-center justify-between pl-1">
               <Text variant="label">{t('alerts.unreadCount', { count: unreadCount })}</Text>
-              <Button variant="ghost" size="small" icon="check" label={t('alerts.readAll')} loading={readAll.isPending} onPress={() => readAll.mutate()} />
+              <Button
+                variant="ghost"
+                size="small"
+                icon="check"
+                label={t('alerts.readAll')}
+                loading={readAll.isPending}
+                onPress={() => readAll.mutate()}
+              />
             </View>
           )
         }
-        empty={<EmptyState icon="bell" text={t('alerts.empty')} hint={t('alerts.emptyHint', { km })} />}
+        empty={
+          <EmptyState icon="bell" text={t('alerts.empty')} hint={t('alerts.emptyHint', { km })} />
+        }
       />
     </Screen>
   );

@@ -45,7 +45,9 @@ export function NotificationSettingsScreen(): ReactNode {
                       {...categoryLook(category)}
                       label={t(`categories.${category}.name`)}
                       value={settings.categories.includes(category)}
-                      onChange={(isOn) => change({ categories: isOn ? [...others, category] : others })}
+                      onChange={(isOn) =>
+                        change({ categories: isOn ? [...others, category] : others })
+                      }
                     />
                   );
                 })}

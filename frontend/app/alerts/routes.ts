@@ -10,7 +10,11 @@ export const alerts: Feature = {
     },
     NotificationSettings: {
       path: 'profile/notifications',
-      screen: lazyScreen(() => import('./notification-settings-screen').then((module) => module.NotificationSettingsScreen)),
+      screen: lazyScreen(() =>
+        import('./notification-settings-screen').then(
+          (module) => module.NotificationSettingsScreen,
+        ),
+      ),
     },
   },
   Listener: AlertsListener,

@@ -28,22 +28,78 @@ export function AccountMenu(): ReactNode {
     <>
       <RowGroup>
         {me.role === 'moderator' && (
-          <MenuRow icon="shield" tone="danger" label={t('profile.moderation')} onPress={() => navigate('Moderation')} />
+          <MenuRow
+            icon="shield"
+            tone="danger"
+            label={t('profile.moderation')}
+            onPress={() => navigate('Moderation')}
+          />
         )}
-        <MenuRow icon="star" tone="warning" label={t('profile.subscription')} onPress={() => navigate('Subscription')} />
-        <MenuRow icon="bell" tone="violet" label={t('notifications.title')} onPress={() => navigate('NotificationSettings')} />
-        <MenuRow icon="home" label={t('profile.changeHome')} onPress={() => navigate('ChangeHome')} />
+        <MenuRow
+          icon="star"
+          tone="warning"
+          label={t('profile.subscription')}
+          onPress={() => navigate('Subscription')}
+        />
+        <MenuRow
+          icon="bell"
+          tone="violet"
+          label={t('notifications.title')}
+          onPress={() => navigate('NotificationSettings')}
+        />
+        <MenuRow
+          icon="home"
+          label={t('profile.changeHome')}
+          onPress={() => navigate('ChangeHome')}
+        />
         <LanguageRow />
       </RowGroup>
       <RowGroup>
-        <MenuRow icon="message-square" tone="teal" label={t('profile.feedback')} onPress={() => navigate('Feedback')} />
-        <MenuRow icon="user-x" tone="neutral" label={t('profile.blockedUsers')} onPress={() => navigate('BlockedUsers')} />
-        <MenuRow icon="download" tone="neutral" label={t('profile.myData')} onPress={() => navigate('MyData')} />
-        <MenuRow icon="trash-2" tone="neutral" label={t('profile.deletion')} onPress={() => navigate('MyData')} />
-        <MenuRow icon="info" tone="neutral" label={t('about.title')} onPress={() => navigate('About')} />
+        <MenuRow
+          icon="message-square"
+          tone="teal"
+          label={t('profile.feedback')}
+          onPress={() => navigate('Feedback')}
+        />
+        <MenuRow
+          icon="user-x"
+          tone="neutral"
+          label={t('profile.blockedUsers')}
+          onPress={() => navigate('BlockedUsers')}
+        />
+        <MenuRow
+          icon="download"
+          tone="neutral"
+          label={t('profile.myData')}
+          onPress={() => navigate('MyData')}
+        />
+        <MenuRow
+          icon="trash-2"
+          tone="neutral"
+          label={t('profile.deletion')}
+          onPress={() => navigate('MyData')}
+        />
+        <MenuRow
+          icon="info"
+          tone="neutral"
+          label={t('about.title')}
+          onPress={() => navigate('About')}
+        />
       </RowGroup>
-      <Button variant="outline" icon="log-out" label={t('profile.signOut')} onPress={() => signOut.mutate('here')} />
-      <Button variant="ghost" size="small" label={t('profile.signOutEverywhere')} loading={signOut.isPending} onPress={signOutEverywhere} className="-mt-2" />
+      <Button
+        variant="outline"
+        icon="log-out"
+        label={t('profile.signOut')}
+        onPress={() => signOut.mutate('here')}
+      />
+      <Button
+        variant="ghost"
+        size="small"
+        label={t('profile.signOutEverywhere')}
+        loading={signOut.isPending}
+        onPress={signOutEverywhere}
+        className="-mt-2"
+      />
     </>
   );
 }

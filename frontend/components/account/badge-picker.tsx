@@ -26,9 +26,17 @@ export function BadgePicker(): ReactNode {
             aria-checked={option === current}
             aria-label={t(`profile.badges.${option ?? 'none'}`)}
             onPress={() => change.mutate({ badge: option }, { onError: showError })}
-            className={cn('items-center justify-center rounded-[15px] border-2', option === current ? 'border-foreground' : 'border-transparent')}
+            className={cn(
+              'items-center justify-center rounded-[15px] border-2',
+              option === current ? 'border-foreground' : 'border-transparent',
+            )}
           >
-            <IconTile icon={option ?? 'slash'} tone={option ? BADGE_TONES[option] : 'neutral'} solid={option === current} size={36} />
+            <IconTile
+              icon={option ?? 'slash'}
+              tone={option ? BADGE_TONES[option] : 'neutral'}
+              solid={option === current}
+              size={36}
+            />
           </Tap>
         ))}
       </View>

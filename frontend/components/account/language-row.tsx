@@ -13,7 +13,13 @@ export function LanguageRow(): ReactNode {
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>
-      <MenuRow icon="globe" tone="sky" label={t('profile.language')} hint={LANGUAGE_NAMES[current]} onPress={() => setIsOpen(true)} />
+      <MenuRow
+        icon="globe"
+        tone="sky"
+        label={t('profile.language')}
+        hint={LANGUAGE_NAMES[current]}
+        onPress={() => setIsOpen(true)}
+      />
       {isOpen && (
         <Sheet title={t('profile.language')} onClose={() => setIsOpen(false)}>
           <View role="radiogroup" aria-label={t('profile.language')}>

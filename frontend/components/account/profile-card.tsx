@@ -30,7 +30,12 @@ export function ProfileCard(): ReactNode {
             {me.email}
           </Text>
         </View>
-        <IconButton icon="edit-2" variant="outline" label={t('profile.editName')} onPress={() => setIsEditing(true)} />
+        <IconButton
+          icon="edit-2"
+          variant="outline"
+          label={t('profile.editName')}
+          onPress={() => setIsEditing(true)}
+        />
       </View>
       {isSubscriber && <BadgePicker />}
       {isEditing && (

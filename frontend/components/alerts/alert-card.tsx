@@ -41,7 +41,13 @@ export function AlertCard({ alert, onPress }: { alert: Alert; onPress(): void })
       pills={<Pill tone={look.tone} label={alertKind(alert, t)} />}
       meta={format.relative(alert.createdAt)}
       trailing={
-        !isRead && <View role="img" aria-label={t('alerts.unread')} className="mt-2 h-2.5 w-2.5 rounded-full bg-primary" />
+        !isRead && (
+          <View
+            role="img"
+            aria-label={t('alerts.unread')}
+            className="mt-2 h-2.5 w-2.5 rounded-full bg-primary"
+          />
+        )
       }
       onPress={onPress}
     />

@@ -8,5 +8,12 @@ export function AlertsButton(): ReactNode {
   const t = useT();
   const navigation = useAppNavigation();
   const unread = useUnreadAlertCount();
-  return <IconButton icon="bell" label={t('alerts.title')} unread={unread} onPress={() => navigation.navigate('Alerts')} />;
+  return (
+    <IconButton
+      icon="bell"
+      label={t('alerts.title')}
+      unread={unread}
+      onPress={() => navigation.navigate('Alerts')}
+    />
+  );
 }

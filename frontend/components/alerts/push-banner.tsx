@@ -24,7 +24,11 @@ export function PushBanner({ onOpen }: { onOpen(message: PushMessage): void }): 
 
   if (!message) return null;
   return (
-    <View role="alert" className="absolute w-full max-w-md self-center px-2" style={{ top: insets.top + 6 }}>
+    <View
+      role="alert"
+      className="absolute w-full max-w-md self-center px-2"
+      style={{ top: insets.top + 6 }}
+    >
       <View className="flex-row items-center rounded-2xl border border-primary/40 bg-card pr-1 shadow-xl shadow-scrim/30">
         <Tap
           className="flex-1 flex-row items-center gap-3 rounded-2xl p-3"

@@ -14,7 +14,13 @@ type Hours = NonNullable<NotificationSettings['quietHours']>;
 
 const NIGHT: Hours = { from: '22:00', until: '07:00' };
 
-function HoursFields({ hours, onChange }: { hours: Hours; onChange(hours: Hours): void }): ReactNode {
+function HoursFields({
+  hours,
+  onChange,
+}: {
+  hours: Hours;
+  onChange(hours: Hours): void;
+}): ReactNode {
   const t = useT();
   // Held here only while it cannot be saved.
   const [invalid, setInvalid] = useState<Hours | null>(null);
@@ -30,8 +36,18 @@ function HoursFields({ hours, onChange }: { hours: Hours; onChange(hours: Hours)
   return (
     <View className="gap-2 py-3">
       <View className="flex-row gap-3">
-        <TimeField label={t('notifications.from')} value={shown.from} onChange={(from) => edit({ from })} className="flex-1" />
-        <TimeField label={t('notifications.until')} value={shown.until} onChange={(until) => edit({ until })} className="flex-1" />
+        <TimeField
+          label={t('notifications.from')}
+          value={shown.from}
+          onChange={(from) => edit({ from })}
+          className="flex-1"
+        />
+        <TimeField
+          label={t('notifications.until')}
+          value={shown.until}
+          onChange={(until) => edit({ until })}
+          className="flex-1"
+        />
       </View>
       {invalid && <ErrorLine text={t('notifications.twoTimes')} />}
     </View>
@@ -43,7 +59,10 @@ interface QuietHoursProps {
   onChange(change: NotificationSettingsChange): void;
 }
 
-export function QuietHours({ settings: { quietHours, fireBreaksThrough }, onChange }: QuietHoursProps): ReactNode {
+export function QuietHours({
+  settings: { quietHours, fireBreaksThrough },
+  onChange,
+}: QuietHoursProps): ReactNode {
   const t = useT();
   return (
     <RowGroup>
@@ -55,7 +74,9 @@ export function QuietHours({ settings: { quietHours, fireBreaksThrough }, onChan
         value={quietHours !== null}
         onChange={(isOn) => onChange({ quietHours: isOn ? NIGHT : null })}
       />
-      {quietHours && <HoursFields hours={quietHours} onChange={(hours) => onChange({ quietHours: hours })} />}
+      {quietHours && (
+        <HoursFields hours={quietHours} onChange={(hours) => onChange({ quietHours: hours })} />
+      )}
       {quietHours && (
         <SwitchRow
           label={t('notifications.fireBreaksThrough')}
