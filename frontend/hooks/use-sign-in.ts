@@ -23,6 +23,6 @@ export function useSignOut(): UseMutationResult<void, Error, 'here' | 'everywher
       await endSession();
       forgetOpeningLink();
     },
-    onError: (error) => showError(error),
+    onError: showError,
   });
 }

@@ -12,8 +12,8 @@ export function showToast(text: string, tone: Toast['tone'] = 'success'): void {
   useToast.setState({ toast: { text, tone } });
 }
 
-/** For a mutation's `onError`. */
-export function showError(error: unknown): void {
+/** For a mutation's `onError`. Generic, since `unknown` would become that mutation's error type. */
+export function showError<Failure>(error: Failure): void {
   showToast(errorText(error), 'danger');
 }
 

@@ -1,8 +1,11 @@
 import { useState, type ReactNode } from 'react';
 import { AccountMenu } from '@/components/account/account-menu';
 import { ProfileCard } from '@/components/account/profile-card';
+import { MyEvents } from '@/components/events/my-events';
 import { Screen } from '@/components/frame/screen';
+import { MyHelpPosts } from '@/components/help/my-help-posts';
 import { MyReports } from '@/components/reports/my-reports';
+import { Section } from '@/components/ui/card';
 import { Segmented } from '@/components/ui/segmented';
 import { useT } from '@/hooks/use-t';
 
@@ -25,6 +28,10 @@ export function ProfileScreen(): ReactNode {
       ) : (
         <>
           <MyReports />
+          <MyEvents />
+          <Section title={t('profile.myHelpPosts')}>
+            <MyHelpPosts />
+          </Section>
         </>
       )}
     </Screen>

@@ -31,7 +31,7 @@ export function AccountMenu(): ReactNode {
           <MenuRow
             icon="shield"
             tone="danger"
-            label={t('profile.moderation')}
+            label={t('moderation.title')}
             onPress={() => navigate('Moderation')}
           />
         )}
@@ -64,7 +64,7 @@ export function AccountMenu(): ReactNode {
         <MenuRow
           icon="user-x"
           tone="neutral"
-          label={t('profile.blockedUsers')}
+          label={t('blocks.title')}
           onPress={() => navigate('BlockedUsers')}
         />
         <MenuRow

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { ChatHeaderButton } from '@/components/chat/chat-header-button';
 import { AlertsButton } from '@/components/alerts/alerts-button';
+import { ChatHeaderButton } from '@/components/chat/chat-header-button';
 import { IconButton } from '@/components/ui/icon-button';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useT } from '@/hooks/use-t';

@@ -9,7 +9,7 @@ interface SegmentedProps<Value> {
   label: string;
   options: readonly { value: Value; label: string; icon?: IconSource }[];
   value: Value;
-  onChange(value: Value): void;
+  onChange(value: NoInfer<Value>): void;
   className?: string;
 }
 
