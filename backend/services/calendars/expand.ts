@@ -6,6 +6,7 @@ import ical from 'node-ical';
 import type { DateWithTimeZone, EventInstance, RRule, VEvent } from 'node-ical';
 import type { Times } from '../events/recurrence.ts';
 import { extraDatesOf } from './parse.ts';
+import { plainLine } from './text.ts';
 
 const LENGTH_WITHOUT_END_MS = HOUR_MS;
 const MAX_TIMES_A_DAY = 4;
@@ -23,11 +24,10 @@ function dayIn(date: DateWithTimeZone, isWholeDay = date.dateOnly === true): Day
   return isWholeDay ? DateTime.fromJSDate(date).toFormat('yyyy-MM-dd') : dayOf(date);
 }
 
-function refuseIfUnreadable({ start, end }: Pick<VEvent, 'start' | 'end'>): void {
+function refuseIfUnreadable({ start, end, 'BAD-DATE': badDate }: VEvent): void {
+  if (badDate) throw new Error(`"${plainLine(badDate, 80)}" is not a valid date`);
   for (const date of [start, end]) {
-    if (!(date instanceof Date) || Number.isNaN(+date)) {
-      throw new Error(date ? `"${String(date).slice(0, 40)}" is not a date` : 'it has no start');
-    }
+    if (!(date instanceof Date)) throw new Error('it has no start or an empty end');
     if (date.tz && !IANAZone.isValidZone(date.tz)) {
       throw new Error(`the time zone "${date.tz.slice(0, 60)}" is unknown`);
     }

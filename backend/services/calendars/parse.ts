@@ -1,5 +1,6 @@
 import { isUtf8 } from 'node:buffer';
 import { TIME_ZONE } from '@buurtbaken/schemas/time';
+import { DateTime } from 'luxon';
 import ical from 'node-ical';
 import type { VEvent } from 'node-ical';
 import { OperatorError } from '../../core/errors.ts';
@@ -40,12 +41,29 @@ async function parseEvents(text: string): Promise<VEvent[]> {
   }
 }
 
-/** One entry per UID, with its exceptions. An event that had a rule has `HAD-RULE`. */
+function isDate(value: string): boolean {
+  return /^\d{8}(T\d{6}Z?)?$/.test(value) && DateTime.fromISO(value, { zone: 'UTC' }).isValid;
+}
+
+/**
+ * The parser drops a rule that it cannot read, takes 31 February for March, and gives up on the
+ * whole file over some other dates. These marks let the one event be left out, with its cause.
+ */
+function markPitfalls(text: string): string {
+  return text
+    .replace(/^RRULE[:;]/gm, 'X-HAD-RULE:yes\n$&')
+    .replace(/^(?:DTSTART|DTEND|EXDATE)[:;].*/gm, (line) => {
+      const values = line.slice(line.lastIndexOf(':') + 1).split(',');
+      const bad = values.find((value) => value !== '' && !isDate(value.trim()));
+      return bad === undefined ? line : `X-BAD-DATE:${line.slice(0, 80)}`;
+    });
+}
+
+/** One entry per UID, with its exceptions. */
 export function parseCalendar(bytes: Buffer): Promise<VEvent[]> {
   const text = decode(bytes);
   refuseIfIncomplete(text);
-  // The parser drops a rule that it cannot read, which would leave a series looking like one date.
-  return parseEvents(text.replace(/^RRULE[:;]/gm, 'X-HAD-RULE:yes\n$&'));
+  return parseEvents(markPitfalls(text));
 }
 
 type RawProperty = string | { val: string; params: { TZID?: string } };

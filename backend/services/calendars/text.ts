@@ -1,3 +1,4 @@
+import { characterCount } from '@buurtbaken/schemas/text';
 import { Parser } from 'htmlparser2';
 
 /** Only tags that calendar editors write, so that "<12 jaar>" or "<info@example.nl>" stays text. */
@@ -26,9 +27,12 @@ function withoutHtml(source: string): string {
 }
 
 function shortened(text: string, max: number): string {
-  if (text.length <= max) return text;
-  const kept = [...graphemes.segment(text.slice(0, max * 2))];
-  return kept.length > max ? `${text.slice(0, kept[max - 1]?.index).trimEnd()}…` : text;
+  if (characterCount(text) <= max) return text;
+  const kept = Iterator.from(graphemes.segment(text)).take(max - 1);
+  return `${[...kept]
+    .map(({ segment }) => segment)
+    .join('')
+    .trimEnd()}…`;
 }
 
 /** A property comes as text, as text with parameters, or as a list when it is given twice. */
