@@ -25,7 +25,7 @@ export const regionRoutes: Routes = (api, ctx) => {
   api.get(
     '/neighborhoods/lookup',
     {
-      config: { access: 'account' },
+      config: { access: 'account', rate: TYPING_RATE },
       schema: {
         summary: 'The neighbourhood at a point or a postcode',
         querystring: lookupQuery,

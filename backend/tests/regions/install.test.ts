@@ -1,5 +1,6 @@
 import { execFile } from 'node:child_process';
 import { readdirSync, writeFileSync } from 'node:fs';
+import { open } from 'node:fs/promises';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { promisify } from 'node:util';
@@ -143,6 +144,18 @@ describe('a failed install', () => {
     expect((await loadRegion(before.dataDir)).basemap).toEqual(before.region.basemap);
     expect(readdirSync(join(before.dataDir, 'region'))).toEqual(['install.lock', 'region.sqlite']);
   });
+});
+
+test('reads an archive of more than 4 GB', async () => {
+  const [tileDataField, farOffset] = [56, 5 * 2 ** 30];
+  const tileData = ARCHIVE.subarray(Number(ARCHIVE.readBigUInt64LE(tileDataField)));
+  const index = Buffer.from(ARCHIVE.subarray(0, -tileData.length));
+  index.writeBigUInt64LE(BigInt(farOffset), tileDataField);
+  const tiles = file('planet.pmtiles', index);
+  // The gap is a hole in the file, and takes no room on disk.
+  await using sparse = await open(tiles, 'r+');
+  await sparse.write(tileData, 0, tileData.length, farOffset);
+  expect((await install({ tiles })).region.basemap).toEqual((await install()).region.basemap);
 });
 
 test('a running server keeps its region until its next start', async () => {

@@ -1,4 +1,3 @@
-import { openAsBlob } from 'node:fs';
 import { stat } from 'node:fs/promises';
 import { DAY_MS } from '@buurtbaken/schemas/time';
 import {
@@ -12,6 +11,7 @@ import {
 import * as z from 'zod';
 import { OperatorError } from '../../../core/errors.ts';
 import { downloadWithRetries, SourceError, isNotFound, isUrl } from './retrying-download.ts';
+import { readBytes } from './source-files.ts';
 import { reasonOf, type Workspace } from './workspace.ts';
 
 export const DATE_PLACEHOLDER = '{date}';
@@ -36,7 +36,7 @@ function rangeSource(work: Workspace, url: string): Source {
           throw new SourceError(url, 'the server does not answer range requests');
         }
         const etag = response.headers.get('etag') ?? undefined;
-        if (expectedEtag && etag !== expectedEtag) {
+        if (expectedEtag && etag && etag !== expectedEtag) {
           throw new SourceError(url, 'the archive was replaced during the download');
         }
         return { data: await response.arrayBuffer(), etag };
@@ -50,11 +50,10 @@ function rangeSource(work: Workspace, url: string): Source {
 
 async function fileSource(path: string): Promise<Source> {
   if (!(await stat(path)).isFile()) throw new OperatorError(`${path} is not a file.`);
-  const blob = await openAsBlob(path);
   return {
     getKey: () => path,
     getBytes: async (offset, length) => ({
-      data: await blob.slice(offset, offset + length).arrayBuffer(),
+      data: new Uint8Array(await readBytes(path, offset, length)).buffer,
     }),
   };
 }

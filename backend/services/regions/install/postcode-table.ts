@@ -3,7 +3,7 @@ import { pipeline } from 'node:stream/promises';
 import { searchForm } from '@buurtbaken/schemas/text';
 import { CsvError, parse } from 'csv-parse';
 import { OperatorError } from '../../../core/errors.ts';
-import { encodingOf, readStart, type SourceFile } from './source-files.ts';
+import { encodingOf, readBytes, type SourceFile } from './source-files.ts';
 
 const START_BYTES = 64 * 1024;
 /** A spreadsheet may have a title or a "sep=;" line above its headings. */
@@ -63,7 +63,7 @@ function findLayout(name: string, start: string): Layout {
   for (const [index, line] of lines.entries()) {
     for (const delimiter of DELIMITERS) {
       const cells = cellsOf(line, delimiter);
-      const layout = { delimiter, quote: '"', firstLine: index + 1 } as const;
+      const layout = { delimiter, quote: '"', firstLine: 1 } as const;
       const columns = columnsByHeading(name, cells);
       if (columns) return { ...layout, columns, firstLine: index + 2 };
       if (cells[0] === 'nl' && cells.length > GEONAMES_COLUMNS.lng) {
@@ -85,7 +85,7 @@ export async function readPostcodeTable(
   { name, path }: SourceFile,
   onRow: (row: PostcodeRow) => void,
 ): Promise<void> {
-  const start = await readStart(path, START_BYTES);
+  const start = await readBytes(path, 0, START_BYTES);
   const encoding = encodingOf(start, false);
   const { delimiter, quote, firstLine, columns } = findLayout(
     name,

@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import { createReadStream, createWriteStream, openAsBlob } from 'node:fs';
+import { createReadStream, createWriteStream } from 'node:fs';
 import { readdir, readFile, stat, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
+import { buffer } from 'node:stream/consumers';
 import { pipeline } from 'node:stream/promises';
 import { createGunzip, createZstdDecompress } from 'node:zlib';
 import { unzipSync } from 'fflate';
@@ -20,8 +21,9 @@ export interface SourceFile {
   path: string;
 }
 
-export async function readStart(path: string, length: number): Promise<Buffer> {
-  return Buffer.from(await (await openAsBlob(path)).slice(0, length).arrayBuffer());
+/** Fewer bytes where the file ends first. Not through `openAsBlob`, which misreads files past 4 GB. */
+export function readBytes(path: string, offset: number, length: number): Promise<Buffer> {
+  return buffer(createReadStream(path, { start: offset, end: offset + length - 1 }));
 }
 
 /** Reads UTF-8, UTF-16 with a byte order mark, and what Windows programs save by default. */
@@ -69,7 +71,7 @@ const DECOMPRESSORS = { '1f8b': createGunzip, '28b52ffd': createZstdDecompress }
 
 /** Goes by a file's first bytes, since a server may have unpacked what its name calls packed. */
 async function unpack(work: Workspace, file: SourceFile, wanted: RegExp): Promise<SourceFile[]> {
-  const magic = (await readStart(file.path, 4)).toString('hex');
+  const magic = (await readBytes(file.path, 0, 4)).toString('hex');
   const [, decompressor] =
     Object.entries(DECOMPRESSORS).find(([start]) => magic.startsWith(start)) ?? [];
   try {

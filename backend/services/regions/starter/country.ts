@@ -19,7 +19,7 @@ export const COUNTRY_BOUNDS: Bounds = [3.2, 50.7, 7.25, 53.6];
 export const SURROUNDINGS: Bounds = [-3, 47, 14, 57];
 
 /** The outline is coarse: real Dutch land lies up to this far across its border and its coast. */
-const BORDER_ERROR_METERS = 2500;
+const BORDER_ERROR_METERS = 3000;
 const COAST_ERROR_METERS = 12_000;
 
 const NEARBY_COUNTRIES = [
