@@ -31,12 +31,12 @@ test('acceptance check 7: a win shows its score, reaches the leaderboard and can
   );
   await expectAccessible(page);
   await guess(page, answer, 3);
+  await expect(page.getByRole('dialog', { name: 'Advertisement' })).toBeVisible();
+  await button(page, 'Continue').click();
   await expect(page.getByText('Solved in 3 guesses!')).toBeVisible();
   const points = 400 + 300 - (await anna.get('/game/today')).durationSec;
   await expect(score(page)).toContainText(String(points));
   await expect(page.getByText('1-day streak')).toBeVisible();
-  await expect(page.getByRole('dialog', { name: 'Advertisement' })).toBeVisible();
-  await button(page, 'Continue').click();
 
   await page.getByRole('radio', { name: 'Leaderboard' }).click();
   await page.getByRole('radio', { name: 'My neighbourhood' }).click();

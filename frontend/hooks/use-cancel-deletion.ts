@@ -13,6 +13,6 @@ export function useCancelDeletion(): UseMutationResult<User, Error, void> {
       updateUser(me);
       showToast(t('privacy.offer.cancelled'));
     },
-    onError: (error) => showError(error),
+    onError: showError,
   });
 }

@@ -16,7 +16,7 @@ export function useDownloadMyData(): UseMutationResult<void, Error, void> {
         mimeType: 'application/json',
       });
     },
-    onError: (error) => showError(error),
+    onError: showError,
   });
 }
 
@@ -30,6 +30,6 @@ export function useRequestDeletion(
       await endSession();
       onRequested(request);
     },
-    onError: (error) => showError(error),
+    onError: showError,
   });
 }

@@ -28,7 +28,7 @@ export const game = defineTexts({
       result: {
         won: { one: 'In één keer geraden!', other: 'Geraden in %{count} beurten!' },
         lost: 'Helaas, niet geraden',
-        word: 'Het woord was %{word}. Morgen is er een nieuw.',
+        word: 'Het woord was %{word}. Tot morgen!',
         score: 'Punten',
         time: 'Tijd',
         streak: 'Reeks',
@@ -72,7 +72,7 @@ export const game = defineTexts({
       result: {
         won: { one: 'Solved in one!', other: 'Solved in %{count} guesses!' },
         lost: 'Not this time',
-        word: "The word was %{word}. There's a new one tomorrow.",
+        word: 'The word was %{word}. See you tomorrow!',
         score: 'Score',
         time: 'Time',
         streak: 'Streak',

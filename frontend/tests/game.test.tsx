@@ -29,11 +29,11 @@ test('a game survives a restart, and a win shows the streak, an ad and my rank',
   await restartApp('game');
   await screen.findByText('Guess 2 of 6');
   await guess(answer);
+  await press('Continue');
 
   expect(await screen.findByText('Solved in 2 guesses!')).toBeOnTheScreen();
   expect(screen.getByText('1-day streak')).toBeOnTheScreen();
   await waitFor(() => expect(Haptics.notificationAsync).toHaveBeenCalledWith('success'));
-  await press('Continue');
   await press('Leaderboard', 'radio');
   await press('My neighbourhood', 'radio');
   expect(await screen.findByLabelText(/^Rank 1: You/)).toBeOnTheScreen();

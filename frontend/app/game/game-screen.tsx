@@ -27,7 +27,7 @@ export function GameScreen(): ReactNode {
           { value: 'leaderboard', label: t('game.leaderboard.title'), icon: 'award' },
         ]}
         value={view}
-        onChange={(next) => setView(next)}
+        onChange={setView}
         className="mx-3 mb-1 mt-2"
       />
       {view === 'leaderboard' ? (

@@ -26,7 +26,7 @@ export function NewsScreen(): ReactNode {
   return (
     <TabScreen title={t('tabs.News')} place={province}>
       <View className="flex-row flex-wrap items-center gap-x-2 px-3 pt-2">
-        <Segmented<NewsKind | 'all'>
+        <Segmented
           label={t('news.kind')}
           options={[
             { value: 'all', label: t('common.all') },

@@ -46,7 +46,13 @@ export function Keyboard({ marks, onKey }: KeyboardProps): ReactNode {
       const label = letter.toUpperCase() + (mark ? `, ${t(`game.marks.${mark}`)}` : '');
       return (
         <Tap key={letter} aria-label={label} onPress={() => onKey(letter)} className={KEY}>
-          <LetterFace letter={letter} mark={mark} fontSize={18} className={EDGE} />
+          <LetterFace
+            letter={letter}
+            mark={mark}
+            fontSize={19}
+            faded={mark === 'absent'}
+            className={EDGE}
+          />
         </Tap>
       );
     });

@@ -18,20 +18,31 @@ interface LetterFaceProps {
   letter: string;
   mark?: Mark;
   fontSize: number;
+  /** A pale fill in place of the full colour. */
+  faded?: boolean;
   className?: string;
 }
 
 /** A letter in the colours of its mark, as on a tile or a key. It fills its parent. */
-export function LetterFace({ letter, mark, fontSize, className }: LetterFaceProps): ReactNode {
+export function LetterFace({
+  letter,
+  mark,
+  fontSize,
+  faded,
+  className,
+}: LetterFaceProps): ReactNode {
   const { tones } = useTheme();
   const look = mark && MARK_LOOKS[mark];
+  const ink = look && faded ? look.tone : 'onSolid';
   return (
     <View
       className={cn('flex-1 items-center justify-center rounded-lg bg-card', className)}
-      style={look && { backgroundColor: tones[look.tone].solid, borderWidth: 0 }}
+      style={
+        look && { backgroundColor: tones[look.tone][faded ? 'tint' : 'solid'], borderWidth: 0 }
+      }
     >
       <Text
-        tone={look ? 'onSolid' : 'foreground'}
+        tone={look ? ink : 'foreground'}
         allowFontScaling={false}
         className="font-extrabold"
         style={{ fontSize, lineHeight: fontSize * 1.25 }}
@@ -39,8 +50,8 @@ export function LetterFace({ letter, mark, fontSize, className }: LetterFaceProp
         {letter.toUpperCase()}
       </Text>
       {look && (
-        <View className="absolute right-[3px] top-[3px]">
-          <Icon icon={look.icon} size={Math.max(10, Math.round(fontSize * 0.45))} tone="onSolid" />
+        <View className="absolute right-[5%] top-[5%]">
+          <Icon icon={look.icon} size={Math.max(9, Math.round(fontSize * 0.45))} tone={ink} />
         </View>
       )}
     </View>
