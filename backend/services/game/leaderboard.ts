@@ -46,7 +46,8 @@ function standingsIn(ctx: Context, resident: Resident, scope: LeaderboardScope):
     .selectFrom('users')
     .select('id')
     .where('neighborhoodId', '=', resident.neighborhood.id);
-  return everyone.where('userId', 'in', neighbors);
+  // As an array, so that the planner starts from the neighbours and not from the country's scores.
+  return everyone.where(sql<boolean>`user_id = any(array${neighbors})`);
 }
 
 async function bestOf(ctx: Context, standings: Standings): Promise<Standing[]> {
