@@ -41,6 +41,8 @@ export const events: readonly string[] = [
     scope text not null,
     municipality_id text not null,
     province text not null,
+    pin_lat double precision,
+    pin_lng double precision,
     starts_at timestamptz not null,
     ends_at timestamptz not null,
     is_long boolean not null generated always as (ends_at - starts_at > interval '24 hours') stored,
@@ -55,10 +57,11 @@ export const events: readonly string[] = [
   )`,
   `create index events_by_series on events (series_id, starts_at)`,
   `create index events_local on events (municipality_id, is_long, starts_at, id, ends_at)
+    include (series_id, state, going_count, pin_lat, pin_lng)
     where state = 'scheduled'`,
   `create index events_regional on events (province, is_long, starts_at, id, ends_at)
+    include (series_id, state, going_count, pin_lat, pin_lng)
     where state = 'scheduled' and scope = 'regional'`,
-  `create index events_by_end on events (ends_at) where state = 'scheduled'`,
   `create index events_to_remind on events (starts_at) where state = 'scheduled' and going_count > 0`,
   `create table event_attendances (
     event_id uuid not null references events on delete cascade,

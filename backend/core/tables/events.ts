@@ -45,6 +45,9 @@ export interface EventSeriesTable extends EventArea {
 export interface EventsTable extends EventArea {
   id: string;
   seriesId: string;
+  /** The series' pin while this date is to come, so that the index can sort by distance. */
+  pinLat: number | null;
+  pinLng: number | null;
   startsAt: Date;
   endsAt: Date;
   isLong: GeneratedAlways<boolean>;

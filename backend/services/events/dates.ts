@@ -57,15 +57,15 @@ export function isSameTime(a: Times, b: Times): boolean {
 }
 
 async function writeDates(tx: Context, dates: PlannedDate[]): Promise<void> {
-  const rows = dates.map(
-    ({ series: { id: seriesId, scope, municipalityId, province }, ...date }) => ({
-      ...date,
-      seriesId,
-      scope,
-      municipalityId,
-      province,
-    }),
-  );
+  const rows = dates.map(({ series, ...date }) => ({
+    ...date,
+    seriesId: series.id,
+    scope: series.scope,
+    municipalityId: series.municipalityId,
+    province: series.province,
+    pinLat: series.hasPin ? series.lat : null,
+    pinLng: series.hasPin ? series.lng : null,
+  }));
   for (const batch of inBatches(rows)) {
     await tx.db
       .insertInto('events')
@@ -76,6 +76,8 @@ async function writeDates(tx: Context, dates: PlannedDate[]): Promise<void> {
           scope: ref('excluded.scope'),
           municipalityId: ref('excluded.municipalityId'),
           province: ref('excluded.province'),
+          pinLat: ref('excluded.pinLat'),
+          pinLng: ref('excluded.pinLng'),
           startsAt: ref('excluded.startsAt'),
           endsAt: ref('excluded.endsAt'),
           state: sql`case events.state when 'skipped' then 'skipped' else 'scheduled' end`,

@@ -11,7 +11,8 @@ import { selectPhotos } from '../photos/attachments.ts';
 import { presentPhoto } from '../photos/links.ts';
 import type { PhotoRef } from '../photos/links.ts';
 import { eventIsOpenTo } from './access.ts';
-import { BY_START, isoInstant, readSummaries } from './summaries.ts';
+import { BY_START } from './dates-on-offer.ts';
+import { eventsWhere, isoInstant, readSummaries } from './summaries.ts';
 
 /** Enough for a year of weekly dates. An imported series can have more. */
 const MAX_OTHER_DATES = 60;
@@ -59,7 +60,7 @@ async function readDetail(
   where: RawBuilder<SqlBool>,
 ): Promise<EventDetail> {
   const [row] = await readSummaries<Details>(ctx, resident, {
-    where,
+    from: eventsWhere(where),
     orderBy: BY_START,
     limit: 1,
     extra: sql`json_build_object(

@@ -2,6 +2,7 @@ import { id, instant } from '@buurtbaken/schemas/common';
 import { EVENT_PINS_PER_REPLY } from '@buurtbaken/schemas/events';
 import type {
   EventDays,
+  EventFilter,
   EventList,
   EventMonthQuery,
   EventPinQuery,
@@ -15,9 +16,12 @@ import * as z from 'zod';
 import type { Context } from '../../core/context.ts';
 import { readCursor } from '../../core/paging.ts';
 import type { Resident } from '../accounts/viewer.ts';
-import { datesOnOffer, holdsEvent, matchesFilter, windowOf } from './filters.ts';
+import { isListedFor } from '../visibility.ts';
+import { BY_START, datesOnOffer, offerIn, windowOf, withSeries } from './dates-on-offer.ts';
 import { dateCursor, pageByDate } from './paging.ts';
-import { BY_START, distanceFrom, readSummaries } from './summaries.ts';
+import { narrowBySearch } from './search.ts';
+import type { Selection } from './search.ts';
+import { distanceFrom, readSummaries } from './summaries.ts';
 
 /** Events without a pin come after all others. */
 const NO_DISTANCE = 2 ** 30;
@@ -25,16 +29,25 @@ const NO_DISTANCE = 2 ** 30;
 /** A date cursor with the rank, and the last change in attendance that the first page knew of. */
 const rankCursor = z.tuple([instant, id, z.int32(), z.int()]);
 
+async function select(
+  ctx: Context,
+  resident: Resident,
+  { scope, category, free, q }: EventFilter,
+): Promise<Selection> {
+  const listed = { offer: offerIn(scope, resident), matches: isListedFor(resident, 's') };
+  const found = q ? await narrowBySearch(ctx, listed, q) : listed;
+  let { matches } = found;
+  if (category) matches = sql`${matches} and s.category = any(${category}::text[])`;
+  if (free) matches = sql`${matches} and s.is_free`;
+  return { ...found, matches };
+}
+
 async function listByDate(ctx: Context, resident: Resident, query: EventQuery): Promise<EventList> {
   const after = readCursor(dateCursor, query.cursor);
+  const { offer, matches } = await select(ctx, resident, query);
+  const isAfter = after && sql<boolean>`(${BY_START}) > (${sql.join(after)})`;
   const rows = await readSummaries(ctx, resident, {
-    dates: datesOnOffer(
-      resident,
-      query.scope,
-      windowOf(ctx, query),
-      after && sql`(${BY_START}) > (${sql.join(after)})`,
-    ),
-    where: await matchesFilter(ctx, resident, query),
+    from: withSeries(datesOnOffer(offer, windowOf(ctx, query), isAfter), matches),
     orderBy: BY_START,
     limit: query.limit + 1,
   });
@@ -44,26 +57,29 @@ async function listByDate(ctx: Context, resident: Resident, query: EventQuery): 
 /** Later pages rank by the counts as the first page saw them, so nothing repeats or is passed over. */
 function popularityRank(asOf: number | undefined): RawBuilder<number> {
   if (asOf === undefined) return sql`-e.going_count`;
-  return sql`(select coalesce(sum(change), 0)::int from event_count_changes
-    where event_id = e.id and id > ${asOf}) - e.going_count`;
+  const since = sql`event_count_changes where id > ${asOf}`;
+  return sql`case when e.id in (select event_id from ${since})
+    then (select sum(change)::int from ${since} and event_id = e.id) else 0 end - e.going_count`;
 }
 
 async function listByRank(ctx: Context, resident: Resident, query: EventQuery): Promise<EventList> {
   const after = readCursor(rankCursor, query.cursor);
   const [startsAt, lastId, lastRank, asOf] = after ?? [];
+  const { offer, matches } = await select(ctx, resident, query);
   const rank =
     query.sort === 'popular'
       ? popularityRank(asOf)
-      : sql`coalesce(${distanceFrom(resident)}, ${sql.lit(NO_DISTANCE)})`;
-  const matches = await matchesFilter(ctx, resident, query);
+      : sql`coalesce(${distanceFrom(resident, 'pin_lat', 'pin_lng')}, ${sql.lit(NO_DISTANCE)})`;
+  const orderBy = sql`e.rank, ${BY_START}`;
+  const ranked = sql`(
+    select * from (select *, ${rank} as rank from ${datesOnOffer(offer, windowOf(ctx, query))} e) e
+    where ${after ? sql`(${orderBy}) > (${lastRank}, ${startsAt}, ${lastId})` : sql`true`}
+    order by ${orderBy})`;
   const rows = await readSummaries<[rank: number, lastChange: number]>(ctx, resident, {
-    dates: datesOnOffer(resident, query.scope, windowOf(ctx, query)),
-    where: after
-      ? sql`${matches} and (${rank}, ${BY_START}) > (${lastRank}, ${startsAt}, ${lastId})`
-      : matches,
-    orderBy: sql`${rank}, ${BY_START}`,
+    from: withSeries(ranked, matches),
+    orderBy,
     limit: query.limit + 1,
-    extra: sql`array[${rank}, (select coalesce(max(id), 0) from event_count_changes)]`,
+    extra: sql`array[e.rank, (select coalesce(max(id), 0) from event_count_changes)]`,
   });
   return pageByDate(rows, query.limit, ([itsRank, lastChange]) => [itsRank, asOf ?? lastChange]);
 }
@@ -81,13 +97,13 @@ export async function listEventPins(
   resident: Resident,
   query: EventPinQuery,
 ): Promise<EventPins> {
+  const { offer, matches } = await select(ctx, resident, query);
   const window = windowOf(ctx, query);
-  const isSoonest = sql<boolean>`not exists (
-    select from events earlier where earlier.series_id = e.series_id and earlier.state = 'scheduled'
-      and earlier.starts_at < e.starts_at and earlier.ends_at > ${window.from})`;
+  const isSoonest = sql`e.id = (
+    select id from (select * from events where series_id = s.id order by starts_at offset 0) own
+    where state = 'scheduled' and ends_at > ${window.from} limit 1)`;
   const rows = await readSummaries(ctx, resident, {
-    dates: datesOnOffer(resident, query.scope, window, isSoonest),
-    where: sql`s.has_pin and ${await matchesFilter(ctx, resident, query)}`,
+    from: withSeries(datesOnOffer(offer, window), sql`s.has_pin and ${matches} and ${isSoonest}`),
     orderBy: BY_START,
     limit: EVENT_PINS_PER_REPLY + 1,
   });
@@ -104,18 +120,21 @@ export async function listEventDays(
   resident: Resident,
   query: EventMonthQuery,
 ): Promise<EventDays> {
+  const { offer, matches } = await select(ctx, resident, query);
   const now = ctx.clock.now();
-  const first = sql`${`${query.month}-01`}::timestamp`;
   const zone = sql.lit(TIME_ZONE);
   const midnight = sql`((day + interval '1 day') at time zone ${zone})`;
-  const dates = datesOnOffer(resident, query.scope, {
+  const dates = datesOnOffer(offer, {
     from: sql`greatest(day at time zone ${zone}, ${now})`,
     until: midnight,
   });
+  const first = `${query.month}-01`;
   const { rows } = await sql<EventDays>`select array(
     select to_char(day, 'YYYY-MM-DD')
-    from generate_series(${first}, ${first} + interval '1 month - 1 day', '1 day') day
-    where ${midnight} > ${now} and ${holdsEvent(dates, await matchesFilter(ctx, resident, query))}
+    from generate_series(0, 30) offset_days,
+      lateral (select (${first}::date + offset_days)::timestamp as day) days
+    where to_char(day, 'YYYY-MM') = ${query.month} and ${midnight} > ${now}
+      and (select true from ${withSeries(dates, matches)} limit 1)
     order by day) as days`.execute(ctx.db);
   return { days: rows[0]?.days ?? [] };
 }

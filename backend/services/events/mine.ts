@@ -5,8 +5,9 @@ import type { Context } from '../../core/context.ts';
 import { readCursor } from '../../core/paging.ts';
 import type { Resident } from '../accounts/viewer.ts';
 import { isListedFor } from '../visibility.ts';
+import { BY_START } from './dates-on-offer.ts';
 import { dateCursor, pageByDate } from './paging.ts';
-import { BY_START, readSummaries } from './summaries.ts';
+import { eventsWhere, readSummaries } from './summaries.ts';
 
 /** The ids of the dates that a view holds. */
 function datesIn(ctx: Context, { id }: Resident, view: MyEventsView): RawBuilder<string> {
@@ -40,7 +41,7 @@ export async function listMyEvents(
   if (after)
     conditions.push(sql`(${BY_START}) ${sql.raw(isPast ? '<' : '>')} (${sql.join(after)})`);
   const rows = await readSummaries(ctx, resident, {
-    where: sql`${sql.join(conditions, sql` and `)}`,
+    from: eventsWhere(sql`${sql.join(conditions, sql` and `)}`),
     orderBy: isPast ? sql`e.starts_at desc, e.id desc` : BY_START,
     limit: limit + 1,
   });

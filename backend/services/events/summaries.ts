@@ -9,9 +9,8 @@ import type { PhotoRef } from '../photos/links.ts';
 import { municipalityOf } from './municipalities.ts';
 
 export interface SummaryQuery {
-  /** Rows of `events`; by default the whole table. */
-  dates?: RawBuilder<unknown>;
-  where: RawBuilder<SqlBool>;
+  /** Dates `e` with their series `s`, and any `where` clause. */
+  from: RawBuilder<unknown>;
   orderBy: RawBuilder<unknown>;
   limit: number;
   /** A value to return beside each summary, such as its sort key. */
@@ -28,17 +27,23 @@ interface Card<Extra> extends Omit<EventSummary, 'thumbnailUrl'> {
   extra?: Extra;
 }
 
-export const BY_START: RawBuilder<unknown> = sql`e.starts_at, e.id`;
+export function eventsWhere(condition: RawBuilder<SqlBool>): RawBuilder<unknown> {
+  return sql`events e join event_series s on s.id = e.series_id where ${condition}`;
+}
 
 /** A timestamp column as `toISOString` would write it. */
 export function isoInstant(column: `${string}_at`): RawBuilder<string> {
   return sql.raw(`to_char(${column} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`);
 }
 
-/** In whole metres, or null without a pin. Within a province the earth is flat enough. */
-export function distanceFrom({ home }: Resident): RawBuilder<number | null> {
-  return sql`case when s.has_pin then round(${sql.lit(METERS_PER_DEGREE)} * sqrt(
-    (s.lat - ${home.lat}) ^ 2 + ((s.lng - ${home.lng}) * cosd((s.lat + ${home.lat}) / 2)) ^ 2))::int end`;
+/** From home to the point in two columns, in whole metres. Within a province the earth is flat enough. */
+export function distanceFrom(
+  { home }: Resident,
+  lat: `${string}lat`,
+  lng: `${string}lng`,
+): RawBuilder<number | null> {
+  return sql`round(${sql.lit(METERS_PER_DEGREE)} * sqrt((${sql.raw(lat)} - ${home.lat}) ^ 2
+    + ((${sql.raw(lng)} - ${home.lng}) * cosd((${sql.raw(lat)} + ${home.lat}) / 2)) ^ 2))::int`;
 }
 
 function present<Extra>(ctx: Context, card: Card<Extra>): SummaryRow<Extra> {
@@ -54,7 +59,7 @@ function present<Extra>(ctx: Context, card: Card<Extra>): SummaryRow<Extra> {
 export async function readSummaries<Extra = null>(
   ctx: Context,
   resident: Resident,
-  { dates = sql`events`, where, orderBy, limit, extra = sql`null` }: SummaryQuery,
+  { from, orderBy, limit, extra = sql`null` }: SummaryQuery,
 ): Promise<SummaryRow<Extra>[]> {
   const { rows } = await sql<{ cards: Card<Extra>[] | null }>`
     select json_agg(card) as cards from (
@@ -67,14 +72,13 @@ export async function readSummaries<Extra = null>(
         s.all_day as "allDay", s.repeat_every as "repeatEvery", s.place,
         s.municipality_id as municipality, s.province,
         case when s.has_pin then s.lat end as lat, case when s.has_pin then s.lng end as lng,
-        ${distanceFrom(resident)} as "distanceMeters",
+        case when s.has_pin then ${distanceFrom(resident, 's.lat', 's.lng')} end as "distanceMeters",
         s.price, s.is_free as "isFree", s.capacity, e.going_count as "goingCount",
         e.id = any(array(
           select event_id from event_attendances where user_id = ${resident.id})) as "isGoing",
         (select json_build_object('id', photo.id, 'withheld', photo.withheld) from photos photo
           where photo.holder_id = s.id and photo.holder_type = 'event') as image,
         ${extra} as extra
-      from ${dates} e join event_series s on s.id = e.series_id
-      where ${where} order by ${orderBy} limit ${sql.lit(limit)}) card`.execute(ctx.db);
+      from ${from} order by ${orderBy} limit ${sql.lit(limit)}) card`.execute(ctx.db);
   return (rows[0]?.cards ?? []).map((card) => present(ctx, card));
 }
