@@ -5,7 +5,7 @@ import type { EventRow } from '../events/access.ts';
 import type { Placement } from '../events/content.ts';
 import { applyPlan, derivedId, inBatches, reviseDates } from '../events/dates.ts';
 import type { PlannedDate } from '../events/dates.ts';
-import { searchTextOf } from '../events/search-words.ts';
+import { searchTextOf } from '../events/search.ts';
 import { placeImported } from './placement.ts';
 import type { Calendar, CalendarDate } from './read.ts';
 import type { CalendarSource } from './sources.ts';

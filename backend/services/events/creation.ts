@@ -12,7 +12,7 @@ import { placeEvent, priceColumns, refuseIfPast, setImage } from './content.ts';
 import type { Placement } from './content.ts';
 import { applyPlan, planDates } from './dates.ts';
 import { refuseIfOverLimit } from './quota.ts';
-import { searchTextOf } from './search-words.ts';
+import { searchTextOf } from './search.ts';
 
 function idTaken(): Refusal {
   return new Refusal('conflict', 'This id is in use. Send a new random UUID.');

@@ -19,8 +19,8 @@ import type { Resident } from '../accounts/viewer.ts';
 import { isListedFor } from '../visibility.ts';
 import { BY_START, datesOnOffer, offerIn, windowOf, withSeries } from './dates-on-offer.ts';
 import { dateCursor, pageByDate } from './paging.ts';
-import { narrowBySearch } from './search.ts';
-import type { Selection } from './search.ts';
+import { narrowBySearch } from './search-plan.ts';
+import type { Selection } from './search-plan.ts';
 import { distanceFrom, readSummaries } from './summaries.ts';
 
 /** Events without a pin come after all others. */

@@ -14,7 +14,7 @@ import { placeEvent, priceColumns, refuseIfPast, setImage } from './content.ts';
 import { applyPlan, isSameTime, planDates, reviseDates } from './dates.ts';
 import type { PlannedDate } from './dates.ts';
 import type { Times } from './recurrence.ts';
-import { searchTextOf } from './search-words.ts';
+import { searchTextOf } from './search.ts';
 
 interface NewSchedule {
   times: Times;

@@ -1,84 +1,69 @@
+import { searchForm } from '@buurtbaken/schemas/text';
 import { sql } from 'kysely';
 import type { RawBuilder, SqlBool } from 'kysely';
-import type { Context } from '../../core/context.ts';
-import { datesOnOffer, windowOf, withSeries } from './dates-on-offer.ts';
-import type { Offer } from './dates-on-offer.ts';
-import { readingsOf } from './search-words.ts';
-import type { Reading } from './search-words.ts';
 
-/*
- * A common word soon fills a page from the dates in order. A rare one would mean reading them all,
- * and is quicker to find through the text index. The soonest dates tell which kind a word is.
- */
-const SAMPLE_DATES = 150;
-const MAX_FOUND_SERIES = 300;
+const MAX_WORDS = 6;
+/** The trigram index is no help with less. */
+const INDEXED_LETTERS = 3;
+const TYPO_LETTERS = { min: 4, max: 30 };
+/** With a typo, a shorter word would be found inside too many others. */
+const TYPO_IN_COMPOUND_LETTERS = 6;
 
-/** Where to look, and what the series there must meet. */
-export interface Selection {
-  offer: Offer;
-  matches: RawBuilder<SqlBool>;
+/** One way to read a word of a search, as a condition on the series. */
+export interface Reading {
+  condition: RawBuilder<SqlBool>;
+  usesIndex: boolean;
 }
 
-interface Sample {
-  size: number;
-  /** Whether each reading occurs in it. */
-  hits: (boolean | null)[];
+export function searchTextOf(event: { title: string; place: string; description: string }): string {
+  return searchForm(`${event.title} ${event.place} ${event.description}`);
 }
 
-async function sampleOffer(
-  ctx: Context,
-  { offer, matches }: Selection,
-  readings: Reading[],
-): Promise<Sample> {
-  const dates = withSeries(datesOnOffer(offer, windowOf(ctx, {})), matches);
-  const hits = readings.map(
-    ({ condition }) => sql`exists (select from soonest s where ${condition})`,
+/** A regular expression for the word with one letter missing, extra, wrong or swapped. */
+function withOneTypo(letters: string[]): string {
+  const spellings = letters.flatMap((letter, at) => {
+    const before = letters.slice(0, at).join('');
+    const [next = '', ...rest] = letters.slice(at + 1);
+    const after = rest.join('');
+    return [
+      `${before}[^ ]?${next}${after}`,
+      `${before}${letter}.${next}${after}`,
+      `${before}${next}${letter}${after}`,
+    ];
+  });
+  const start = letters.length < TYPO_IN_COMPOUND_LETTERS ? '(^| )' : '';
+  const end = letters.length === TYPO_LETTERS.min ? '( |$)' : '';
+  return `${start}(${[...new Set(spellings)].join('|')})${end}`;
+}
+
+function contains(part: string): RawBuilder<SqlBool> {
+  // A search form holds only letters and digits, which mean nothing special to LIKE or a regex.
+  return sql`s.search_text like ${`%${part}%`}`;
+}
+
+function resembles(word: string): Reading {
+  const letters = [...word];
+  const middle = Math.floor(letters.length / 2);
+  // One typo leaves one of the halves whole, and looking for those is far cheaper than the regex.
+  const halves = [letters.slice(0, middle), letters.slice(middle + 1)];
+  const holdsHalf = sql.join(
+    halves.map((half) => contains(half.join(''))),
+    sql` or `,
   );
-  const { rows } = await sql<Sample>`
-    with soonest as materialized (select s.search_text from ${dates} limit ${sql.lit(SAMPLE_DATES)})
-    select count(*) as size, array[${sql.join(hits)}] as hits from soonest`.execute(ctx.db);
-  return rows[0] ?? { size: 0, hits: [] };
+  return {
+    // The concatenation keeps the regex away from the index, which is slow to take it apart.
+    condition: sql`((${holdsHalf}) and s.search_text || '' ~ ${withOneTypo(letters)})`,
+    usesIndex: halves.every((half) => half.length >= INDEXED_LETTERS),
+  };
 }
 
-/** The series on offer that hold a reading, up to one more than `MAX_FOUND_SERIES`. */
-async function findSeries(
-  ctx: Context,
-  { offer, matches }: Selection,
-  reading: Reading,
-): Promise<string[]> {
-  const candidates = reading.usesIndex
-    ? sql`(select * from event_series s where ${reading.condition} and ${offer.inScope} offset 0) s
-      where ${matches} and (select bool_or(state = 'scheduled' and ends_at > ${ctx.clock.now()})
-        from events where series_id = s.id)`
-    : withSeries(datesOnOffer(offer, windowOf(ctx, {})), sql`${matches} and ${reading.condition}`);
-  const { rows } = await sql<{ id: string }>`
-    select distinct s.id from ${candidates} limit ${sql.lit(MAX_FOUND_SERIES + 1)}`.execute(ctx.db);
-  return rows.map(({ id }) => id);
-}
-
-/** Every word must occur. A word that no event on offer holds as typed is taken for a typo. */
-export async function narrowBySearch(ctx: Context, all: Selection, q: string): Promise<Selection> {
-  const nothing: Selection = { ...all, offer: { ...all.offer, seriesIds: [] } };
-  const words = readingsOf(q);
-  if (words.length === 0) return nothing;
-  const { size, hits } = await sampleOffer(ctx, all, words.flat());
-  const common = new Set(words.flat().filter((_, at) => hits[at]));
-
-  async function choose(readings: Reading[]): Promise<[Reading, seriesIds?: string[]] | []> {
-    for (const reading of readings) {
-      if (common.has(reading)) return [reading];
-      const found = size < SAMPLE_DATES ? [] : await findSeries(ctx, all, reading);
-      if (found.length > 0) return found.length > MAX_FOUND_SERIES ? [reading] : [reading, found];
-    }
-    return [];
-  }
-
-  let { offer, matches } = all;
-  for (const readings of words) {
-    const [reading, seriesIds = offer.seriesIds] = await choose(readings);
-    if (!reading) return nothing;
-    offer = { ...offer, seriesIds };
-    matches = sql`${matches} and ${reading.condition}`;
-  }
-  return { offer, matches };
+/** For each word: as typed, anywhere, so that "markt" finds "Rommelmarkt"; then with a typo. */
+export function readingsOf(q: string): Reading[][] {
+  const words = [...new Set(searchForm(q).split(' '))].filter(Boolean).slice(0, MAX_WORDS);
+  return words.map((word) => {
+    const asTyped = { condition: contains(word), usesIndex: word.length >= INDEXED_LETTERS };
+    const mayHoldTypo =
+      word.length >= TYPO_LETTERS.min && word.length <= TYPO_LETTERS.max && !/\d/.test(word);
+    return mayHoldTypo ? [asTyped, resembles(word)] : [asTyped];
+  });
 }
