@@ -1,5 +1,6 @@
 import { distanceMeters, type Point } from './geo.ts';
-import { REPORT_RANGE_HOURS, RESOLVED_ON_MAP_HOURS } from './limits.ts';
+import { REPORT_RANGE_HOURS, RESOLVED_ON_MAP_HOURS, VISIBLE_RADIUS_METERS } from './limits.ts';
+import type { Neighborhood } from './neighborhoods.ts';
 import type { ReportCategory } from './report-categories.ts';
 import type { ReportPin, ReportRange } from './reports.ts';
 import { HOUR_MS } from './time.ts';
@@ -9,6 +10,16 @@ export const SIMILAR_REPORT = { meters: 250, hours: 24 } as const;
 
 function isWithinHours(instant: string, hours: number, now: Date): boolean {
   return now.getTime() - Date.parse(instant) < hours * HOUR_MS;
+}
+
+/** A resident's area is a circle around their neighbourhood's centre, plus the neighbourhood. */
+export function isInArea(
+  home: Pick<Neighborhood, 'id' | 'center'>,
+  spot: Point & { neighborhoodId: string | null },
+): boolean {
+  return (
+    spot.neighborhoodId === home.id || distanceMeters(home.center, spot) <= VISIBLE_RADIUS_METERS
+  );
 }
 
 /** A report leaves the map when it is older than the range, or a day after it was resolved. */

@@ -23,6 +23,8 @@ export function createPool(url: string, max: number): pg.Pool {
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
     idleTimeoutMillis: 300_000,
     keepAlive: true,
+    // Every query here is short, and compiling one takes longer than running it.
+    options: '-c jit=off',
   });
   // A lost connection fails the query that meets it. Unhandled, its event would end the process.
   pool.on('error', () => undefined);

@@ -33,8 +33,8 @@ export const reports: readonly string[] = [
     ) stored
   )`,
   // Holds all that the map asks, so that the table itself is not read.
-  `create index reports_on_map on reports (cell, created_at)
-    include (lat, lng, resolved_at, author_id, category, neighborhood_id, pin)
+  `create index reports_on_map on reports (cell, created_at, lat, lng)
+    include (resolved_at, author_id, category, neighborhood_id, pin)
     where visibility = 'visible'`,
   `create index reports_by_author on reports (author_id, created_at, id)`,
   `create table report_confirmations (

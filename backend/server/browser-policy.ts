@@ -1,12 +1,13 @@
 import cors from '@fastify/cors';
-import helmet from '@fastify/helmet';
+import helmet from 'helmet';
 import type { Api } from '../api/route.ts';
 import type { Settings } from '../core/settings.ts';
 
 /** Security headers and CORS. The web app needs nothing but its own origin. */
 export async function setBrowserPolicy(api: Api, settings: Settings): Promise<void> {
   const { corsOrigins, sentryOrigin, publicUrl } = settings;
-  await api.register(helmet, {
+  // Made once: Fastify's plugin would build the policy again for every request.
+  const setHeaders = helmet({
     contentSecurityPolicy: {
       useDefaults: false,
       directives: {
@@ -30,6 +31,9 @@ export async function setBrowserPolicy(api: Api, settings: Settings): Promise<vo
     strictTransportSecurity: publicUrl?.startsWith('https:') ?? false,
     xFrameOptions: { action: 'deny' },
   });
+  api.addHook('onRequest', (request, reply, done) =>
+    setHeaders(request.raw, reply.raw, () => done()),
+  );
   if (corsOrigins.length > 0) {
     await api.register(cors, {
       origin: corsOrigins,

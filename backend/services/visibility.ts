@@ -1,4 +1,4 @@
-import { sql } from 'kysely';
+import { isExpression, sql } from 'kysely';
 import type { Expression, RawBuilder, SqlBool } from 'kysely';
 import type { Context } from '../core/context.ts';
 import type { Viewer } from './accounts/viewer.ts';
@@ -10,14 +10,14 @@ import type { Viewer } from './accounts/viewer.ts';
 
 /** What belongs in the viewer's lists and counts: not hidden, deleted or from someone blocked. */
 export function isListedFor(
-  viewer: Pick<Viewer, 'blockedIds'>,
+  { blockedIds }: { blockedIds: readonly string[] | Expression<string[]> },
   table: string,
 ): RawBuilder<SqlBool> {
   const isVisible = sql<SqlBool>`${sql.ref(`${table}.visibility`)} = 'visible'`;
-  if (viewer.blockedIds.length === 0) return isVisible;
+  if (!isExpression(blockedIds) && blockedIds.length === 0) return isVisible;
   // The author is null once erased.
   return sql`(${isVisible} and
-    (${sql.ref(`${table}.authorId`)} = any(${viewer.blockedIds}::uuid[])) is not true)`;
+    (${sql.ref(`${table}.authorId`)} = any(${blockedIds}::uuid[])) is not true)`;
 }
 
 /** What the viewer may open: what is listed in their area, their own, and for moderators all. */

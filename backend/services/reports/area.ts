@@ -1,41 +1,37 @@
-import { boundsAround, distanceMeters, METERS_PER_DEGREE } from '@buurtbaken/schemas/geo';
+import { boundsAround, METERS_PER_DEGREE } from '@buurtbaken/schemas/geo';
 import type { Bounds, Point } from '@buurtbaken/schemas/geo';
 import { VISIBLE_RADIUS_METERS } from '@buurtbaken/schemas/limits';
 import type { Neighborhood } from '@buurtbaken/schemas/neighborhoods';
+import { isInArea } from '@buurtbaken/schemas/report-rules';
 import { sql } from 'kysely';
 import type { Expression, RawBuilder, SqlBool } from 'kysely';
 import type { Context } from '../../core/context.ts';
 import { OFFSHORE_METERS } from '../regions/locator.ts';
 
-/** A resident's area is a circle around their neighbourhood's centre, plus the neighbourhood. */
+/** A number or text, or the SQL that gives it. */
+type Given<Value> = Value | Expression<Value>;
+type GivenPoint = Record<keyof Point, Given<number>>;
 
 export interface Spot extends Point {
   neighborhoodId: string | null;
 }
 
-export function isInArea(home: Neighborhood, spot: Spot): boolean {
-  return (
-    spot.neighborhoodId === home.id || distanceMeters(home.center, spot) <= VISIBLE_RADIUS_METERS
-  );
-}
-
-/** `distanceMeters(...) <= meters` in SQL, for the point in the columns `lat` and `lng`. */
-export function isWithinMeters(
-  lat: Expression<unknown>,
-  lng: Expression<unknown>,
-  center: Point,
-  meters: number,
-): RawBuilder<SqlBool> {
+/** `distanceMeters(a, b) <= meters` in SQL. */
+export function isWithinMeters(a: GivenPoint, b: GivenPoint, meters: number): RawBuilder<SqlBool> {
   const haversine = Math.sin(((meters / METERS_PER_DEGREE / 2) * Math.PI) / 180) ** 2;
-  return sql`(sin(radians(${lat} - ${center.lat}) / 2) ^ 2
-    + cos(radians(${lat})) * ${Math.cos((center.lat * Math.PI) / 180)}
-    * sin(radians(${lng} - ${center.lng}) / 2) ^ 2 <= ${haversine})`;
+  return sql`(sin(radians(${a.lat} - ${b.lat}) / 2) ^ 2
+    + cos(radians(${a.lat})) * cos(radians(${b.lat})) * sin(radians(${a.lng} - ${b.lng}) / 2) ^ 2
+    <= ${sql.lit(haversine)}::float8)`;
 }
 
 /** `isInArea` in SQL, for a row of `reports`. */
-export function reportIsInArea(home: Neighborhood): RawBuilder<SqlBool> {
+export function reportIsInArea(home: {
+  id: Given<string>;
+  center: GivenPoint;
+}): RawBuilder<SqlBool> {
+  const pin: GivenPoint = { lat: sql`reports.lat`, lng: sql`reports.lng` };
   return sql`(reports.neighborhood_id = ${home.id}
-    or ${isWithinMeters(sql`reports.lat`, sql`reports.lng`, home.center, VISIBLE_RADIUS_METERS)})`;
+    or ${isWithinMeters(pin, home.center, VISIBLE_RADIUS_METERS)})`;
 }
 
 export function areaBounds(ctx: Context, home: Neighborhood): Bounds {

@@ -1,13 +1,13 @@
 import { approximatePoint } from '@buurtbaken/schemas/geo';
 import type { Point } from '@buurtbaken/schemas/geo';
 import { VISIBLE_RADIUS_METERS } from '@buurtbaken/schemas/limits';
+import { isInArea } from '@buurtbaken/schemas/report-rules';
 import { MINUTE_MS } from '@buurtbaken/schemas/time';
 import type { Context } from '../../core/context.ts';
 import { invalidField, Refusal } from '../../core/errors.ts';
 import { locateOrRefuse } from '../regions/lookup.ts';
 import type { Resident } from '../accounts/viewer.ts';
 import { attachPhotos } from '../photos/attachments.ts';
-import { isInArea } from './area.ts';
 import type { Spot } from './area.ts';
 
 /** A phone's clock may run a little ahead of the server's. */

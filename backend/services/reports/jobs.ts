@@ -40,7 +40,7 @@ function livesInRange(spot: Spot, now: Date): Expression<SqlBool> {
   const { free, subscriber } = ALERT_RADIUS_METERS;
   const [west, south, east, north] = boundsAround(spot, subscriber);
   const within = (meters: number): Expression<SqlBool> =>
-    isWithinMeters(sql`home_lat`, sql`home_lng`, spot, meters);
+    isWithinMeters({ lat: sql`home_lat`, lng: sql`home_lng` }, spot, meters);
   return sql`home_lat between ${south} and ${north} and home_lng between ${west} and ${east}
     and (${within(free)} or (subscription_expires_at > ${now} and ${within(subscriber)}))`;
 }
