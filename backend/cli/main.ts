@@ -1,6 +1,7 @@
 import { Command } from 'commander';
 import { OperatorError, Refusal } from '../core/errors.ts';
 import { VERSION } from '../core/installation.ts';
+import { calendarCommand } from './calendar.ts';
 import { feedbackCommand } from './feedback.ts';
 import { moderatorCommand } from './moderator.ts';
 import { regionCommand } from './region.ts';
@@ -11,6 +12,7 @@ const program = new Command('buurtbaken')
   .version(VERSION)
   .addCommand(startCommand)
   .addCommand(regionCommand)
+  .addCommand(calendarCommand)
   .addCommand(moderatorCommand)
   .addCommand(feedbackCommand);
 

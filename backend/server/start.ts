@@ -4,6 +4,7 @@ import { startWorkers } from '../core/jobs.ts';
 import type { Region } from '../core/region.ts';
 import { IN_MEMORY_DATABASE } from '../core/settings.ts';
 import type { Settings } from '../core/settings.ts';
+import { loadCalendarSources } from '../services/calendars/sources.ts';
 import { prepareDemo } from '../services/demo/jobs.ts';
 import { allJobs } from '../services/jobs.ts';
 import { loadNewsSources } from '../services/news/sources.ts';
@@ -51,6 +52,7 @@ export async function startServer(settings: Settings): Promise<RunningServer> {
   checkProductionNeeds(settings, region);
   // Jobs read these files later, but a mistake in one should stop the start.
   await loadNewsSources(settings.newsSourcesFile);
+  if (settings.calendarSourcesFile) await loadCalendarSources(settings.calendarSourcesFile);
   const { ctx, close } = await openContext(await openDatabase(settings), { settings, region });
   try {
     await guardProductionData(ctx);
