@@ -30,6 +30,6 @@ export function useChangeCalendarFeed(): UseMutationResult<
   return useMutation({
     mutationFn: (action) => (action === 'create' ? api.post : api.delete)(PATH, calendarFeed),
     onSuccess: (feed) => queryClient.setQueryData(feedKey, feed),
-    onError: (error) => showError(error),
+    onError: showError,
   });
 }

@@ -52,6 +52,6 @@ export function useAddToCalendar(id: string): UseMutationResult<void, Error, voi
       const { url } = await api.post(`/events/${id}/calendar-link`, calendarLink);
       await openCalendarFile(url);
     },
-    onError: (error) => showError(error),
+    onError: showError,
   });
 }

@@ -35,6 +35,6 @@ export function useBilling(): UseMutationResult<Subscription, Error, BillingActi
       updateUser({ isSubscriber, subscriptionExpiresAt: expiresAt });
       return queryClient.invalidateQueries({ queryKey: eventKeys.quota });
     },
-    onError: (error) => showError(error),
+    onError: showError,
   });
 }

@@ -4,7 +4,7 @@ import { translate } from '@/lib/i18n';
 import { showToast } from '@/store/toast';
 
 /** Hands a link to whichever app takes it, and says so when there is none. */
-export function openOutside(url: string): void {
+function openOutside(url: string): void {
   Linking.openURL(url).catch(() => showToast(translate('events.noAppForLink'), 'warning'));
 }
 

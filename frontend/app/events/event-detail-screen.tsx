@@ -6,6 +6,8 @@ import { EventStory } from '@/components/events/detail/event-story';
 import { OrganizerTools } from '@/components/events/detail/organizer-tools';
 import { OtherDates } from '@/components/events/detail/other-dates';
 import { Screen } from '@/components/frame/screen';
+import { FlagButton } from '@/components/moderation/flag-button';
+import { ModerationNotice } from '@/components/moderation/moderation-notice';
 import { IconButton } from '@/components/ui/icon-button';
 import { QueryView, Skeleton, StaleNotice } from '@/components/ui/query-view';
 import { useEvent, useListedEvent } from '@/hooks/use-events';
@@ -50,6 +52,7 @@ export function EventDetailScreen({ route, navigation }: ScreenProps<'EventDetai
       footer={event && statusAt(event, now) === 'upcoming' && <AttendanceBar event={event} />}
     >
       <StaleNotice query={query} />
+      {detail && <ModerationNotice state={detail.moderation} />}
       {event && (
         <>
           <EventHero event={event} image={detail?.image} />
@@ -60,7 +63,11 @@ export function EventDetailScreen({ route, navigation }: ScreenProps<'EventDetai
         <>
           <EventStory event={detail} />
           <OtherDates event={detail} onOpen={(other) => navigation.setParams({ id: other })} />
-          {detail.isMine && <OrganizerTools event={detail} />}
+          {detail.isMine ? (
+            <OrganizerTools event={detail} />
+          ) : (
+            <FlagButton targetType="event" targetId={id} />
+          )}
         </>
       ) : (
         <QueryView query={query} loading={<Skeleton cards={event ? 1 : 3} />}>

@@ -12,6 +12,7 @@ import { TabScreen } from '@/components/frame/tab-header';
 import { Fab } from '@/components/ui/fab';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useEventFilters } from '@/hooks/use-event-filters';
+import { useEventResults } from '@/hooks/use-event-results';
 import { useMe } from '@/hooks/use-me';
 import { useT } from '@/hooks/use-t';
 import { useWideLayout } from '@/hooks/use-wide-layout';
@@ -26,6 +27,8 @@ export function EventsScreen(): ReactNode {
   const { municipality, province } = useMe().neighborhood;
   const isWide = useWideLayout();
   const { typed, applied } = useEventFilters();
+  const results = useEventResults(applied.filters);
+  const { count } = results;
   const [prefersMap, setPrefersMap] = useState(false);
   const [isPickingDates, setIsPickingDates] = useState(false);
   const showsMap = prefersMap && !isWide;
@@ -37,7 +40,7 @@ export function EventsScreen(): ReactNode {
 
   const floating = (
     <>
-      {!isWide && (
+      {!isWide && (showsMap || count > 0) && (
         <ViewSwitch to={showsMap ? 'list' : 'map'} onPress={() => setPrefersMap(!showsMap)} />
       )}
       <Fab label={t('events.form.newTitle')} onPress={() => navigation.navigate('NewEvent')} />
@@ -49,6 +52,11 @@ export function EventsScreen(): ReactNode {
       <View className={isWide ? 'w-[520px] border-r border-border' : 'flex-1'}>
         <TabScreen
           title={t('tabs.Events')}
+          count={
+            count > 0
+              ? t(results.query.hasNextPage ? 'events.countSoFar' : 'events.count', { count })
+              : undefined
+          }
           place={
             typed.filters.scope === 'local' ? municipality : t('events.province', { province })
           }
@@ -62,7 +70,7 @@ export function EventsScreen(): ReactNode {
             </>
           ) : (
             <>
-              <ResultList {...applied} />
+              <ResultList {...applied} results={results} />
               {floating}
             </>
           )}

@@ -72,12 +72,12 @@ export function EventCard({ event: listed, onOpen }: EventCardProps): ReactNode 
           )}
         </View>
         <View className="flex-row flex-wrap items-center gap-x-2.5 gap-y-1 pt-1">
-          <EventStatusPills event={event} />
           {goingCount > 0 && (
             <Meta icon="users" text={t('events.goingCount', { count: goingCount })} />
           )}
           {price ? <Meta icon="tag" text={price} /> : null}
           {repeatEvery && <Meta icon="repeat" text={t(`events.every.${repeatEvery}`)} />}
+          <EventStatusPills event={event} />
         </View>
       </View>
     </Tap>

@@ -1,9 +1,11 @@
-import type { EventSummary } from '@buurtbaken/schemas/events';
-import type { Day } from '@buurtbaken/schemas/time';
-import type { DayGroup } from './day-groups';
+import type { EventSort, EventSummary } from '@buurtbaken/schemas/events';
+import { dayOf, type Day } from '@buurtbaken/schemas/time';
+import { groupByDay, type DayGroup } from './day-groups';
+import { rangeOf, type EventFilters } from './filters';
+import { stillToCome } from './status';
 
 /** The banner comes after a few events, so that they have the first screen. */
-const ROWS_BEFORE_AD = 4;
+const AD_ROW = { first: 4, last: 7 };
 
 export type ListRow = { key: string } & (
   | { type: 'day'; day: Day }
@@ -12,11 +14,11 @@ export type ListRow = { key: string } & (
   | { type: 'ad' }
 );
 
-export function eventRows(events: EventSummary[]): ListRow[] {
+function eventRows(events: EventSummary[]): ListRow[] {
   return events.map((event) => ({ type: 'event', key: event.id, event }));
 }
 
-export function dayRows(groups: DayGroup[]): ListRow[] {
+function dayRows(groups: DayGroup[]): ListRow[] {
   return groups.flatMap(({ day, events, continuing }): ListRow[] => [
     { type: 'day', key: day, day },
     ...eventRows(events),
@@ -26,12 +28,42 @@ export function dayRows(groups: DayGroup[]): ListRow[] {
   ]);
 }
 
-/** Never between a heading and its first event. */
+/** The banner goes between two days where that comes soon enough, and never right under a heading. */
 export function withAd(rows: ListRow[]): ListRow[] {
   if (rows.length === 0) return rows;
   const place = rows.findIndex(
-    (_, index) => index >= ROWS_BEFORE_AD && rows[index - 1]?.type !== 'day',
+    (row, index) => index >= (row.type === 'day' ? AD_ROW.first : AD_ROW.last),
   );
   const cut = place === -1 ? rows.length : place;
   return [...rows.slice(0, cut), { type: 'ad', key: 'ad' }, ...rows.slice(cut)];
+}
+
+function firstOfEach(events: EventSummary[], key: 'id' | 'seriesId'): EventSummary[] {
+  const seen = new Set<string>();
+  return events.filter((event) => !seen.has(event[key]) && seen.add(event[key]));
+}
+
+/**
+ * By date, an event that moved between two page loads can come twice. In another order, the dates
+ * of one series would follow each other by the dozen, so the first stands for them all.
+ */
+export function distinctResults(
+  listed: EventSummary[],
+  sort: EventSort,
+  now: Date,
+): EventSummary[] {
+  return firstOfEach(stillToCome(listed, now), sort === 'date' ? 'id' : 'seriesId');
+}
+
+export function resultRows(
+  events: EventSummary[],
+  filters: EventFilters,
+  now: Date,
+  hasMore: boolean,
+): ListRow[] {
+  if (filters.sort !== 'date') return eventRows(events);
+  const today = dayOf(now);
+  const range = rangeOf(filters.dates, now);
+  const from = range && range.from > today ? range.from : today;
+  return dayRows(groupByDay(events, { from, to: range?.to }, hasMore));
 }

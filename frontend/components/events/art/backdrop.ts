@@ -4,7 +4,6 @@ import { box, oval } from './shapes';
 export const CANVAS = { viewBox: '-120 0 360 120', sky: box(-120, 0, 360, 120) };
 
 const STREET = 102;
-const HOUSE_WIDTH = 24;
 
 const GABLES = {
   step: 'h3v-4h3v-4h3v-4h6v4h3v4h3v4h3',
@@ -14,16 +13,16 @@ const GABLES = {
 };
 
 const HOUSES: [x: number, eaves: number, gable: keyof typeof GABLES][] = [
-  [-122, 60, 'spout'],
-  [-96, 48, 'bell'],
-  [-70, 62, 'step'],
-  [-44, 52, 'neck'],
-  [-18, 68, 'step'],
-  [114, 66, 'bell'],
-  [140, 50, 'step'],
-  [166, 62, 'spout'],
-  [192, 48, 'neck'],
-  [218, 60, 'bell'],
+  [-129, 60, 'spout'],
+  [-103, 48, 'bell'],
+  [-77, 62, 'step'],
+  [-51, 52, 'neck'],
+  [-25, 68, 'step'],
+  [121, 66, 'bell'],
+  [147, 50, 'step'],
+  [173, 62, 'spout'],
+  [199, 48, 'neck'],
+  [225, 60, 'bell'],
 ];
 
 function windowsOf(x: number, eaves: number): string {

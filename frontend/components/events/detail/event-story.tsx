@@ -7,7 +7,7 @@ import { IconTile } from '@/components/ui/icon-tile';
 import { Avatar, PersonName } from '@/components/ui/person-name';
 import { Text } from '@/components/ui/text';
 import { useT } from '@/hooks/use-t';
-import { openOutside } from '@/services/outside-apps';
+import { openInAppBrowser } from '@/services/browser';
 
 function Organizer({ event: { source, organizer } }: { event: EventDetail }): ReactNode {
   const t = useT();
@@ -26,7 +26,7 @@ function Organizer({ event: { source, organizer } }: { event: EventDetail }): Re
           icon="external-link"
           tone="primary"
           label={t('events.detail.website')}
-          onPress={() => openOutside(website)}
+          onPress={() => openInAppBrowser(website)}
         />
       ) : null}
     </View>

@@ -2,7 +2,6 @@ import type { PopularEvent } from '@buurtbaken/schemas/events';
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { CARD_CLASSES, Section } from '@/components/ui/card';
-import { Icon } from '@/components/ui/icon';
 import { Tap } from '@/components/ui/tap';
 import { Text } from '@/components/ui/text';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
@@ -14,6 +13,7 @@ import { useWideLayout } from '@/hooks/use-wide-layout';
 import { cn } from '@/lib/cn';
 import { stillToCome } from '@/lib/events/status';
 import { CATEGORY_LOOKS } from '../category-looks';
+import { Meta } from '../event-card';
 import { EventCover } from '../event-cover';
 
 function PopularCard({ event }: { event: PopularEvent }): ReactNode {
@@ -25,7 +25,7 @@ function PopularCard({ event }: { event: PopularEvent }): ReactNode {
       onPress={() => navigation.navigate('EventDetail', { id: event.id })}
       className={cn(CARD_CLASSES, 'w-56 overflow-hidden')}
     >
-      <EventCover event={event} className="h-24" />
+      <EventCover event={event} className="h-[88px]" />
       <View className="gap-0.5 px-3 py-2">
         <Text
           variant="meta"
@@ -38,12 +38,7 @@ function PopularCard({ event }: { event: PopularEvent }): ReactNode {
         <Text variant="label" numberOfLines={1} className="font-bold">
           {event.title}
         </Text>
-      </View>
-      <View className="absolute left-2 top-2 flex-row items-center gap-1 rounded-full bg-card px-2 py-0.5">
-        <Icon icon="users" size={12} />
-        <Text variant="meta" tone="foreground">
-          {t('events.popular.neighbors', { count: event.neighborCount })}
-        </Text>
+        <Meta icon="users" text={t('events.popular.neighbors', { count: event.neighborCount })} />
       </View>
     </Tap>
   );

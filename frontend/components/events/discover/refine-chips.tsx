@@ -21,7 +21,8 @@ function SortChip({ filters, onChange }: FilterProps): ReactNode {
       <Chip
         role="button"
         icon={ArrowUpDown}
-        label={current}
+        label={filters.sort === 'date' ? t('events.sortAction') : current}
+        selected={filters.sort !== 'date'}
         aria-label={`${t('events.sort')}: ${current}`}
         onPress={() => setIsOpen(true)}
       />
@@ -68,7 +69,7 @@ export function RefineChips({
       {canSort && <SortChip filters={filters} onChange={onChange} />}
       <Chip
         icon="tag"
-        label={t('events.freeEntry')}
+        label={t('events.freeFilter')}
         selected={isFree}
         onPress={() => onChange({ isFree: !isFree })}
       />

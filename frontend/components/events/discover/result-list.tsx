@@ -1,19 +1,12 @@
-import type { EventSummary } from '@buurtbaken/schemas/events';
-import { dayOf } from '@buurtbaken/schemas/time';
 import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { AdSlot } from '@/components/ads/ad-slot';
 import { PagedList } from '@/components/ui/paged-list';
-import { useEventList } from '@/hooks/use-events';
+import type { EventResults } from '@/hooks/use-event-results';
 import { useIsSubscriber } from '@/hooks/use-is-subscriber';
-import { useNow } from '@/hooks/use-now';
-import { itemsOf } from '@/hooks/use-paged-query';
-import { useSettled } from '@/hooks/use-settled';
-import { groupByDay } from '@/lib/events/day-groups';
-import { hasRefinements, rangeOf, type EventFilters, type FilterProps } from '@/lib/events/filters';
-import { dayRows, eventRows, withAd, type ListRow } from '@/lib/events/list-rows';
-import { stillToCome } from '@/lib/events/status';
+import { hasRefinements, type FilterProps } from '@/lib/events/filters';
+import { withAd, type ListRow } from '@/lib/events/list-rows';
 import { EventCard } from '../event-card';
 import { ContinuingEvents, DayHeading } from './day-rows';
 import { NoResults } from './no-results';
@@ -33,29 +26,14 @@ function renderRow(row: ListRow): ReactNode {
   }
 }
 
-function rowsOf(
-  listed: EventSummary[],
-  filters: EventFilters,
-  now: Date,
-  hasMore: boolean,
-): ListRow[] {
-  // An event that moves between two page loads can come twice.
-  const events = stillToCome([...new Map(listed.map((event) => [event.id, event])).values()], now);
-  if (filters.sort !== 'date') return eventRows(events);
-  const today = dayOf(now);
-  const range = rangeOf(filters.dates, now);
-  const from = range && range.from > today ? range.from : today;
-  return dayRows(groupByDay(events, { from, to: range?.to }, hasMore));
-}
-
-export function ResultList({ filters, onChange }: FilterProps): ReactNode {
-  const now = useNow();
+export function ResultList({
+  filters,
+  onChange,
+  results,
+}: FilterProps & { results: EventResults }): ReactNode {
+  const { query, shown, rows } = results;
   const isSubscriber = useIsSubscriber();
-  const query = useEventList(filters);
   const list = useRef<FlashListRef<ListRow>>(null);
-  // The last results stay while new ones load, and must keep the grouping that they had.
-  const shown = useSettled(filters, !query.isPlaceholderData);
-  const rows = rowsOf(itemsOf(query.data), shown, now, query.hasNextPage);
   const isBrowsing =
     shown.scope === 'local' && shown.sort === 'date' && !shown.dates && !hasRefinements(shown);
 
@@ -71,7 +49,7 @@ export function ResultList({ filters, onChange }: FilterProps): ReactNode {
       renderItem={renderRow}
       header={
         <>
-          <View className="-mx-3 -mb-1.5 -mt-2.5">
+          <View className="-mx-3 -mb-1 -mt-2.5">
             <RefineChips canSort filters={filters} onChange={onChange} />
           </View>
           {isBrowsing && <PopularStrip />}

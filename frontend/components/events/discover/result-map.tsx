@@ -75,12 +75,18 @@ function PinMap({ events, isCapped, children }: PinMapProps): ReactNode {
       {previewed ? (
         <View
           pointerEvents="box-none"
-          className="absolute bottom-7 w-full max-w-md gap-2 self-center px-3"
+          className="absolute bottom-7 w-full max-w-md self-center px-3 pt-7"
         >
-          <IconButton variant="outline" icon="x" label={t('common.close')} onPress={unpick} />
           <View className="rounded-2xl bg-card shadow-lg shadow-scrim/30">
             <EventCard event={previewed} />
           </View>
+          <IconButton
+            variant="outline"
+            icon="x"
+            label={t('common.close')}
+            onPress={unpick}
+            className="absolute left-2 top-0"
+          />
         </View>
       ) : (
         children

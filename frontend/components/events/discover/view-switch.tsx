@@ -11,10 +11,10 @@ export function ViewSwitch({ to, onPress }: { to: 'map' | 'list'; onPress(): voi
     <Tap
       aria-label={t(`events.views.${to}.label`)}
       onPress={onPress}
-      className="absolute bottom-6 flex-row items-center gap-2 self-center rounded-full bg-foreground px-4 shadow-lg shadow-scrim/30"
+      className="absolute bottom-6 right-[86px] flex-row items-center justify-center gap-2 rounded-full bg-foreground shadow-lg shadow-scrim/30 min-[360px]:px-4"
     >
-      <Icon icon={to} size={16} tone="onPrimary" />
-      <Text tone="onPrimary" className="font-bold text-sm">
+      <Icon icon={to} size={18} tone="onPrimary" />
+      <Text tone="onPrimary" className="hidden font-bold text-sm min-[360px]:flex">
         {t(`events.views.${to}.name`)}
       </Text>
     </Tap>

@@ -1,6 +1,14 @@
 import type { NewEvent } from '@buurtbaken/schemas/events';
-import { useState, type ReactNode } from 'react';
+import {
+  useEffect,
+  useEffectEvent,
+  useRef,
+  useState,
+  type ComponentRef,
+  type ReactNode,
+} from 'react';
 import { useFormState } from 'react-hook-form';
+import { View, type ScrollView } from 'react-native';
 import { Screen } from '@/components/frame/screen';
 import { SubmitButton } from '@/components/ui/form';
 import { useLeaveGuard } from '@/hooks/use-leave-guard';
@@ -10,6 +18,8 @@ import { EntrySection } from './entry-section';
 import { WhatSection } from './what-section';
 import { WhenSection } from './when-section';
 import { WhereSection } from './where-section';
+
+const SCHEDULE_FIELDS = ['startsAt', 'endsAt', 'repeat'];
 
 interface EventFormProps<Saved> {
   title: string;
@@ -36,8 +46,19 @@ export function EventForm<Saved>({
   const [isUploading, setIsUploading] = useState(false);
   const form = useSchemaForm({ schema: eventForm, defaultValues: initial, onSubmit: save });
   const { control } = form;
-  const { isDirty } = useFormState({ control });
+  const { isDirty, errors, submitCount } = useFormState({ control });
   const allowLeave = useLeaveGuard(isDirty || isUploading);
+
+  const scroll = useRef<ComponentRef<typeof ScrollView>>(null);
+  const whenTop = useRef(0);
+
+  // A refused text field takes the focus by itself; a picker has none to take.
+  const revealSchedule = useEffectEvent(() => {
+    const refused = Object.keys(errors);
+    if (refused.length > 0 && refused.every((field) => SCHEDULE_FIELDS.includes(field)))
+      scroll.current?.scrollTo({ y: whenTop.current, animated: false });
+  });
+  useEffect(() => revealSchedule(), [submitCount]);
 
   async function save(event: NewEvent): Promise<void> {
     const saved = await onSave(event);
@@ -48,10 +69,17 @@ export function EventForm<Saved>({
   return (
     <Screen
       title={title}
+      scrollRef={scroll}
       footer={<SubmitButton summarize form={form} label={submitLabel} loading={isUploading} />}
     >
       {children}
-      <WhatSection control={control} onUploadingChange={setIsUploading} />
+      <View
+        onLayout={({ nativeEvent: { layout } }) => {
+          whenTop.current = layout.y + layout.height;
+        }}
+      >
+        <WhatSection control={control} onUploadingChange={setIsUploading} />
+      </View>
       <WhenSection control={control} isSavedSeries={isSavedSeries} />
       <WhereSection control={control} />
       <EntrySection control={control} />

@@ -59,7 +59,7 @@ function ClockFields({
           label={t(`events.form.${name}Time`)}
           value={value.time}
           onChange={(time) => onChange({ ...value, time })}
-          className="min-w-[104px] flex-[3]"
+          className="min-w-[124px] flex-[3]"
         />
       </View>
       {error ? (
