@@ -1,0 +1,69 @@
+import { button, expectAccessible, visibleText } from './support/actions.ts';
+import { expect, test } from './support/fixtures.ts';
+
+const TITLE = 'Looking to borrow a ladder';
+const card = (page) => page.getByRole('button', { name: new RegExp(TITLE) });
+
+test('a resident asks for help, a neighbour answers, and the post is fulfilled', async ({
+  resident,
+  open,
+}) => {
+  const annas = await open(await resident(), 'help');
+  await button(annas, 'New help post').click();
+  await annas.getByLabel('Title').fill(TITLE);
+  await annas.getByRole('radio', { name: 'Tools' }).click();
+  await annas.getByLabel('Needed by').fill('2099-06-05');
+  await expectAccessible(annas);
+  await button(annas, 'Post').click();
+  await expect(visibleText(annas, 'Needed by Friday 5 June')).toBeVisible();
+  await expectAccessible(annas);
+
+  const brams = await open(await resident({ displayName: 'Bram' }), 'help');
+  await card(brams).click();
+  await button(brams, 'I can help').click();
+  await button(brams, 'Send').click();
+  await expect(visibleText(annas, 'Hi! I can help you with this.')).toBeVisible();
+
+  await button(annas, 'Mark fulfilled').click();
+  await button(annas.getByRole('dialog'), 'Mark fulfilled').click();
+  await expect(button(annas, 'Close post')).toBeHidden();
+  await annas.goBack();
+  await expect(card(annas)).toContainText('Fulfilled');
+  await expectAccessible(annas);
+});
+
+test('acceptance check 11: three flags hide a help post and put it in the queue', async ({
+  resident,
+  open,
+}) => {
+  const anna = await resident();
+  const post = await anna.post('/help-posts', { type: 'request', category: 'tools', title: TITLE });
+
+  let neighbors;
+  for (const displayName of ['Bram', 'Cas', 'Daan']) {
+    await neighbors?.close();
+    neighbors = await open(await resident({ displayName }), 'help', {});
+    await card(neighbors).click();
+    await button(neighbors, 'Flag').click();
+    await neighbors.getByRole('radio', { name: 'Spam or advertising' }).click();
+    await button(neighbors, 'Send to a moderator').click();
+    await expect(visibleText(neighbors, 'A moderator will take a look.')).toBeVisible();
+  }
+  await button(neighbors, 'Back').click();
+  await expect(visibleText(neighbors, 'Nobody nearby is asking for help right now.')).toBeVisible();
+
+  const annas = await open(anna, `help/${post.id}`);
+  await expect(visibleText(annas, 'Several neighbours flagged this.')).toBeVisible();
+
+  const moderators = await open(await resident({ email: 'moderator@example.test' }), 'profile');
+  await moderators.getByRole('button', { name: 'Moderation' }).click();
+  await expect(visibleText(moderators, TITLE)).toBeVisible();
+  await expect(visibleText(moderators, 'Spam or advertising')).toHaveCount(3);
+  await expectAccessible(moderators);
+
+  await button(moderators, 'Dismiss').click();
+  await button(moderators.getByRole('dialog'), 'Dismiss').click();
+  await expect(visibleText(moderators, 'Nothing is waiting for review.')).toBeVisible();
+  await neighbors.reload();
+  await expect(card(neighbors)).toBeVisible();
+});

@@ -1,0 +1,44 @@
+import { screen } from '@testing-library/react-native';
+import { emptyTown, fill, press, renderApp, resident } from './support/app';
+
+const ladder = { type: 'request', category: 'tools', title: 'Ladder wanted' };
+
+test('a post needs a title and a category, and then shows in its own segment', async () => {
+  await renderApp(await resident({ home: await emptyTown() }), 'help');
+  await screen.findByText('Nobody nearby is asking for help right now.');
+  await press('New help post');
+  await fill('Title', 'Dog');
+  await press('Post');
+  await screen.findByText('Use at least 5 characters.');
+  await screen.findByText('Choose one.');
+
+  await press('Offer help', 'radio');
+  await fill('Title', 'Happy to walk your dog');
+  await press('Pets', 'radio');
+  await press('Post');
+  await screen.findByText('Help offered');
+  await press('Back');
+  await screen.findByRole('button', { name: /Happy to walk your dog/ });
+  expect(screen.getByRole('radio', { name: 'Offers' })).toBeChecked();
+});
+
+test('"I can help" opens a chat under the post, with a first line ready to send', async () => {
+  const anna = await resident();
+  const post = await anna.post('/help-posts', ladder);
+  await renderApp(await resident({ displayName: 'Bram' }), `help/${post.id}`);
+  await press('I can help');
+  await press('Send');
+  await screen.findByText(/· Sent$/);
+  expect((await anna.get('/conversations')).items).toMatchObject([
+    { contextTitle: ladder.title, lastMessage: { text: 'Hi! I can help you with this.' } },
+  ]);
+});
+
+test('a closed post offers no way to respond', async () => {
+  const anna = await resident();
+  const post = await anna.post('/help-posts', ladder);
+  await anna.patch(`/help-posts/${post.id}`, { status: 'closed' });
+  await renderApp(await resident(), `help/${post.id}`);
+  await screen.findByText('Closed');
+  expect(screen.queryByRole('button', { name: 'I can help' })).toBeNull();
+});

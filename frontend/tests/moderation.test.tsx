@@ -1,0 +1,38 @@
+import { cleanup, fireEvent, screen } from '@testing-library/react-native';
+import { fill, press, renderApp, resident } from './support/app';
+
+test('a flag reaches the moderator, whose suspension makes the author read-only', async () => {
+  const [anna, bram] = [await resident(), await resident({ displayName: 'Bram' })];
+  const post = await anna.post('/help-posts', {
+    type: 'offer',
+    category: 'other',
+    title: 'Cheap loans',
+  });
+  await renderApp(bram, `help/${post.id}`);
+  await press('Flag');
+  await press('Send to a moderator');
+  await screen.findByText('Choose one.');
+  await press('Spam or advertising', 'radio');
+  await fill('Details', 'Third time');
+  await press('Send to a moderator');
+  await screen.findByText('Thank you. A moderator will take a look.');
+
+  const moderator = await resident({ email: 'moderator@example.test' });
+  await cleanup();
+  await renderApp(moderator, 'moderation');
+  await screen.findByText('Spam or advertising: Third time');
+  await press('Suspend for 7 days');
+  await screen.findByText('Suspend Anna for 7 days?');
+  await fireEvent.press(screen.getAllByRole('button', { name: 'Suspend for 7 days' }).at(-1));
+  await screen.findByText('The author is suspended.');
+
+  await cleanup();
+  await renderApp(anna, `help/${post.id}`);
+  await screen.findByText('Hidden by a moderator');
+  await screen.findByText(/Your account is suspended.*possible again from/);
+});
+
+test('a resident who opens Moderation by its link is refused', async () => {
+  await renderApp(await resident(), 'moderation');
+  expect(await screen.findByText("You're not allowed to do that.")).toBeOnTheScreen();
+});
