@@ -57,13 +57,13 @@ test('acceptance check 11: three flags hide a help post and put it in the queue'
 
   const moderators = await open(await resident({ email: 'moderator@example.test' }), 'profile');
   await moderators.getByRole('button', { name: 'Moderation' }).click();
-  await expect(visibleText(moderators, TITLE)).toBeVisible();
-  await expect(visibleText(moderators, 'Spam or advertising')).toHaveCount(3);
+  const item = moderators.getByRole('group', { name: TITLE });
+  await expect(item.getByText('Spam or advertising')).toHaveCount(3);
   await expectAccessible(moderators);
 
-  await button(moderators, 'Dismiss').click();
+  await button(item, 'Dismiss').click();
   await button(moderators.getByRole('dialog'), 'Dismiss').click();
-  await expect(visibleText(moderators, 'Nothing is waiting for review.')).toBeVisible();
+  await expect(item).toBeHidden();
   await neighbors.reload();
   await expect(card(neighbors)).toBeVisible();
 });

@@ -30,7 +30,7 @@ export function useBlock(): UseMutationResult<void, Error, Person> {
       showToast(translate('blocks.blocked', { name }));
       void queryClient.resetQueries();
     },
-    onError: (error) => showError(error),
+    onError: showError,
   });
 }
 
@@ -42,6 +42,6 @@ export function useUnblock(): UseMutationResult<void, Error, Person> {
       showToast(translate('blocks.unblocked', { name }));
       await queryClient.invalidateQueries();
     },
-    onError: (error) => showError(error),
+    onError: showError,
   });
 }

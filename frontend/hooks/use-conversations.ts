@@ -43,6 +43,6 @@ export function useStartConversation(): UseMutationResult<Conversation, Error, N
   return useMutation({
     mutationFn: (context) => api.post('/conversations', conversation, context),
     onSuccess: (started) => queryClient.setQueryData(chatKeys.conversation(started.id), started),
-    onError: (error) => showError(error),
+    onError: showError,
   });
 }

@@ -64,6 +64,6 @@ export function useEndHelpPost(id: string): UseMutationResult<HelpPost, Error, H
   return useMutation({
     mutationFn: (status) => api.patch(`/help-posts/${id}`, helpPost, { status }),
     onSuccess: showSaved,
-    onError: (error) => showError(error),
+    onError: showError,
   });
 }

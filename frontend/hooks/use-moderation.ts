@@ -40,7 +40,7 @@ export function useDecide(): UseMutationResult<Decision, Error, NewDecision> {
   return useMutation({
     mutationFn: (draft) => api.post('/moderation/decisions', decision, draft),
     onSuccess: ({ action }) => showToast(translate(`moderation.done.${action}`)),
-    onError: (error) => showError(error),
+    onError: showError,
     // After a refusal too: another moderator may have been first.
     onSettled: refreshEverything,
   });

@@ -1,5 +1,7 @@
 import type { Message } from '@buurtbaken/schemas/chat';
+import type { ErrorBody } from '@buurtbaken/schemas/errors';
 import { dayOf } from '@buurtbaken/schemas/time';
+import type { Outgoing } from '@/services/chat/outbox';
 
 export type Delivery = 'sending' | 'sent' | 'delivered' | 'failed';
 
@@ -10,6 +12,7 @@ export interface ChatRow {
   createdAt: string | null;
   /** Null for the partner's messages. */
   delivery: Delivery | null;
+  refusal?: ErrorBody;
   isHidden: boolean;
   startsDay: boolean;
 }
@@ -18,7 +21,7 @@ interface Thread {
   myId: string;
   /** Newest first. */
   history: readonly Message[];
-  outgoing: readonly { id: string; text: string; state: 'sending' | 'failed' }[];
+  outgoing: readonly Outgoing[];
   deliveredPosition: number;
 }
 
@@ -39,11 +42,12 @@ export function chatRows({ myId, history, outgoing, deliveredPosition }: Thread)
   const storedIds = new Set(history.map(({ id }) => id));
   const unsent = outgoing
     .filter(({ id }) => !storedIds.has(id))
-    .map(({ id, text, state }): ChatRow => ({
+    .map(({ id, text, state, refusal }): ChatRow => ({
       id,
       text,
       createdAt: null,
       delivery: state,
+      refusal,
       isHidden: false,
       startsDay: false,
     }));

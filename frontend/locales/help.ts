@@ -28,8 +28,8 @@ export const help = defineTexts({
       form: {
         title: 'Titel',
         example: {
-          request: 'Bijvoorbeeld: ladder te leen gezocht',
-          offer: 'Bijvoorbeeld: ik laat je hond uit',
+          request: 'Bijv. Ladder te leen gezocht',
+          offer: 'Bijv. Ik laat je hond uit',
         },
         description: 'Omschrijving',
         category: 'Categorie',
@@ -78,8 +78,8 @@ export const help = defineTexts({
       form: {
         title: 'Title',
         example: {
-          request: 'For example: looking to borrow a ladder',
-          offer: 'For example: happy to walk your dog',
+          request: 'e.g. Ladder wanted for a day',
+          offer: 'e.g. Happy to walk your dog',
         },
         description: 'Description',
         category: 'Category',

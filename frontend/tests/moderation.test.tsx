@@ -1,12 +1,14 @@
-import { cleanup, fireEvent, screen } from '@testing-library/react-native';
+import { cleanup, fireEvent, screen, within } from '@testing-library/react-native';
 import { fill, press, renderApp, resident } from './support/app';
 
 test('a flag reaches the moderator, whose suspension makes the author read-only', async () => {
   const [anna, bram] = [await resident(), await resident({ displayName: 'Bram' })];
+  // The queue is shared by every test that runs at the same time.
+  const title = `Cheap loans ${anna.id}`;
   const post = await anna.post('/help-posts', {
     type: 'offer',
     category: 'other',
-    title: 'Cheap loans',
+    title,
   });
   await renderApp(bram, `help/${post.id}`);
   await press('Flag');
@@ -20,8 +22,9 @@ test('a flag reaches the moderator, whose suspension makes the author read-only'
   const moderator = await resident({ email: 'moderator@example.test' });
   await cleanup();
   await renderApp(moderator, 'moderation');
-  await screen.findByText('Spam or advertising: Third time');
-  await press('Suspend for 7 days');
+  const item = within(await screen.findByLabelText(title));
+  expect(item.getByText('Spam or advertising: Third time')).toBeOnTheScreen();
+  await fireEvent.press(item.getByRole('button', { name: 'Suspend for 7 days' }));
   await screen.findByText('Suspend Anna for 7 days?');
   await fireEvent.press(screen.getAllByRole('button', { name: 'Suspend for 7 days' }).at(-1));
   await screen.findByText('The author is suspended.');

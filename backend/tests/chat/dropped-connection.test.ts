@@ -46,21 +46,12 @@ test('200 messages through the app’s outbox arrive once and in order, with bot
 
   const outbox = createStore(() => ({ outgoing: [] }));
   const acknowledged = [];
-  const refusals = [];
   onTestFinished(
-    runOutbox(
-      outbox,
-      { ...transport, emit },
-      {
-        onSent: (message) => acknowledged.push(message),
-        onRefused: (error) => refusals.push(error),
-      },
-    ),
+    runOutbox(outbox, { ...transport, emit }, (message) => acknowledged.push(message)),
   );
   for (const text of texts) post(outbox, { id: randomUUID(), conversationId, text });
 
   await expect.poll(() => outbox.getState().outgoing.length, { timeout: 50_000 }).toBe(0);
-  expect(refusals).toEqual([]);
   expect(sent).toHaveLength(202);
   expect(textsOf(acknowledged)).toEqual(texts);
   expect(await messagesAfter(anna, conversationId)).toEqual(acknowledged);

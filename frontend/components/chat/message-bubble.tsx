@@ -1,3 +1,4 @@
+import type { ErrorCode } from '@buurtbaken/schemas/errors';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { FlagButton } from '@/components/moderation/flag-button';
@@ -7,8 +8,10 @@ import { Tap } from '@/components/ui/tap';
 import { Text } from '@/components/ui/text';
 import { useFormat } from '@/hooks/use-format';
 import { useT } from '@/hooks/use-t';
+import { ApiError } from '@/lib/api-error';
 import type { ChatRow, Delivery } from '@/lib/chat-rows';
 import { cn } from '@/lib/cn';
+import { errorText } from '@/lib/error-text';
 
 const BUBBLE = 'max-w-[85%] gap-0.5 rounded-2xl px-3.5 py-2';
 
@@ -52,6 +55,11 @@ export function OwnBubble({ row, delivery, onRetry, onDiscard }: OwnBubbleProps)
           <Icon icon={row.isHidden ? 'eye-off' : DELIVERY_ICONS[delivery]} size={13} tone={ink} />
         </View>
       </View>
+      {row.refusal && (
+        <Text role="alert" tone="danger" className="pt-1 text-right text-sm">
+          {errorText(new ApiError(row.refusal.code as ErrorCode, row.refusal))}
+        </Text>
+      )}
       {delivery === 'failed' && (
         <View className="flex-row flex-wrap justify-end">
           <Button variant="ghost" size="small" label={t('common.delete')} onPress={onDiscard} />

@@ -104,7 +104,7 @@ export function QueueCard({ item }: { item: QueueItem }): ReactNode {
   const t = useT();
   const count = item.versions.flatMap(({ flags }) => flags).length;
   return (
-    <Card>
+    <Card role="group" aria-label={item.versions[0]?.title ?? t('moderation.targets.message')}>
       <View className="flex-row items-center gap-3">
         <IconTile icon={TARGET_ICONS[item.targetType]} />
         <View className="flex-1 gap-1">

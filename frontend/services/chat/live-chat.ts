@@ -1,14 +1,11 @@
 import { conversations } from '@buurtbaken/schemas/chat';
 import type { LiveMessage } from '@buurtbaken/schemas/chat-live';
 import { PAGE_SIZE } from '@buurtbaken/schemas/common';
-import type { ErrorCode } from '@buurtbaken/schemas/errors';
 import { AppState } from 'react-native';
-import { ApiError } from '@/lib/api-error';
 import { api } from '@/services/api';
 import { navigationRef } from '@/services/navigation';
 import { pushService } from '@/services/push';
 import { useOutbox } from '@/store/chat';
-import { showError } from '@/store/toast';
 import { addToHistory, chatKeys, forgetHistory, refreshChat } from './cache';
 import { runOutbox } from './outbox';
 import type { ChatTransport } from './transport';
@@ -64,10 +61,7 @@ export function runLiveChat(transport: ChatTransport, myId: string): () => void 
   }
 
   const subscriptions = [
-    runOutbox(useOutbox, transport, {
-      onSent: addToHistory,
-      onRefused: (body) => showError(new ApiError(body.code as ErrorCode, body)),
-    }),
+    runOutbox(useOutbox, transport, addToHistory),
     transport.on('message:new', receive),
     transport.on('message:delivered', refreshSummariesSoon),
     transport.on('conversation:updated', ({ id, historyChanged }) => {

@@ -8,6 +8,8 @@ const RETRY_MS = 1000;
 /** A message that the server has not yet acknowledged. */
 export interface Outgoing extends Required<NewMessage> {
   state: 'sending' | 'failed';
+  /** Why it failed, if the server said so. */
+  refusal?: ErrorBody;
 }
 
 export type OutboxStore = StoreApi<{ outgoing: Outgoing[] }>;
@@ -23,17 +25,16 @@ export function discard(store: OutboxStore, messageId: string): void {
   store.setState(({ outgoing }) => ({ outgoing: outgoing.filter(({ id }) => id !== messageId) }));
 }
 
-function markFailed(store: OutboxStore, isFailed: (message: Outgoing) => boolean): void {
+function markFailed(
+  store: OutboxStore,
+  isFailed: (message: Outgoing) => boolean,
+  refusal?: ErrorBody,
+): void {
   store.setState(({ outgoing }) => ({
     outgoing: outgoing.map((message) =>
-      isFailed(message) ? { ...message, state: 'failed' } : message,
+      isFailed(message) ? { ...message, state: 'failed', refusal } : message,
     ),
   }));
-}
-
-interface Handlers {
-  onSent(message: Message): void;
-  onRefused(error: ErrorBody): void;
 }
 
 /**
@@ -43,7 +44,7 @@ interface Handlers {
 export function runOutbox(
   store: OutboxStore,
   transport: ChatTransport,
-  { onSent, onRefused }: Handlers,
+  onSent: (message: Message) => void,
 ): () => void {
   let isBusy = false;
   let isStopped = false;
@@ -55,8 +56,7 @@ export function runOutbox(
       onSent(answer.result);
       discard(store, id);
     } else if (answer && answer.error.code !== 'unavailable') {
-      markFailed(store, (message) => message.id === id);
-      onRefused(answer.error);
+      markFailed(store, (message) => message.id === id, answer.error);
     } else {
       await new Promise((resolve) => setTimeout(resolve, RETRY_MS));
     }
@@ -73,7 +73,7 @@ export function runOutbox(
   }
 
   // What an earlier run of the app left unsent goes out only if the user asks again.
-  markFailed(store, () => true);
+  markFailed(store, ({ state }) => state === 'sending');
   const subscriptions = [store.subscribe(sendNext), transport.on('connect', sendNext)];
   return () => {
     isStopped = true;
