@@ -38,7 +38,10 @@ function watchAppState(onChange: () => void): () => void {
 /** Marks the conversation read up to `position`, for as long as the user is looking at it. */
 export function useReadMark({ id, unreadCount }: Conversation, position: number | undefined): void {
   const isFocused = useIsFocused();
-  const isInFront = useSyncExternalStore(watchAppState, () => AppState.currentState === 'active');
+  const isInFront = useSyncExternalStore(
+    watchAppState,
+    () => AppState.currentState !== 'background',
+  );
   const isConnected = useIsChatConnected();
   const isDue = unreadCount > 0 && isFocused && isInFront && isConnected;
 

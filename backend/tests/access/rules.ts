@@ -108,6 +108,9 @@ export const ROUTE_RULES = {
   'POST /me/calendar-feed': RESIDENTS,
   'DELETE /me/calendar-feed': RESIDENTS,
   'GET /calendars/feeds/{id}/{signature}/events.ics': WHOEVER_HAS_THE_LINK,
+  'GET /e/{id}': WHOEVER_HAS_THE_LINK,
+  'GET /e/{id}/image.jpg': ANYONE,
+  'GET /e/{id}/event.ics': WHOEVER_HAS_THE_LINK,
 
   'GET /help-posts': POSTS_IN_MY_AREA,
   'GET /help-posts/mine': MY_OWN_POSTS,

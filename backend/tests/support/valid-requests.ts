@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { eventInput } from '../events/factories.ts';
 import { helpDraft } from '../help/factories.ts';
 import { draft, MARKET } from '../reports/factories.ts';
-import { blankImage } from './images.ts';
+import { blankImage, uploadPhoto } from './images.ts';
 
 const plain = () => ({});
 const withBody = (body) => () => ({ body });
@@ -24,8 +24,16 @@ function fromLink(route, link) {
   };
 }
 
-const ownersLink = (pathOf) => async (world, _caller, route) =>
-  fromLink(route, (await world.callers.owner.post(pathOf(world))).body.url);
+const linkOf = (userOf, pathOf) => async (world, _caller, route) =>
+  fromLink(route, (await userOf(world).post(pathOf(world))).body.url);
+
+async function onPublicEvent({ callers: { owner }, event }) {
+  await owner.patch(`/events/${event.id}`, {
+    isPublic: true,
+    imageId: (await uploadPhoto(owner)).id,
+  });
+  return { params: { id: event.id } };
+}
 
 /**
  * For each route, a request that succeeds in a fresh `createWorld` for whoever may make it:
@@ -101,13 +109,20 @@ export const VALID_REQUESTS = {
   'DELETE /events/{id}/skip': on('skippedDate'),
   'GET /events/{id}/calendar.ics': on('event'),
   'POST /events/{id}/calendar-link': on('event'),
-  'GET /calendars/events/{id}/{expires}/{signature}/event.ics': ownersLink(
+  'GET /calendars/events/{id}/{expires}/{signature}/event.ics': linkOf(
+    ({ callers }) => callers.owner,
     ({ event }) => `/events/${event.id}/calendar-link`,
   ),
   'GET /me/calendar-feed': plain,
   'POST /me/calendar-feed': plain,
   'DELETE /me/calendar-feed': plain,
-  'GET /calendars/feeds/{id}/{signature}/events.ics': ownersLink(() => '/me/calendar-feed'),
+  'GET /calendars/feeds/{id}/{signature}/events.ics': linkOf(
+    ({ neighbor }) => neighbor,
+    () => '/me/calendar-feed',
+  ),
+  'GET /e/{id}': onPublicEvent,
+  'GET /e/{id}/image.jpg': onPublicEvent,
+  'GET /e/{id}/event.ics': onPublicEvent,
 
   'GET /help-posts': withQuery({ type: 'request' }),
   'GET /help-posts/mine': plain,

@@ -51,7 +51,7 @@ export function ChatActions({ conversationId, partner }: ChatActionsProps): Reac
         icon="slash"
         label={t('blocks.blockName', { name })}
         loading={block.isPending}
-        onPress={confirmBlock}
+        onPress={() => void confirmBlock()}
       />
       {flagged && (
         <FlagSheet

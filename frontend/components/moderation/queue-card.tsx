@@ -73,7 +73,7 @@ function Decisions({ item: { targetType, targetId, author } }: { item: QueueItem
   const decide = useDecide();
   const days = SUSPENSION_DAYS;
 
-  async function act(action: ModerationAction): Promise<void> {
+  async function confirm(action: ModerationAction): Promise<void> {
     const isConfirmed = await askConfirmation({
       title: t(`moderation.confirm.${action}.title`, { name: author?.displayName ?? '', days }),
       message: t(`moderation.confirm.${action}.text`),
@@ -88,7 +88,7 @@ function Decisions({ item: { targetType, targetId, author } }: { item: QueueItem
     loading: decide.isPending && decide.variables.action === action,
     size: 'small' as const,
     className: 'grow',
-    onPress: () => act(action),
+    onPress: () => void confirm(action),
   });
 
   return (

@@ -16,7 +16,7 @@ const REFRESH_DELAY_MS = 200;
 function isBeingRead(conversationId: string): boolean {
   const route = navigationRef.isReady() ? navigationRef.getCurrentRoute() : undefined;
   const isOpen = route?.name === 'Chat' && route.params.id === conversationId;
-  return isOpen && AppState.currentState === 'active';
+  return isOpen && AppState.currentState !== 'background';
 }
 
 /** Tells the senders of what came in while the app was away that it has now arrived. */
