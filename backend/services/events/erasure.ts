@@ -8,6 +8,8 @@ export async function releaseEventsOf(tx: Context, userId: string): Promise<void
   const isTheirs = sql<boolean>`s.author_id = ${userId}`;
   await lockSeries(tx, isTheirs);
   await cancelDates(tx, await findEvents(tx, isTheirs));
+  await sql`update events e set pin_lat = null, pin_lng = null
+    from event_series s where s.id = e.series_id and ${isTheirs}`.execute(tx.db);
   await tx.db
     .updateTable('eventSeries')
     .set({ authorId: null, isPublic: false })

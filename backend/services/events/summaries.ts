@@ -22,9 +22,10 @@ export interface SummaryRow<Extra> {
   extra: Extra;
 }
 
+/** A summary as the database gives it: with the municipality's id, and the image for its link. */
 interface Card<Extra> extends Omit<EventSummary, 'thumbnailUrl'> {
-  image?: PhotoRef | null;
-  extra?: Extra;
+  thumbnailUrl: PhotoRef | null;
+  extra: Extra;
 }
 
 export function eventsWhere(condition: RawBuilder<SqlBool>): RawBuilder<unknown> {
@@ -46,13 +47,16 @@ export function distanceFrom(
     + ((${sql.raw(lng)} - ${home.lng}) * cosd((${sql.raw(lat)} + ${home.lat}) / 2)) ^ 2))::int`;
 }
 
+/** Changes the card in place: copying each would be a good part of a request's work. */
 function present<Extra>(ctx: Context, card: Card<Extra>): SummaryRow<Extra> {
-  const { image, extra, ...fields } = card;
-  const summary = Object.assign(fields, {
+  const { thumbnailUrl: image, extra } = card;
+  const finished: Pick<EventSummary, 'municipality' | 'thumbnailUrl'> & { extra: undefined } = {
     municipality: municipalityOf(ctx, card.municipality)?.municipality ?? '',
-    thumbnailUrl: image ? presentPhoto(ctx, image).thumbnailUrl : null,
-  });
-  return { summary, extra: extra as Extra };
+    thumbnailUrl: image && presentPhoto(ctx, image).thumbnailUrl,
+    extra: undefined,
+  };
+  const fields: Omit<Card<Extra>, keyof typeof finished> = card;
+  return { summary: Object.assign(fields, finished), extra };
 }
 
 /** The database builds one JSON value, which costs Node far less than rows of typed columns. */
@@ -77,7 +81,7 @@ export async function readSummaries<Extra = null>(
         e.id = any(array(
           select event_id from event_attendances where user_id = ${resident.id})) as "isGoing",
         (select json_build_object('id', photo.id, 'withheld', photo.withheld) from photos photo
-          where photo.holder_id = s.id and photo.holder_type = 'event') as image,
+          where photo.holder_id = s.id and photo.holder_type = 'event') as "thumbnailUrl",
         ${extra} as extra
       from ${from} order by ${orderBy} limit ${sql.lit(limit)}) card`.execute(ctx.db);
   return (rows[0]?.cards ?? []).map((card) => present(ctx, card));

@@ -8,9 +8,8 @@ export const retireEventsJob: Job = {
   schedule: '*/15 * * * *',
   async run({ db, clock }) {
     const now = clock.now();
-    await sql`update events set state = 'past' where state = 'scheduled' and ends_at <= ${now}`.execute(
-      db,
-    );
+    await sql`update events set state = 'past', pin_lat = null, pin_lng = null
+      where state = 'scheduled' and ends_at <= ${now}`.execute(db);
     await sql`
       update event_attendances going set neighborhood_id = null from events e
       where e.id = going.event_id and going.neighborhood_id is not null and e.ends_at <= ${now}

@@ -112,7 +112,7 @@ describe('notices', () => {
   });
 
   test('when the organiser is erased, their event is cancelled and anonymous', async () => {
-    const { anna, bram, url } = await eventWithGuest({ isPublic: true });
+    const { anna, bram, url } = await eventWithGuest({ isPublic: true, ...pinAt('mill') });
     await transaction(app.ctx, (tx) => releaseEventsOf(tx, anna.id));
     expect(await alertTypes(app, bram)).toEqual(['event_cancelled']);
     expect((await bram.get(url)).body).toMatchObject({
@@ -120,5 +120,8 @@ describe('notices', () => {
       organizer: null,
       isPublic: false,
     });
+    expect(await app.ctx.db.selectFrom('events').select(['pinLat', 'pinLng']).execute()).toEqual([
+      { pinLat: null, pinLng: null },
+    ]);
   });
 });
