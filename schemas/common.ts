@@ -11,6 +11,16 @@ export const idParams = z.object({ id });
 export const instant = z.iso.datetime({ offset: true }).refine(isPlausibleYear, problem('invalid'));
 export const day = z.iso.date().refine(isPlausibleYear, problem('invalid'));
 
+/** A query parameter with several values, given once with commas or repeated. */
+export function commaSeparated<Output>(
+  values: z.ZodType<Output, string[]>,
+): z.ZodType<Output, string | string[]> {
+  return z
+    .union([z.string(), z.array(z.string())])
+    .transform((value) => [value].flat().flatMap((part) => part.split(',')))
+    .pipe(values);
+}
+
 export const pageQuery = z.object({
   cursor: z.string().max(300).optional(),
   limit: z.coerce.number().int().min(1).max(PAGE_SIZE.max).default(PAGE_SIZE.default),

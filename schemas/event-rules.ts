@@ -55,7 +55,7 @@ export function lastRepeatDay(firstStartsAt: Date | string): Day {
 export function isFreeEntry(price: string | null): boolean {
   return (
     !price ||
-    /^((gratis|free|vrije?)( (entree|toegang|entry))?|(eur )?0( 0+)?( euro?)?)$/.test(
+    /^(((entree|toegang) )?(gratis|free|vrije?)( (entree|toegang|entry))?|(eur )?0( 0+)?( euro?)?)$/.test(
       searchForm(price),
     )
   );

@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { id, instant, list, moderationState } from './common.ts';
+import { commaSeparated, id, instant, list, moderationState } from './common.ts';
 import { problem } from './errors.ts';
 import { latitude, longitude, point } from './geo.ts';
 import { DESCRIPTION_LENGTH, PHOTOS_PER_REPORT, TITLE_LENGTH } from './limits.ts';
@@ -74,15 +74,6 @@ export const report = reportSummary.extend({
   updatedAt: z.string(),
 });
 export type Report = z.infer<typeof report>;
-
-function commaSeparated<Output>(
-  values: z.ZodType<Output, string[]>,
-): z.ZodType<Output, string | string[]> {
-  return z
-    .union([z.string(), z.array(z.string())])
-    .transform((value) => [value].flat().flatMap((part) => part.split(',')))
-    .pipe(values);
-}
 
 const degrees = z.string().trim().min(1).transform(Number);
 const bounds = z

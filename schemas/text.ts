@@ -10,7 +10,7 @@ export interface Length {
 /** Room for the longest emoji, yet a bound on letters under endless accents. */
 const CODE_UNITS_PER_CHARACTER = 16;
 // Control characters and lone surrogates cannot be stored; direction overrides disguise text.
-const UNSAFE = /[^\P{Cc}\n\t]|\p{Cs}|[\u202a-\u202e\u2066-\u2069]/u;
+export const UNSAFE = /[^\P{Cc}\n\t]|\p{Cs}|[\u202a-\u202e\u2066-\u2069]/u;
 const READABLE = /[^\s\u00ad\u115f\u1160\u200b-\u200f\u2060\u2800\u3164\ufe0f]/;
 
 /** Length as people count it: an emoji is one character, however many code points it takes. */

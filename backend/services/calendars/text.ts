@@ -1,12 +1,11 @@
-import { characterCount } from '@buurtbaken/schemas/text';
+import { characterCount, UNSAFE } from '@buurtbaken/schemas/text';
 import { Parser } from 'htmlparser2';
 
 /** Only tags that calendar editors write, so that "<12 jaar>" or "<info@example.nl>" stays text. */
 const HOLDS_HTML = /<\/?(a|b|br|div|em|h\d|i|li|p|span|strong|u|ul)(\s[^<>]*)?\/?>|&#?\w{2,8};/i;
 const ENDS_LINE = /^(br|div|h\d|li|p|tr)$/;
 const IS_CODE = /^(script|style)$/;
-/** Cannot be stored, or disguises the text around it. */
-const UNSAFE = /[^\P{Cc}\n]|\p{Cs}|[\u202a-\u202e\u2066-\u2069]/gu;
+const ALL_UNSAFE = new RegExp(UNSAFE, 'gu');
 /** How much is looked at, per character that is kept. It leaves room for markup. */
 const RAW_PER_CHARACTER = 16;
 
@@ -46,7 +45,7 @@ export function plainParagraph(property: unknown, max: number): string {
   const source = valueOf(property).slice(0, max * RAW_PER_CHARACTER);
   const text = (HOLDS_HTML.test(source) ? withoutHtml(source) : source)
     .replace(/[^\S\n]+/g, ' ')
-    .replace(UNSAFE, '')
+    .replace(ALL_UNSAFE, '')
     .replace(/ ?\n ?/g, '\n')
     .replace(/\n{3,}/g, '\n\n');
   return shortened(text.trim().normalize('NFC'), max);

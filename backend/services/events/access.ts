@@ -48,11 +48,13 @@ export async function lockSeries(tx: Context, which: RawBuilder<SqlBool>): Promi
     .execute();
 }
 
+export function lockSeriesOf(tx: Context, eventId: string): Promise<void> {
+  return lockSeries(tx, sql`s.id = (select series_id from events where id = ${eventId})`);
+}
+
 /** The event, if the resident may see it. Inside a transaction, its series is locked. */
 export async function openEvent(ctx: Context, resident: Resident, id: string): Promise<EventRow> {
-  if (ctx.db.isTransaction) {
-    await lockSeries(ctx, sql`s.id = (select series_id from events where id = ${id})`);
-  }
+  if (ctx.db.isTransaction) await lockSeriesOf(ctx, id);
   const [event] = await findEvents(ctx, sql`e.id = ${id} and ${eventIsOpenTo(resident)}`);
   if (!event) throw notFound('event');
   return event;

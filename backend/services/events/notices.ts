@@ -7,6 +7,7 @@ import type { Context } from '../../core/context.ts';
 import { enqueue } from '../../core/jobs.ts';
 import type { Job } from '../../core/jobs.ts';
 import { deliverAlerts } from '../alerts/delivery.ts';
+import { lockSeriesOf } from './access.ts';
 import type { EventRow } from './access.ts';
 
 interface Notice {
@@ -50,13 +51,13 @@ export async function notifyAttendees(
 
 async function remindAttendees(tx: Context, eventId: string): Promise<void> {
   // The lock makes a cancellation either come first, and stop the reminder, or come after it.
+  await lockSeriesOf(tx, eventId);
   const event = await tx.db
     .selectFrom('events')
     .select('startsAt')
     .where('id', '=', eventId)
     .where('state', '=', 'scheduled')
     .where('startsAt', '<=', addMs(tx.clock.now(), EVENT_REMINDER_MS))
-    .forShare()
     .executeTakeFirst();
   if (!event) return;
   const attendees = await tx.db

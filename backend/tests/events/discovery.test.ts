@@ -3,11 +3,11 @@ import { eventList, eventPins } from '@buurtbaken/schemas/events';
 import { describe, expect, test } from 'vitest';
 import { setEventVisibility } from '../../services/events/access.ts';
 import { retireEventsJob } from '../../services/events/upkeep.ts';
+import { block } from '../reports/factories.ts';
 import { useTestApp } from '../support/test-app.ts';
 import {
   ALMERE,
   attendee,
-  block,
   createEvent,
   createEvents,
   listed,

@@ -62,10 +62,3 @@ export async function alertTypes(app, resident) {
   await app.runJobs();
   return (await resident.get('/alerts')).body.items.map(({ type }) => type).sort();
 }
-
-export function block(app, blocker, blocked) {
-  return app.ctx.db
-    .insertInto('blocks')
-    .values({ blockerId: blocker.id, blockedId: blocked.id, createdAt: app.clock.now() })
-    .execute();
-}
