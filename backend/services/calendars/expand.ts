@@ -28,7 +28,7 @@ function refuseIfUnreadable({ start, end, 'BAD-DATE': badDate }: VEvent): void {
   if (badDate) throw new Error(`"${plainLine(badDate, 80)}" is not a valid date`);
   for (const date of [start, end]) {
     if (!(date instanceof Date)) throw new Error('it has no start or an empty end');
-    if (date.tz && !IANAZone.isValidZone(date.tz)) {
+    if (date.tz && !IANAZone.create(date.tz).isValid) {
       throw new Error(`the time zone "${date.tz.slice(0, 60)}" is unknown`);
     }
   }
