@@ -22,14 +22,14 @@ function roleCommand(name: string, description: string, role: User['role']): Com
     );
 }
 
-const listCommand = new Command('list').description('list the moderators').action(() =>
+const listCommand = new Command('list').description('List the moderators').action(() =>
   withContext(async (ctx) => {
     console.log((await moderatorEmails(ctx)).join('\n') || 'There are no moderators.');
   }),
 );
 
 export const moderatorCommand: Command = new Command('moderator')
-  .description('grant or remove the moderator role')
+  .description('Grant or remove the moderator role')
   .addCommand(roleCommand('grant', 'make a resident a moderator', 'moderator'))
   .addCommand(roleCommand('remove', 'make a moderator a resident again', 'resident'))
   .addCommand(listCommand);

@@ -35,5 +35,5 @@ async function start(): Promise<void> {
 }
 
 export const startCommand: Command = new Command('start')
-  .description('run the server and the web app')
+  .description('Run the server and the web app')
   .action(start);

@@ -173,10 +173,15 @@ export const VALID_EVENTS = {
   }),
 };
 
-export function sendRequest(caller, route, { params = {}, query, body }) {
+export function sendRequest(caller, route, { params = {}, query, body, headers }) {
   const [method, pattern] = route.split(' ');
   const path = pattern.replace(/\{(\w+)\}/g, (_, name) => encodeURIComponent(params[name]));
-  return caller.request(method, query ? `${path}?${new URLSearchParams(query)}` : path, body);
+  return caller.request(
+    method,
+    query ? `${path}?${new URLSearchParams(query)}` : path,
+    body,
+    headers,
+  );
 }
 
 /** Every route that the server describes, as `GET /reports/{id}`. */
