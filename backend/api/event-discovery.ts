@@ -17,7 +17,6 @@ import type { Routes } from './route.ts';
 const config = { access: 'resident' } as const;
 
 export const eventDiscoveryRoutes: Routes = (api, ctx) => {
-  // The two long lists skip the response check, which would cost more than building them.
   api.get(
     '/events',
     {
@@ -28,8 +27,7 @@ export const eventDiscoveryRoutes: Routes = (api, ctx) => {
         response: { 200: eventList },
       },
     },
-    async ({ resident, query }, reply) =>
-      sendJson(reply, JSON.stringify(await listEvents(ctx, resident, query))),
+    async ({ resident, query }, reply) => sendJson(reply, await listEvents(ctx, resident, query)),
   );
 
   api.get(
@@ -43,7 +41,7 @@ export const eventDiscoveryRoutes: Routes = (api, ctx) => {
       },
     },
     async ({ resident, query }, reply) =>
-      sendJson(reply, JSON.stringify(await listEventPins(ctx, resident, query))),
+      sendJson(reply, await listEventPins(ctx, resident, query)),
   );
 
   api.get(
@@ -75,6 +73,6 @@ export const eventDiscoveryRoutes: Routes = (api, ctx) => {
         response: { 200: eventList },
       },
     },
-    ({ resident, query }) => listMyEvents(ctx, resident, query),
+    async ({ resident, query }, reply) => sendJson(reply, await listMyEvents(ctx, resident, query)),
   );
 };

@@ -12,7 +12,7 @@ import { presentPhoto } from '../photos/links.ts';
 import type { PhotoRef } from '../photos/links.ts';
 import { eventIsOpenTo } from './access.ts';
 import { BY_START } from './dates-on-offer.ts';
-import { eventsWhere, isoInstant, readSummaries } from './summaries.ts';
+import { eventsWhere, isoInstant, readSummaries, summaryOf } from './summaries.ts';
 
 /** Enough for a year of weekly dates. An imported series can have more. */
 const MAX_OTHER_DATES = 60;
@@ -78,12 +78,12 @@ async function readDetail(
       'editedAt', ${isoInstant('s.edited_at')})`,
   });
   if (!row) throw notFound('event');
-  const { summary, extra } = row;
+  const summary = summaryOf(row);
   const {
     images: [photo],
     organizer,
     ...details
-  } = extra;
+  } = row.extra;
   const image = photo ? presentPhoto(ctx, photo) : null;
   return {
     ...summary,

@@ -3,10 +3,8 @@ import { EVENT_PINS_PER_REPLY } from '@buurtbaken/schemas/events';
 import type {
   EventDays,
   EventFilter,
-  EventList,
   EventMonthQuery,
   EventPinQuery,
-  EventPins,
   EventQuery,
 } from '@buurtbaken/schemas/events';
 import { TIME_ZONE } from '@buurtbaken/schemas/time';
@@ -18,7 +16,7 @@ import { readCursor } from '../../core/paging.ts';
 import type { Resident } from '../accounts/viewer.ts';
 import { isListedFor } from '../visibility.ts';
 import { BY_START, datesOnOffer, offerIn, windowOf, withSeries } from './dates-on-offer.ts';
-import { dateCursor, pageByDate } from './paging.ts';
+import { dateCursor, listJson, pageByDate } from './paging.ts';
 import { narrowBySearch } from './search-plan.ts';
 import type { Selection } from './search-plan.ts';
 import { distanceFrom, readSummaries } from './summaries.ts';
@@ -42,7 +40,7 @@ async function select(
   return { ...found, matches };
 }
 
-async function listByDate(ctx: Context, resident: Resident, query: EventQuery): Promise<EventList> {
+async function listByDate(ctx: Context, resident: Resident, query: EventQuery): Promise<string> {
   const after = readCursor(dateCursor, query.cursor);
   const { offer, matches } = await select(ctx, resident, query);
   const isAfter = after && sql<boolean>`(${BY_START}) > (${sql.join(after)})`;
@@ -62,7 +60,7 @@ function popularityRank(asOf: number | undefined): RawBuilder<number> {
     then (select sum(change)::int from ${since} and event_id = e.id) else 0 end - e.going_count`;
 }
 
-async function listByRank(ctx: Context, resident: Resident, query: EventQuery): Promise<EventList> {
+async function listByRank(ctx: Context, resident: Resident, query: EventQuery): Promise<string> {
   const after = readCursor(rankCursor, query.cursor);
   const [startsAt, lastId, lastRank, asOf] = after ?? [];
   const { offer, matches } = await select(ctx, resident, query);
@@ -79,24 +77,22 @@ async function listByRank(ctx: Context, resident: Resident, query: EventQuery): 
     from: withSeries(ranked, matches),
     orderBy,
     limit: query.limit + 1,
-    extra: sql`array[e.rank, (select coalesce(max(id), 0) from event_count_changes)]`,
+    extra: sql`json_build_array(e.rank, (select coalesce(max(id), 0) from event_count_changes))`,
   });
   return pageByDate(rows, query.limit, ([itsRank, lastChange]) => [itsRank, asOf ?? lastChange]);
 }
 
-export function listEvents(
-  ctx: Context,
-  resident: Resident,
-  query: EventQuery,
-): Promise<EventList> {
+/** An `EventList` as JSON text. */
+export function listEvents(ctx: Context, resident: Resident, query: EventQuery): Promise<string> {
   return (query.sort === 'date' ? listByDate : listByRank)(ctx, resident, query);
 }
 
+/** `EventPins` as JSON text. */
 export async function listEventPins(
   ctx: Context,
   resident: Resident,
   query: EventPinQuery,
-): Promise<EventPins> {
+): Promise<string> {
   const { offer, matches } = await select(ctx, resident, query);
   const window = windowOf(ctx, query);
   const isSoonest = sql`e.id = (
@@ -107,11 +103,10 @@ export async function listEventPins(
     orderBy: BY_START,
     limit: EVENT_PINS_PER_REPLY + 1,
   });
-  return {
-    items: rows.slice(0, EVENT_PINS_PER_REPLY).map(({ summary }) => summary),
+  return listJson(rows.slice(0, EVENT_PINS_PER_REPLY), {
     nextCursor: null,
     capped: rows.length > EVENT_PINS_PER_REPLY,
-  };
+  });
 }
 
 /** Asks of each day only whether it has one event, so a busy city costs no more than a village. */

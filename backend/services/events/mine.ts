@@ -1,4 +1,4 @@
-import type { EventList, MyEventsQuery, MyEventsView } from '@buurtbaken/schemas/events';
+import type { MyEventsQuery, MyEventsView } from '@buurtbaken/schemas/events';
 import { sql } from 'kysely';
 import type { RawBuilder, SqlBool } from 'kysely';
 import type { Context } from '../../core/context.ts';
@@ -26,12 +26,12 @@ function datesIn(ctx: Context, { id }: Resident, view: MyEventsView): RawBuilder
   return views[view];
 }
 
-/** The past runs newest first. `organizing` has the next date of each series. */
+/** An `EventList` as JSON text. The past runs newest first; `organizing` has each series once. */
 export async function listMyEvents(
   ctx: Context,
   resident: Resident,
   { view, cursor, limit }: MyEventsQuery,
-): Promise<EventList> {
+): Promise<string> {
   const after = readCursor(dateCursor, cursor);
   const isPast = view === 'past';
   const conditions: RawBuilder<SqlBool>[] = [

@@ -1,21 +1,29 @@
 import { id, instant } from '@buurtbaken/schemas/common';
-import type { EventList } from '@buurtbaken/schemas/events';
 import * as z from 'zod';
 import { toPage } from '../../core/paging.ts';
+import { summaryOf } from './summaries.ts';
 import type { SummaryRow } from './summaries.ts';
 
 export const dateCursor = z.tuple([instant, id]);
+
+/** A list as JSON text, from rows that are JSON text already. */
+export function listJson(
+  rows: readonly SummaryRow<unknown>[],
+  rest: { nextCursor: string | null; capped?: boolean },
+): string {
+  return `{"items":[${rows.map(({ json }) => json).join()}],${JSON.stringify(rest).slice(1)}`;
+}
 
 /** The cursor holds the last event's start and id, and then whatever `rest` adds. */
 export function pageByDate<Extra>(
   rows: readonly SummaryRow<Extra>[],
   limit: number,
   rest: (extra: Extra) => number[] = () => [],
-): EventList {
-  return toPage(
-    rows,
-    limit,
-    ({ summary, extra }) => [summary.startsAt, summary.id, ...rest(extra)],
-    ({ summary }) => summary,
-  );
+): string {
+  const sortKey = (row: SummaryRow<Extra>): unknown[] => {
+    const last = summaryOf(row);
+    return [last.startsAt, last.id, ...rest(row.extra)];
+  };
+  const { items, nextCursor } = toPage(rows, limit, sortKey, (row) => row);
+  return listJson(items, { nextCursor });
 }

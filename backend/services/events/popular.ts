@@ -6,7 +6,7 @@ import type { Resident } from '../accounts/viewer.ts';
 import { isListedFor } from '../visibility.ts';
 import { isInAreaOf, whereUpcoming } from './access.ts';
 import { BY_START, withSeries } from './dates-on-offer.ts';
-import { readSummaries } from './summaries.ts';
+import { readSummaries, summaryOf } from './summaries.ts';
 
 /** What people in the resident's own and the adjacent neighbourhoods go to: one date per series. */
 export async function listPopularEvents(ctx: Context, resident: Resident): Promise<PopularEvents> {
@@ -31,7 +31,7 @@ export async function listPopularEvents(ctx: Context, resident: Resident): Promi
     extra: sql`e.neighbors`,
   });
   return {
-    items: rows.map(({ summary, extra }) => ({ ...summary, neighborCount: extra })),
+    items: rows.map((row) => ({ ...summaryOf(row), neighborCount: row.extra })),
     nextCursor: null,
   };
 }

@@ -18,13 +18,16 @@ export interface SummaryQuery {
 }
 
 export interface SummaryRow<Extra> {
-  summary: EventSummary;
+  /** An `EventSummary` as JSON text. */
+  json: string;
   extra: Extra;
 }
 
-/** A summary as the database gives it: with the municipality's id, and the image for its link. */
-interface Card<Extra> extends Omit<EventSummary, 'thumbnailUrl'> {
-  thumbnailUrl: PhotoRef | null;
+interface Card<Extra> {
+  /** All but the two fields that the database cannot know. */
+  fields: string;
+  municipality: string;
+  image: PhotoRef | null;
   extra: Extra;
 }
 
@@ -33,8 +36,12 @@ export function eventsWhere(condition: RawBuilder<SqlBool>): RawBuilder<unknown>
 }
 
 /** A timestamp column as `toISOString` would write it. */
+function isoText(column: `${string}_at`): string {
+  return `to_char(${column} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
+}
+
 export function isoInstant(column: `${string}_at`): RawBuilder<string> {
-  return sql.raw(`to_char(${column} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`);
+  return sql.raw(isoText(column));
 }
 
 /** From home to the point in two columns, in whole metres. Within a province the earth is flat enough. */
@@ -47,42 +54,46 @@ export function distanceFrom(
     + ((${sql.raw(lng)} - ${home.lng}) * cosd((${sql.raw(lat)} + ${home.lat}) / 2)) ^ 2))::int`;
 }
 
-/** Changes the card in place: copying each would be a good part of a request's work. */
-function present<Extra>(ctx: Context, card: Card<Extra>): SummaryRow<Extra> {
-  const { thumbnailUrl: image, extra } = card;
-  const finished: Pick<EventSummary, 'municipality' | 'thumbnailUrl'> & { extra: undefined } = {
-    municipality: municipalityOf(ctx, card.municipality)?.municipality ?? '',
+const PLAIN_FIELDS =
+  sql.raw(`e.id, s.id as "seriesId", s.author_id as "organizerId", s.title, s.category, s.scope,
+  ${isoText('e.starts_at')} as "startsAt", ${isoText('e.ends_at')} as "endsAt",
+  s.all_day as "allDay", s.repeat_every as "repeatEvery", s.place, s.province,
+  case when s.has_pin then s.lat end as lat, case when s.has_pin then s.lng end as lng,
+  s.price, s.is_free as "isFree", s.capacity, e.going_count as "goingCount"`);
+
+function finish<Extra>(
+  ctx: Context,
+  { fields, municipality, image, extra }: Card<Extra>,
+): SummaryRow<Extra> {
+  const rest: Pick<EventSummary, 'municipality' | 'thumbnailUrl'> = {
+    municipality: municipalityOf(ctx, municipality)?.municipality ?? '',
     thumbnailUrl: image && presentPhoto(ctx, image).thumbnailUrl,
-    extra: undefined,
   };
-  const fields: Omit<Card<Extra>, keyof typeof finished> = card;
-  return { summary: Object.assign(fields, finished), extra };
+  return { json: `${fields.slice(0, -1)},${JSON.stringify(rest).slice(1)}`, extra };
 }
 
-/** The database builds one JSON value, which costs Node far less than rows of typed columns. */
+export function summaryOf({ json }: SummaryRow<unknown>): EventSummary {
+  return JSON.parse(json) as EventSummary;
+}
+
+/** The database writes the JSON and a list passes it on unread, which spares Node most of the work. */
 export async function readSummaries<Extra = null>(
   ctx: Context,
   resident: Resident,
   { from, orderBy, limit, extra = sql`null` }: SummaryQuery,
 ): Promise<SummaryRow<Extra>[]> {
-  const { rows } = await sql<{ cards: Card<Extra>[] | null }>`
-    select json_agg(card) as cards from (
-      select e.id, s.id as "seriesId", s.author_id as "organizerId", s.title, s.category, s.scope,
+  const { rows } = await sql<Card<Extra>>`
+    select s.municipality_id as municipality, ${extra} as extra,
+      (select json_build_object('id', photo.id, 'withheld', photo.withheld) from photos photo
+        where photo.holder_id = s.id and photo.holder_type = 'event') as image,
+      (select row_to_json(card)::text from (select ${PLAIN_FIELDS},
         case when s.visibility <> 'visible' then 'hidden'
           when e.state in ('cancelled', 'skipped') then 'cancelled'
-          when e.ends_at <= ${ctx.clock.now()} then 'past' else 'upcoming' end as status,
-        ${isoInstant('e.starts_at')} as "startsAt",
-        ${isoInstant('e.ends_at')} as "endsAt",
-        s.all_day as "allDay", s.repeat_every as "repeatEvery", s.place,
-        s.municipality_id as municipality, s.province,
-        case when s.has_pin then s.lat end as lat, case when s.has_pin then s.lng end as lng,
+          when e.ends_at <= ${ctx.clock.now().toISOString()} then 'past' else 'upcoming' end as status,
         case when s.has_pin then ${distanceFrom(resident, 's.lat', 's.lng')} end as "distanceMeters",
-        s.price, s.is_free as "isFree", s.capacity, e.going_count as "goingCount",
         e.id = any(array(
-          select event_id from event_attendances where user_id = ${resident.id})) as "isGoing",
-        (select json_build_object('id', photo.id, 'withheld', photo.withheld) from photos photo
-          where photo.holder_id = s.id and photo.holder_type = 'event') as "thumbnailUrl",
-        ${extra} as extra
-      from ${from} order by ${orderBy} limit ${sql.lit(limit)}) card`.execute(ctx.db);
-  return (rows[0]?.cards ?? []).map((card) => present(ctx, card));
+          select event_id from event_attendances where user_id = ${resident.id})) as "isGoing"
+      ) card) as fields
+    from ${from} order by ${orderBy} limit ${sql.lit(limit)}`.execute(ctx.db);
+  return rows.map((card) => finish(ctx, card));
 }
