@@ -21,4 +21,25 @@ export const game: readonly string[] = [
   )`,
   `create index game_standings_by_score
     on game_standings (period, starts_on, score desc, reached_at, user_id)`,
+  // How many players have each score, so that finding a rank takes no longer with more players.
+  `create table game_score_counts (
+    period text not null,
+    starts_on date not null,
+    score integer not null,
+    players integer not null,
+    primary key (period, starts_on, score)
+  )`,
+  // A trigger, so that the counts also follow when an account is erased.
+  `create function count_score() returns trigger language plpgsql as $$
+    begin
+      update game_score_counts set players = players - 1
+      where (period, starts_on, score) = (old.period, old.starts_on, old.score);
+      if tg_op <> 'DELETE' then
+        insert into game_score_counts values (new.period, new.starts_on, new.score, 1)
+        on conflict (period, starts_on, score) do update set players = game_score_counts.players + 1;
+      end if;
+      return null;
+    end $$`,
+  `create trigger count_score after insert or update or delete on game_standings
+    for each row execute function count_score()`,
 ];

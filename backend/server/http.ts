@@ -1,3 +1,4 @@
+import compress from '@fastify/compress';
 import Fastify from 'fastify';
 import { serializerCompiler } from 'fastify-type-provider-zod';
 import type { ZodTypeProvider } from 'fastify-type-provider-zod';
@@ -16,6 +17,9 @@ import { serveWebApp } from './web-app.ts';
 
 /** Long enough for a 10 MB photo on a poor connection. */
 const REQUEST_TIMEOUT_MS = 120_000;
+
+/** A city's pins take hundreds of kilobytes. On a smaller reply, gzip saves a phone little time. */
+const COMPRESS_FROM_BYTES = 32 * 1024;
 
 export async function buildApi(ctx: Context): Promise<Api> {
   const api = Fastify({
@@ -43,6 +47,12 @@ export async function buildApi(ctx: Context): Promise<Api> {
   await describeApi(api);
   await api.register(serveWebApp);
   await api.register(async (guarded: Api) => {
+    await guarded.register(compress, {
+      encodings: ['gzip'],
+      threshold: COMPRESS_FROM_BYTES,
+      zlibOptions: { level: 1 },
+      globalDecompression: false,
+    });
     guardRoutes(guarded, ctx);
     for (const routes of allRoutes) routes(guarded, ctx);
   });

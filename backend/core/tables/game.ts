@@ -22,4 +22,5 @@ export interface GameTables {
     score: number;
     reachedAt: Date;
   };
+  gameScoreCounts: { period: 'day' | 'week'; startsOn: Day; score: number; players: number };
 }

@@ -3,7 +3,7 @@ import type { Leaderboard, LeaderboardScope, Standing } from '@buurtbaken/schema
 import { dayOf, mondayOf } from '@buurtbaken/schemas/time';
 import type { Day } from '@buurtbaken/schemas/time';
 import { sql } from 'kysely';
-import type { SelectQueryBuilder } from 'kysely';
+import type { RawBuilder, SelectQueryBuilder } from 'kysely';
 import type { Context } from '../../core/context.ts';
 import type { Tables } from '../../core/tables/index.ts';
 import { presentPerson, selectPerson } from '../accounts/people.ts';
@@ -33,13 +33,17 @@ export async function addToStandings(
     .execute();
 }
 
+function periodOf(ctx: Context, scope: LeaderboardScope): RawBuilder<boolean> {
+  const today = dayOf(ctx.clock.now());
+  const [period, startsOn] = scope === 'today' ? ['day', today] : ['week', mondayOf(today)];
+  return sql`period = ${period} and starts_on = ${startsOn}`;
+}
+
 /** Everyone whom this resident competes with. Those they have blocked take up no rank. */
 function standingsIn(ctx: Context, resident: Resident, scope: LeaderboardScope): Standings {
-  const today = dayOf(ctx.clock.now());
   const everyone = ctx.db
     .selectFrom('gameStandings')
-    .where('period', '=', scope === 'today' ? 'day' : 'week')
-    .where('startsOn', '=', scope === 'today' ? today : mondayOf(today))
+    .where(periodOf(ctx, scope))
     .where(sql<boolean>`user_id <> all(${resident.blockedIds}::uuid[])`);
   if (scope !== 'neighborhood') return everyone;
   const neighbors = ctx.db
@@ -65,17 +69,35 @@ async function bestOf(ctx: Context, standings: Standings): Promise<Standing[]> {
   }));
 }
 
+/** In the whole country, less those whom the resident has blocked. */
+async function countAhead(
+  ctx: Context,
+  resident: Resident,
+  scope: LeaderboardScope,
+  score: number,
+): Promise<number> {
+  const inPeriod = periodOf(ctx, scope);
+  const { rows } = await sql<{ ahead: number }>`select
+    (select coalesce(sum(players), 0) from game_score_counts where ${inPeriod} and score > ${score})
+    - (select count(*) filter (where score > ${score}) from game_standings
+      where ${inPeriod} and user_id = any(${resident.blockedIds}::uuid[])) as ahead`.execute(
+    ctx.db,
+  );
+  return rows[0]?.ahead ?? 0;
+}
+
 async function placeOf(
   ctx: Context,
-  standings: Standings,
-  userId: string,
+  resident: Resident,
+  scope: LeaderboardScope,
 ): Promise<Standing | null> {
-  const [own] = await bestOf(ctx, standings.where('userId', '=', userId));
+  const standings = standingsIn(ctx, resident, scope);
+  const [own] = await bestOf(ctx, standings.where('userId', '=', resident.id));
   if (!own) return null;
-  const { ahead } = await standings
-    .select(({ fn }) => fn.countAll<number>().as('ahead'))
-    .where('score', '>', own.score)
-    .executeTakeFirstOrThrow();
+  const ahead =
+    scope === 'neighborhood'
+      ? (await standings.select('score').where('score', '>', own.score).execute()).length
+      : await countAhead(ctx, resident, scope, own.score);
   return { ...own, rank: ahead + 1 };
 }
 
@@ -84,8 +106,7 @@ export async function readLeaderboard(
   resident: Resident,
   scope: LeaderboardScope,
 ): Promise<Leaderboard> {
-  const standings = standingsIn(ctx, resident, scope);
-  const items = await bestOf(ctx, standings);
+  const items = await bestOf(ctx, standingsIn(ctx, resident, scope));
   const listed = items.find(({ player }) => player?.id === resident.id);
-  return { items, nextCursor: null, me: listed ?? (await placeOf(ctx, standings, resident.id)) };
+  return { items, nextCursor: null, me: listed ?? (await placeOf(ctx, resident, scope)) };
 }

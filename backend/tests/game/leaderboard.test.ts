@@ -66,6 +66,22 @@ test('my own rank shows when I am below the list', async () => {
   expect(body.me).toMatchObject({ rank: LEADERBOARD_SIZE + 3, player: { id: anna.id } });
 });
 
+test.each(['today', 'week', 'neighborhood'])(
+  'my rank for %s follows blocks, erasure and new scores',
+  async (scope) => {
+    const rivals = [];
+    for (let count = 0; count < LEADERBOARD_SIZE + 5; count++) rivals.push(await app.resident());
+    for (const { id } of rivals) await addToStandings(app.ctx, id, dayOf(START), 500);
+    const anna = await player('Anna', 6);
+    await anna.put(`/blocks/${rivals[0].id}`);
+    await app.ctx.db.deleteFrom('users').where('id', '=', rivals[1].id).execute();
+    await addToStandings(app.ctx, rivals[2].id, dayOf(START), 100);
+    expect((await anna.get('/game/leaderboard', { scope })).body.me.rank).toBe(
+      LEADERBOARD_SIZE + 4,
+    );
+  },
+);
+
 test('an unknown scope is refused', async () => {
   const anna = await app.resident();
   expect((await anna.get('/game/leaderboard', { scope: 'year' })).status).toBe(400);

@@ -1,3 +1,4 @@
+import { gunzipSync } from 'node:zlib';
 import { distanceMeters } from '@buurtbaken/schemas/geo';
 import { isOnMap } from '@buurtbaken/schemas/report-rules';
 import { PINS_PER_REPLY, reportPins } from '@buurtbaken/schemas/reports';
@@ -116,7 +117,7 @@ test.each([
   expect((await reader.get('/reports/summaries', { ids: report.id })).body.items).toEqual([]);
 });
 
-test('a reply that is capped says so, and holds the newest', async () => {
+test('a reply that is capped says so, holds the newest and can be compressed', async () => {
   const reader = await app.resident();
   await sql`
     insert into reports (category, title, lat, lng, created_at, updated_at)
@@ -131,6 +132,29 @@ test('a reply that is capped says so, and holds the newest', async () => {
     true,
     START.toISOString(),
   ]);
+  const { rawPayload } = await app.api.inject({
+    url: '/reports',
+    headers: { authorization: `Bearer ${reader.token}`, 'accept-encoding': 'gzip' },
+  });
+  expect(JSON.parse(gunzipSync(rawPayload)).items).toEqual(items);
+});
+
+test('residents who ask at the same moment each get their own pins', async () => {
+  const [author, blocker] = [await app.resident(), await app.resident()];
+  const elsewhere = await app.resident({ home: UTRECHT });
+  const [here, there] = [await postReport(author), await postReport(elsewhere, UTRECHT)];
+  await block(app, blocker, author);
+  const cases = [
+    [author, [here.id]],
+    [blocker, []],
+    [elsewhere, [there.id]],
+    [app.client('wrong'), undefined],
+  ];
+  const crowd = Array(6).fill(cases).flat();
+  const replies = await Promise.all(crowd.map(([caller]) => caller.get('/reports')));
+  expect(replies.map(({ body }) => body.items?.map(({ id }) => id))).toEqual(
+    crowd.map(([, ids]) => ids),
+  );
 });
 
 test("in any viewport, the pins are those that the app's own rules expect", async () => {
