@@ -1,6 +1,6 @@
+import type { DayRange } from '@buurtbaken/schemas/event-rules';
 import type { EventScope } from '@buurtbaken/schemas/events';
 import { addDays, instantAt } from '@buurtbaken/schemas/time';
-import type { Day } from '@buurtbaken/schemas/time';
 import { sql } from 'kysely';
 import type { RawBuilder, SqlBool } from 'kysely';
 import type { Context } from '../../core/context.ts';
@@ -29,38 +29,49 @@ export interface Offer {
 /** Two instants, as SQL. The first is never in the past: what has ended is not on offer. */
 export interface Window {
   from: RawBuilder<unknown>;
-  until?: RawBuilder<unknown>;
+  until: RawBuilder<unknown>;
 }
 
-export function offerIn(scope: EventScope, { neighborhood }: Resident): Offer {
+/** The municipality's id or the province's name. */
+export function areaOf(scope: EventScope, { neighborhood }: Resident): string {
+  return scope === 'local' ? neighborhood.municipalityId : neighborhood.province;
+}
+
+export function offerIn(scope: EventScope, area: string | RawBuilder<string>): Offer {
   return {
     inScope:
       scope === 'local'
-        ? sql`municipality_id = ${neighborhood.municipalityId}`
-        : sql`scope = 'regional' and province = ${neighborhood.province}`,
+        ? sql`municipality_id = ${area}`
+        : sql`scope = 'regional' and province = ${area}`,
   };
 }
 
-export function windowOf(ctx: Context, { from, to }: { from?: Day; to?: Day }): Window {
+type Days = Partial<DayRange>;
+
+/** A range of days as the text of two timestamps. */
+export function instantsOf(ctx: Context, { from, to }: Days): Record<keyof Window, string> {
   const now = ctx.clock.now();
   const start = from ? instantAt(from) : now;
-  const opens = sql`${(start > now ? start : now).toISOString()}::timestamptz`;
-  if (!to) return { from: opens };
-  const end = instantAt(addDays(to, 1));
-  // Days gone by hold nothing, not even what is still under way.
-  return { from: opens, until: sql`${end > now ? end.toISOString() : '-infinity'}::timestamptz` };
+  const end = to && instantAt(addDays(to, 1));
+  return {
+    from: (start > now ? start : now).toISOString(),
+    // Days gone by hold nothing, not even what is still under way.
+    until: !end ? 'infinity' : end > now ? end.toISOString() : '-infinity',
+  };
+}
+
+export function windowOf(ctx: Context, days: Days): Window {
+  const { from, until } = instantsOf(ctx, days);
+  return { from: sql`${from}::timestamptz`, until: sql`${until}::timestamptz` };
 }
 
 /** The dates that run at some time in the window, soonest first. */
 export function datesOnOffer(
   { inScope, seriesIds }: Offer,
   { from, until }: Window,
-  also?: RawBuilder<SqlBool>,
+  also: RawBuilder<SqlBool> = sql`true`,
 ): RawBuilder<unknown> {
-  const conditions = [sql`state = 'scheduled' and ends_at > ${from}`];
-  if (until) conditions.push(sql`starts_at < ${until}`);
-  if (also) conditions.push(also);
-  const runs = sql.join(conditions, sql` and `);
+  const runs = sql`state = 'scheduled' and ends_at > ${from} and starts_at < ${until} and ${also}`;
   if (seriesIds) {
     return sql`(
       select * from (
@@ -84,5 +95,5 @@ export function withSeries(
   condition: RawBuilder<SqlBool>,
 ): RawBuilder<unknown> {
   return sql`${dates} e, lateral (
-    select * from event_series s where s.id = e.series_id and ${condition} offset 0) s`;
+    select *, xmin from event_series s where s.id = e.series_id and ${condition} offset 0) s`;
 }

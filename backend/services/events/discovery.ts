@@ -7,6 +7,7 @@ import type {
   EventPinQuery,
   EventQuery,
 } from '@buurtbaken/schemas/events';
+import { METERS_PER_DEGREE } from '@buurtbaken/schemas/geo';
 import { TIME_ZONE } from '@buurtbaken/schemas/time';
 import { sql } from 'kysely';
 import type { RawBuilder } from 'kysely';
@@ -15,11 +16,12 @@ import type { Context } from '../../core/context.ts';
 import { readCursor } from '../../core/paging.ts';
 import type { Resident } from '../accounts/viewer.ts';
 import { isListedFor } from '../visibility.ts';
-import { BY_START, datesOnOffer, offerIn, windowOf, withSeries } from './dates-on-offer.ts';
+import { areaOf, BY_START, datesOnOffer, offerIn, windowOf, withSeries } from './dates-on-offer.ts';
+import { recallFirstPage, rememberCards, VERSION } from './first-page.ts';
 import { dateCursor, listJson, pageByDate } from './paging.ts';
 import { narrowBySearch } from './search-plan.ts';
 import type { Selection } from './search-plan.ts';
-import { distanceFrom, readSummaries } from './summaries.ts';
+import { readSummaries } from './summaries.ts';
 
 /** Events without a pin come after all others. */
 const NO_DISTANCE = 2 ** 30;
@@ -32,7 +34,10 @@ async function select(
   resident: Resident,
   { scope, category, free, q }: EventFilter,
 ): Promise<Selection> {
-  const listed = { offer: offerIn(scope, resident), matches: isListedFor(resident, 's') };
+  const listed = {
+    offer: offerIn(scope, areaOf(scope, resident)),
+    matches: isListedFor(resident, 's'),
+  };
   const found = q ? await narrowBySearch(ctx, listed, q) : listed;
   let { matches } = found;
   if (category) matches = sql`${matches} and s.category = any(${category}::text[])`;
@@ -41,14 +46,20 @@ async function select(
 }
 
 async function listByDate(ctx: Context, resident: Resident, query: EventQuery): Promise<string> {
+  const isFirstPage = !query.q && !query.category && !query.free && query.cursor === undefined;
+  const recalled = isFirstPage && (await recallFirstPage(ctx, resident, query));
+  if (recalled) return pageByDate(recalled, query.limit);
+
   const after = readCursor(dateCursor, query.cursor);
   const { offer, matches } = await select(ctx, resident, query);
   const isAfter = after && sql<boolean>`(${BY_START}) > (${sql.join(after)})`;
-  const rows = await readSummaries(ctx, resident, {
+  const rows = await readSummaries<string>(ctx, resident, {
     from: withSeries(datesOnOffer(offer, windowOf(ctx, query), isAfter), matches),
     orderBy: BY_START,
     limit: query.limit + 1,
+    extra: VERSION,
   });
+  if (isFirstPage) rememberCards(ctx, rows);
   return pageByDate(rows, query.limit);
 }
 
@@ -60,14 +71,18 @@ function popularityRank(asOf: number | undefined): RawBuilder<number> {
     then (select sum(change)::int from ${since} and event_id = e.id) else 0 end - e.going_count`;
 }
 
+/** `distanceMeters` in SQL, in whole metres. */
+function distanceRank({ home: { lat, lng } }: Resident): RawBuilder<number> {
+  return sql`coalesce(round(2 * ${sql.lit(METERS_PER_DEGREE)} * degrees(asin(sqrt(
+    sin(radians(pin_lat - ${lat}) / 2) ^ 2 + cos(radians(${lat})) * cos(radians(pin_lat))
+      * sin(radians(pin_lng - ${lng}) / 2) ^ 2))))::int, ${sql.lit(NO_DISTANCE)})`;
+}
+
 async function listByRank(ctx: Context, resident: Resident, query: EventQuery): Promise<string> {
   const after = readCursor(rankCursor, query.cursor);
   const [startsAt, lastId, lastRank, asOf] = after ?? [];
   const { offer, matches } = await select(ctx, resident, query);
-  const rank =
-    query.sort === 'popular'
-      ? popularityRank(asOf)
-      : sql`coalesce(${distanceFrom(resident, 'pin_lat', 'pin_lng')}, ${sql.lit(NO_DISTANCE)})`;
+  const rank = query.sort === 'popular' ? popularityRank(asOf) : distanceRank(resident);
   const orderBy = sql`e.rank, ${BY_START}`;
   const ranked = sql`(
     select * from (select *, ${rank} as rank from ${datesOnOffer(offer, windowOf(ctx, query))} e) e

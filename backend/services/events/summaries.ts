@@ -1,5 +1,6 @@
 import type { EventSummary } from '@buurtbaken/schemas/events';
-import { METERS_PER_DEGREE } from '@buurtbaken/schemas/geo';
+import { distanceMeters } from '@buurtbaken/schemas/geo';
+import type { Point } from '@buurtbaken/schemas/geo';
 import { sql } from 'kysely';
 import type { RawBuilder, SqlBool } from 'kysely';
 import type { Context } from '../../core/context.ts';
@@ -23,11 +24,20 @@ export interface SummaryRow<Extra> {
   extra: Extra;
 }
 
-interface Card<Extra> {
-  /** All but the two fields that the database cannot know. */
+/** The part of a summary that is the same for everyone. */
+export interface Card {
+  /** JSON text that lacks its closing brace. */
+  shared: string;
+  pin: Point | null;
+}
+
+interface CardRow<Extra> {
   fields: string;
   municipality: string;
   image: PhotoRef | null;
+  lat: number | null;
+  lng: number;
+  isGoing: boolean;
   extra: Extra;
 }
 
@@ -44,14 +54,8 @@ export function isoInstant(column: `${string}_at`): RawBuilder<string> {
   return sql.raw(isoText(column));
 }
 
-/** From home to the point in two columns, in whole metres. Within a province the earth is flat enough. */
-export function distanceFrom(
-  { home }: Resident,
-  lat: `${string}lat`,
-  lng: `${string}lng`,
-): RawBuilder<number | null> {
-  return sql`round(${sql.lit(METERS_PER_DEGREE)} * sqrt((${sql.raw(lat)} - ${home.lat}) ^ 2
-    + ((${sql.raw(lng)} - ${home.lng}) * cosd((${sql.raw(lat)} + ${home.lat}) / 2)) ^ 2))::int`;
+export function isAttendedBy(userId: string | RawBuilder<string>): RawBuilder<boolean> {
+  return sql`(e.id = any(array(select event_id from event_attendances where user_id = ${userId})))`;
 }
 
 const PLAIN_FIELDS =
@@ -61,15 +65,21 @@ const PLAIN_FIELDS =
   case when s.has_pin then s.lat end as lat, case when s.has_pin then s.lng end as lng,
   s.price, s.is_free as "isFree", s.capacity, e.going_count as "goingCount"`);
 
-function finish<Extra>(
-  ctx: Context,
-  { fields, municipality, image, extra }: Card<Extra>,
-): SummaryRow<Extra> {
+function toCard(ctx: Context, { fields, municipality, image, lat, lng }: CardRow<unknown>): Card {
   const rest: Pick<EventSummary, 'municipality' | 'thumbnailUrl'> = {
     municipality: municipalityOf(ctx, municipality)?.municipality ?? '',
     thumbnailUrl: image && presentPhoto(ctx, image).thumbnailUrl,
   };
-  return { json: `${fields.slice(0, -1)},${JSON.stringify(rest).slice(1)}`, extra };
+  return {
+    shared: [fields.slice(0, -1), JSON.stringify(rest).slice(1, -1)].join(),
+    pin: lat === null ? null : { lat, lng },
+  };
+}
+
+/** The card as this resident's `EventSummary`, in JSON text. */
+export function personalize({ shared, pin }: Card, { home }: Resident, isGoing: boolean): string {
+  const distance = pin && Math.round(distanceMeters(home, pin));
+  return `${shared},"distanceMeters":${distance},"isGoing":${isGoing}}`;
 }
 
 export function summaryOf({ json }: SummaryRow<unknown>): EventSummary {
@@ -81,19 +91,20 @@ export async function readSummaries<Extra = null>(
   ctx: Context,
   resident: Resident,
   { from, orderBy, limit, extra = sql`null` }: SummaryQuery,
-): Promise<SummaryRow<Extra>[]> {
-  const { rows } = await sql<Card<Extra>>`
-    select s.municipality_id as municipality, ${extra} as extra,
+): Promise<(SummaryRow<Extra> & { card: Card })[]> {
+  const { rows } = await sql<CardRow<Extra>>`
+    select s.municipality_id as municipality, case when s.has_pin then s.lat end as lat, s.lng,
+      ${isAttendedBy(resident.id)} as is_going, ${extra} as extra,
       (select json_build_object('id', photo.id, 'withheld', photo.withheld) from photos photo
         where photo.holder_id = s.id and photo.holder_type = 'event') as image,
       (select row_to_json(card)::text from (select ${PLAIN_FIELDS},
         case when s.visibility <> 'visible' then 'hidden'
           when e.state in ('cancelled', 'skipped') then 'cancelled'
-          when e.ends_at <= ${ctx.clock.now().toISOString()} then 'past' else 'upcoming' end as status,
-        case when s.has_pin then ${distanceFrom(resident, 's.lat', 's.lng')} end as "distanceMeters",
-        e.id = any(array(
-          select event_id from event_attendances where user_id = ${resident.id})) as "isGoing"
+          when e.ends_at <= ${ctx.clock.now()} then 'past' else 'upcoming' end as status
       ) card) as fields
     from ${from} order by ${orderBy} limit ${sql.lit(limit)}`.execute(ctx.db);
-  return rows.map((card) => finish(ctx, card));
+  return rows.map((row) => {
+    const card = toCard(ctx, row);
+    return { card, json: personalize(card, resident, row.isGoing), extra: row.extra };
+  });
 }
