@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from 'node:util';
 import { lastRepeatDay } from '@buurtbaken/schemas/event-rules';
 import { schedule } from '@buurtbaken/schemas/events';
 import type { EventChange, Repeat } from '@buurtbaken/schemas/events';
@@ -79,6 +80,16 @@ function keepSettledTimes(
   });
 }
 
+/** Possible also once the event is over or cancelled, since its page may name a home. */
+async function takePageDown(tx: Context, { seriesId }: EventRow): Promise<void> {
+  await tx.db
+    .updateTable('eventSeries')
+    .set({ isPublic: false })
+    .where('id', '=', seriesId)
+    .execute();
+  await reviseDates(tx, [seriesId]);
+}
+
 export function editEvent(
   ctx: Context,
   organizer: Resident,
@@ -87,6 +98,7 @@ export function editEvent(
 ): Promise<void> {
   return transaction(ctx, async (tx) => {
     const event = await openOwnEvent(tx, organizer, id);
+    if (isDeepStrictEqual(change, { isPublic: false })) return takePageDown(tx, event);
     refuseIfClosed(tx, event);
     const { times, firstDay, repeat } = changedSchedule(tx, event, change);
     const { startsAt, endsAt } = times;

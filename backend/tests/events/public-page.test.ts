@@ -91,3 +91,15 @@ test.each([
   await end(anna, event);
   expect(await statuses()).toEqual([404, 404, 404, 404]);
 });
+
+test.each([
+  ['cancelled', (anna, path) => anna.post(`${path}/cancel`)],
+  ['over', () => app.clock.set('2027-04-01T10:00:00Z')],
+])('the page of an event that is %s can still be switched off', async (_state, close) => {
+  const anna = await app.resident();
+  const { id } = await createEvent(anna, { isPublic: true });
+  await close(anna, `/events/${id}`);
+  expect((await anna.patch(`/events/${id}`, { isPublic: false })).body.isPublic).toBe(false);
+  expect((await app.client().get(`/e/${id}`)).status).toBe(404);
+  expect((await anna.patch(`/events/${id}`, { isPublic: true })).body.code).toBe('event_closed');
+});
