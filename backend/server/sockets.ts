@@ -50,10 +50,20 @@ function answerInTurn(ctx: Context, socket: Socket): void {
   });
 }
 
-async function admit(ctx: Context, socket: Socket): Promise<void> {
+async function roomsFor(ctx: Context, socket: Socket): Promise<string[]> {
   const { id, sessionId, neighborhoodId } = await authenticate(ctx, socket.handshake.auth.token);
   const home = neighborhoodId === null ? [] : [room.neighborhood(neighborhoodId)];
-  await socket.join([room.session(sessionId), room.user(id), ...home]);
+  return [room.session(sessionId), room.user(id), ...home];
+}
+
+async function admit(ctx: Context, socket: Socket): Promise<void> {
+  await socket.join(await roomsFor(ctx, socket));
+}
+
+/** A sign-out or a move passes over a socket that is still connecting, so that one starts anew. */
+async function closeIfOutdated(ctx: Context, socket: Socket): Promise<void> {
+  const rooms = await roomsFor(ctx, socket).catch(() => undefined);
+  if (!rooms?.every((name) => socket.rooms.has(name))) socket.conn.close();
 }
 
 export function serveSockets(api: Api, ctx: Context): void {
@@ -72,7 +82,10 @@ export function serveSockets(api: Api, ctx: Context): void {
       },
     );
   });
-  sockets.on('connection', (socket) => answerInTurn(ctx, socket));
+  sockets.on('connection', (socket) => {
+    answerInTurn(ctx, socket);
+    void closeIfOutdated(ctx, socket);
+  });
 
   // Closing the transport, unlike a disconnect, makes clients reconnect, to another server.
   api.addHook('preClose', async () => void sockets.engine.close());
