@@ -37,7 +37,10 @@ export type HelpPost = z.infer<typeof helpPost>;
 
 export const helpPosts = list(helpPost);
 
-export const helpQuery = pageQuery.extend({ type: helpType.optional() });
+export const helpQuery = pageQuery.extend({
+  type: helpType.optional(),
+  category: helpCategory.optional(),
+});
 export type HelpQuery = z.infer<typeof helpQuery>;
 
 export const newHelpPost = z.object({

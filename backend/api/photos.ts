@@ -4,26 +4,30 @@ import { photo } from '@buurtbaken/schemas/photos';
 import { HOUR_MS } from '@buurtbaken/schemas/time';
 import type { FastifyRequest } from 'fastify';
 import * as z from 'zod';
-import { invalidField, Refusal } from '../core/errors.ts';
+import { parseOrRefuse, Refusal } from '../core/errors.ts';
 import { readLinkedPhoto } from '../services/photos/links.ts';
 import { storePhoto } from '../services/photos/uploads.ts';
 import type { Routes } from './route.ts';
 
-async function readUpload(request: FastifyRequest): Promise<Buffer> {
+const UPLOAD_LIMITS = { fileSize: PHOTO_MAX_BYTES, files: 1, fields: 5, fieldSize: 1024 };
+
+const upload = z.object({
+  id: id.optional(),
+  file: z.instanceof(Buffer, { error: 'send one photo as the multipart field "file"' }),
+});
+
+/** The form's fields by name. One that cannot be read has none. */
+async function readForm(request: FastifyRequest): Promise<object> {
+  const fields = new Map<string, unknown>();
   try {
-    const part = await request.file({
-      limits: { fileSize: PHOTO_MAX_BYTES, files: 1, fields: 5, fieldSize: 1024 },
-    });
-    if (part) return await part.toBuffer();
-  } catch (error) {
-    if (error instanceof request.server.multipartErrors.RequestFileTooLargeError) {
-      throw new Refusal(
-        'photo_too_large',
-        `A photo can be ${PHOTO_MAX_BYTES / 2 ** 20} MB at most.`,
-      );
+    for await (const part of request.parts({ limits: UPLOAD_LIMITS })) {
+      fields.set(part.fieldname, part.type === 'file' ? await part.toBuffer() : part.value);
     }
+    return Object.fromEntries(fields);
+  } catch (error) {
+    if (!(error instanceof request.server.multipartErrors.RequestFileTooLargeError)) return {};
+    throw new Refusal('photo_too_large', `A photo can be ${PHOTO_MAX_BYTES / 2 ** 20} MB at most.`);
   }
-  throw invalidField('file', 'required', 'Send one photo as the multipart field "file".');
 }
 
 export const photoRoutes: Routes = (api, ctx) => {
@@ -33,13 +37,15 @@ export const photoRoutes: Routes = (api, ctx) => {
       // Not `poster`: feedback takes a screenshot, and nobody sees a photo until it is attached.
       config: { access: 'resident', rate: { max: 60, windowMs: HOUR_MS } },
       schema: {
-        summary: 'Upload a photo as the field "file"',
+        summary: 'Upload a photo as the field "file", with an optional "id"',
         consumes: ['multipart/form-data'],
         response: { 201: photo },
       },
     },
-    async (request, reply) =>
-      reply.code(201).send(await storePhoto(ctx, request.resident.id, await readUpload(request))),
+    async (request, reply) => {
+      const form = parseOrRefuse(upload, await readForm(request));
+      return reply.code(201).send(await storePhoto(ctx, request.resident.id, form.file, form.id));
+    },
   );
 
   api.get(
@@ -57,7 +63,11 @@ export const photoRoutes: Routes = (api, ctx) => {
     },
     async ({ params, query }, reply) => {
       const bytes = await readLinkedPhoto(ctx, { ...params, ...query });
-      return reply.type('image/jpeg').header('cache-control', 'private, max-age=86400').send(bytes);
+      return reply
+        .type('image/jpeg')
+        .header('content-disposition', `inline; filename="${params.id}.jpg"`)
+        .header('cache-control', 'private, max-age=86400')
+        .send(bytes);
     },
   );
 };

@@ -2,6 +2,7 @@ import type { Kysely } from 'kysely';
 import type { PgBoss } from 'pg-boss';
 import type { Logger } from 'pino';
 import type { Clock } from './clock.ts';
+import { isDeadlock } from './errors.ts';
 import type { FileStore } from './files.ts';
 import type { Mailer } from './mail.ts';
 import type { SocketServer } from './realtime.ts';
@@ -26,19 +27,28 @@ export interface Context {
   afterCommit(effect: () => void): void;
 }
 
+const DEADLOCK_RETRIES = 2;
+
 /**
  * Runs `work` in one transaction, or joins the one under way. Use only `tx` inside: the embedded
- * database has a single connection, so the outer context would wait for ever.
+ * database has a single connection, so the outer context would wait for ever. After a deadlock
+ * `work` runs again, so effects outside the database belong in `afterCommit`.
  */
 export async function transaction<Result>(
   ctx: Context,
   work: (tx: Context) => Promise<Result>,
 ): Promise<Result> {
   if (ctx.db.isTransaction) return work(ctx);
-  const effects: (() => void)[] = [];
-  const result = await ctx.db
-    .transaction()
-    .execute((db) => work({ ...ctx, db, afterCommit: (effect) => effects.push(effect) }));
-  for (const effect of effects) effect();
-  return result;
+  for (let retries = 0; ; retries++) {
+    const effects: (() => void)[] = [];
+    try {
+      const result = await ctx.db
+        .transaction()
+        .execute((db) => work({ ...ctx, db, afterCommit: (effect) => effects.push(effect) }));
+      for (const effect of effects) effect();
+      return result;
+    } catch (error) {
+      if (!isDeadlock(error) || retries === DEADLOCK_RETRIES) throw error;
+    }
+  }
 }

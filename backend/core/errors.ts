@@ -37,6 +37,11 @@ export function notFound(thing: string): Refusal {
   return new Refusal('not_found', `This ${thing} does not exist or is not visible to you.`);
 }
 
+/** For a create whose client-made id belongs to something else. */
+export function idInUse(): Refusal {
+  return new Refusal('conflict', 'This id is already in use. Send a new random UUID.');
+}
+
 export function invalidField(
   field: string,
   code: string,
@@ -66,4 +71,9 @@ export function parseOrRefuse<Schema extends z.ZodType>(
   const parsed = schema.safeParse(input);
   if (!parsed.success) throw invalidInput(parsed.error);
   return parsed.data;
+}
+
+/** PostgreSQL ends a deadlock by undoing the work of one side, which can then be done again. */
+export function isDeadlock(error: unknown): boolean {
+  return error instanceof Error && 'code' in error && error.code === '40P01';
 }

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { mkdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import { AwsClient } from 'aws4fetch';
@@ -20,8 +21,10 @@ function storeFailed(cause: unknown): never {
 function diskStore(root: string): FileStore {
   async function write(path: string, bytes: Buffer): Promise<void> {
     await mkdir(dirname(path), { recursive: true, mode: 0o700 });
-    await writeFile(`${path}.part`, bytes, { flush: true });
-    await rename(`${path}.part`, path);
+    // A name of its own, since an upload and its retry can write at once.
+    const part = `${path}.${randomUUID()}.part`;
+    await writeFile(part, bytes, { flush: true });
+    await rename(part, path);
   }
 
   return {

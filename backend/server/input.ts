@@ -15,24 +15,20 @@ export async function readInput(api: Api): Promise<void> {
   await api.register(multipart);
 
   const parseJson = api.getDefaultJsonParser('error', 'error');
-  api.addContentTypeParser<string>(
-    'application/json',
-    { parseAs: 'string' },
-    (request, text, done) => {
-      // Many clients name the type even when they send nothing.
-      if (text === '') return done(null, undefined);
-      void parseJson(request, text, (error, body: unknown) =>
-        isNestedBeyond(body, MAX_NESTING)
-          ? done(
-              new Refusal(
-                'invalid_input',
-                `The body is nested more than ${MAX_NESTING} levels deep.`,
-              ),
-            )
-          : done(error, body),
-      );
-    },
-  );
+  api.removeContentTypeParser(['application/json', 'text/plain']);
+  api.addContentTypeParser<string>('*', { parseAs: 'string' }, (request, text, done) => {
+    const refuse = (message: string): void => done(new Refusal('invalid_input', message));
+    // Many clients name a type even when they send nothing.
+    if (text === '') return done(null, undefined);
+    if (request.mediaType !== 'application/json') {
+      return refuse('Send the body as JSON, with Content-Type: application/json.');
+    }
+    void parseJson(request, text, (error, body: unknown) =>
+      isNestedBeyond(body, MAX_NESTING)
+        ? refuse(`The body is nested more than ${MAX_NESTING} levels deep.`)
+        : done(error, body),
+    );
+  });
 
   api.setValidatorCompiler<z.ZodType>(({ schema }) => (input) => {
     const parsed = schema.safeParse(input ?? {});

@@ -1,6 +1,6 @@
 import type { FastifyError, FastifyReply } from 'fastify';
 import type { Context } from '../core/context.ts';
-import { Refusal } from '../core/errors.ts';
+import { isDeadlock, Refusal, unavailable } from '../core/errors.ts';
 
 const OUTAGE_RETRY_SECONDS = 5;
 
@@ -10,6 +10,7 @@ export function toRefusal(ctx: Context, error: unknown, where: string | undefine
     if (error.code === 'unavailable') ctx.log.warn({ err: error, where }, 'outage');
     return error;
   }
+  if (isDeadlock(error)) return toRefusal(ctx, unavailable('database', error), where);
   const { statusCode = 500, message } = error as FastifyError;
   if (statusCode === 413) return new Refusal('too_large', message);
   if (statusCode < 500) return new Refusal('invalid_input', message);

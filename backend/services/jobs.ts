@@ -5,7 +5,6 @@ import { photoJobs } from './photos/jobs.ts';
 import { reportJobs } from './reports/jobs.ts';
 import { alertJobs } from './alerts/jobs.ts';
 import { eventJobs } from './events/jobs.ts';
-import { helpJobs } from './help/jobs.ts';
 import { moderationJobs } from './moderation/jobs.ts';
 import { newsJobs } from './news/jobs.ts';
 import { privacyJobs } from './privacy/jobs.ts';
@@ -17,7 +16,6 @@ export const allJobs: readonly AnyJob[] = [
   ...reportJobs,
   ...alertJobs,
   ...eventJobs,
-  ...helpJobs,
   ...moderationJobs,
   ...newsJobs,
   ...privacyJobs,

@@ -1,18 +1,14 @@
 import type { AlertInbox, AlertsRead, UnreadAlerts } from '@buurtbaken/schemas/alerts';
-import { id, instant } from '@buurtbaken/schemas/common';
 import type { PageQuery } from '@buurtbaken/schemas/common';
 import { sql } from 'kysely';
 import type { RawBuilder } from 'kysely';
-import * as z from 'zod';
 import type { Context } from '../../core/context.ts';
-import { readCursor, toPage } from '../../core/paging.ts';
+import { readCursor, timeCursor, toPage } from '../../core/paging.ts';
 import type { Resident } from '../accounts/viewer.ts';
 import { reportIsInArea } from '../reports/area.ts';
 import { isListedFor } from '../visibility.ts';
 import { JOIN_SUBJECTS, presentAlert, SUBJECT_COLUMNS } from './subjects.ts';
 import type { AlertRow } from './subjects.ts';
-
-const inboxCursor = z.tuple([instant, id]);
 
 /** An alert is there for as long as the resident may see its report or event. */
 function fromInbox(resident: Resident): RawBuilder<unknown> {
@@ -32,7 +28,7 @@ export async function listAlerts(
   resident: Resident,
   { cursor, limit }: PageQuery,
 ): Promise<AlertInbox> {
-  const after = readCursor(inboxCursor, cursor);
+  const after = readCursor(timeCursor, cursor);
   const { rows } = await sql<AlertRow>`
     select alerts.*, ${SUBJECT_COLUMNS} ${fromInbox(resident)}
     ${after ? sql`and (alerts.created_at, alerts.id) < (${after[0]}, ${after[1]})` : sql``}

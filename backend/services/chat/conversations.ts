@@ -1,12 +1,10 @@
 import type { Conversation } from '@buurtbaken/schemas/chat';
-import { id as uuid, instant } from '@buurtbaken/schemas/common';
 import type { List, PageQuery } from '@buurtbaken/schemas/common';
 import { sql } from 'kysely';
 import type { InferResult, RawBuilder, SqlBool } from 'kysely';
-import * as z from 'zod';
 import type { Context } from '../../core/context.ts';
 import { notFound } from '../../core/errors.ts';
-import { readCursor, toPage } from '../../core/paging.ts';
+import { newestFirst } from '../../core/paging.ts';
 import { presentPerson, selectPerson } from '../accounts/people.ts';
 import type { Viewer } from '../accounts/viewer.ts';
 import { isListedFor } from '../visibility.ts';
@@ -72,29 +70,15 @@ function presentConversation(ctx: Context, viewer: Viewer, row: ConversationRow)
   };
 }
 
-export async function listConversations(
+export function listConversations(
   ctx: Context,
   viewer: Viewer,
-  { cursor, limit }: PageQuery,
+  page: PageQuery,
 ): Promise<List<Conversation>> {
-  const last = readCursor(z.tuple([instant, uuid]), cursor);
   const listed = selectConversations(ctx, viewer).where(
     sql<boolean>`(other.user_id = any(${viewer.blockedIds}::uuid[])) is not true`,
   );
-  const rest = last
-    ? listed.where(sql<boolean>`(last_message_at, id) < (${new Date(last[0])}, ${last[1]})`)
-    : listed;
-  const rows = await rest
-    .orderBy('lastMessageAt', 'desc')
-    .orderBy('id', 'desc')
-    .limit(limit + 1)
-    .execute();
-  return toPage(
-    rows,
-    limit,
-    ({ lastMessageAt, id }) => [lastMessageAt, id],
-    (row) => presentConversation(ctx, viewer, row),
-  );
+  return newestFirst(listed, 'lastMessageAt', page, (row) => presentConversation(ctx, viewer, row));
 }
 
 export async function readConversation(

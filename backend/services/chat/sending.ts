@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { Message, NewMessage } from '@buurtbaken/schemas/chat';
 import { transaction } from '../../core/context.ts';
 import type { Context } from '../../core/context.ts';
-import { Refusal } from '../../core/errors.ts';
+import { idInUse, Refusal } from '../../core/errors.ts';
 import { publish, room } from '../../core/realtime.ts';
 import type { Resident } from '../accounts/viewer.ts';
 import { isBlockBetween } from '../blocks/blocks.ts';
@@ -62,7 +62,7 @@ export function sendMessage(
     if (!earlier && !isReachable) throw unreachable();
     const row =
       earlier ?? (await append(tx, { ...identity, position, text, createdAt: tx.clock.now() }));
-    if (!row) throw new Refusal('conflict', 'This id is already in use.');
+    if (!row) throw idInUse();
 
     // A resend is published too: the server that stored it may have died before it could.
     const message = presentMessage(row);

@@ -1,7 +1,7 @@
 import type { Conversation, NewConversation } from '@buurtbaken/schemas/chat';
 import { transaction } from '../../core/context.ts';
 import type { Context } from '../../core/context.ts';
-import { Refusal } from '../../core/errors.ts';
+import { idInUse, Refusal } from '../../core/errors.ts';
 import { lockUser } from '../accounts/viewer.ts';
 import type { Resident } from '../accounts/viewer.ts';
 import { isBlockBetween } from '../blocks/blocks.ts';
@@ -52,7 +52,7 @@ export function startConversation(
       .onConflict((conflict) => conflict.column('id').doNothing())
       .returning('id')
       .executeTakeFirst();
-    if (!created) throw new Refusal('conflict', 'This id is already in use.');
+    if (!created) throw idInUse();
     await tx.db
       .insertInto('participants')
       .values([resident.id, authorId].map((userId) => ({ conversationId: created.id, userId })))

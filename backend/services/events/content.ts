@@ -5,8 +5,7 @@ import { invalidField } from '../../core/errors.ts';
 import { locateOrRefuse } from '../regions/lookup.ts';
 import type { Resident } from '../accounts/viewer.ts';
 import { attachPhotos } from '../photos/attachments.ts';
-import { fileKey } from '../photos/links.ts';
-import { storePhoto } from '../photos/uploads.ts';
+import { copyPhoto } from '../photos/uploads.ts';
 import type { EventRow } from './access.ts';
 
 export type Placement = Pick<EventRow, 'municipalityId' | 'province' | 'lat' | 'lng' | 'hasPin'>;
@@ -45,8 +44,7 @@ async function copyIfInUse(
     .where((eb) => eb.and({ id: imageId, ownerId, holderType: 'event', withheld: false }))
     .where('holderId', '<>', seriesId)
     .executeTakeFirst();
-  const bytes = inUse && (await tx.files.get(fileKey(imageId, 'full')));
-  return bytes ? (await storePhoto(tx, ownerId, bytes)).id : imageId;
+  return (inUse && (await copyPhoto(tx, ownerId, imageId))) ?? imageId;
 }
 
 export async function setImage(

@@ -4,7 +4,7 @@ import { dayOf } from '@buurtbaken/schemas/time';
 import { sql } from 'kysely';
 import { transaction } from '../../core/context.ts';
 import type { Context } from '../../core/context.ts';
-import { Refusal } from '../../core/errors.ts';
+import { idInUse } from '../../core/errors.ts';
 import { lockUser } from '../accounts/viewer.ts';
 import type { Resident } from '../accounts/viewer.ts';
 import { findEvents } from './access.ts';
@@ -13,10 +13,6 @@ import type { Placement } from './content.ts';
 import { applyPlan, planDates } from './dates.ts';
 import { refuseIfOverLimit } from './quota.ts';
 import { searchTextOf } from './search.ts';
-
-function idTaken(): Refusal {
-  return new Refusal('conflict', 'This id is in use. Send a new random UUID.');
-}
 
 /** Stores a series and its dates. The rules for who may do so, and when, are the caller's. */
 export async function insertEvent(
@@ -49,7 +45,7 @@ export async function insertEvent(
     .onConflict((conflict) => conflict.doNothing())
     .returningAll()
     .executeTakeFirst();
-  if (!series) throw idTaken();
+  if (!series) throw idInUse();
   await applyPlan(tx, [], planDates(tx, series, times, firstDay, repeat));
 }
 
@@ -60,7 +56,7 @@ export function createEvent(ctx: Context, organizer: Resident, input: NewEvent):
     await lockUser(tx, organizer.id);
     const [earlier] = input.id ? await findEvents(tx, sql`e.id = ${id}`) : [];
     if (earlier?.authorId === organizer.id) return id;
-    if (earlier) throw idTaken();
+    if (earlier) throw idInUse();
 
     refuseIfPast(tx, 'startsAt', new Date(input.startsAt));
     const placement = placeEvent(tx, organizer, input);

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { Feedback, NewFeedback } from '@buurtbaken/schemas/feedback';
 import { transaction } from '../../core/context.ts';
 import type { Context } from '../../core/context.ts';
-import { Refusal } from '../../core/errors.ts';
+import { idInUse } from '../../core/errors.ts';
 import { attachPhotos, selectPhotos, withholdPhotos } from '../photos/attachments.ts';
 import type { PhotoRef } from '../photos/links.ts';
 
@@ -43,7 +43,7 @@ export function sendFeedback(ctx: Context, userId: string, input: NewFeedback): 
       .select(['text', 'createdAt'])
       .where((eb) => eb.and({ id, userId }))
       .executeTakeFirst();
-    if (!stored) throw new Refusal('conflict', 'This id is already in use.');
+    if (!stored) throw idInUse();
     return { id, text: stored.text, createdAt: stored.createdAt.toISOString() };
   });
 }

@@ -4,7 +4,7 @@ import type { HelpEnding, HelpPost, NewHelpPost } from '@buurtbaken/schemas/help
 import { HOUR_MS } from '@buurtbaken/schemas/time';
 import { transaction } from '../../core/context.ts';
 import type { Context } from '../../core/context.ts';
-import { invalidField, Refusal } from '../../core/errors.ts';
+import { idInUse, invalidField, Refusal } from '../../core/errors.ts';
 import { spend } from '../../core/rate-limit.ts';
 import type { RateLimit } from '../../core/rate-limit.ts';
 import type { Resident } from '../accounts/viewer.ts';
@@ -39,7 +39,7 @@ export function createHelpPost(
       await spend(tx, NEW_POSTS, resident.id);
     }
     const post = await openHelpPost(tx, resident, id);
-    if (!post.isMine) throw new Refusal('conflict', 'This id is already in use.');
+    if (!post.isMine) throw idInUse();
     return post;
   });
 }

@@ -1,13 +1,11 @@
-import { id as uuid, instant } from '@buurtbaken/schemas/common';
 import type { List, ModerationState, PageQuery } from '@buurtbaken/schemas/common';
 import { isOverdue } from '@buurtbaken/schemas/help';
 import type { HelpPost, HelpQuery, HelpStatus } from '@buurtbaken/schemas/help';
 import { sql } from 'kysely';
 import type { Expression, Selectable, SelectQueryBuilder, SqlBool } from 'kysely';
-import * as z from 'zod';
 import type { Context } from '../../core/context.ts';
 import { notFound } from '../../core/errors.ts';
-import { readCursor, toPage } from '../../core/paging.ts';
+import { newestFirst } from '../../core/paging.ts';
 import type { HelpPostsTable } from '../../core/tables/help.ts';
 import type { Tables } from '../../core/tables/index.ts';
 import { presentPerson, selectPerson } from '../accounts/people.ts';
@@ -56,38 +54,16 @@ function presentPost(ctx: Context, resident: Resident, row: PostRow): HelpPost {
   };
 }
 
-async function newestFirst(
-  ctx: Context,
-  resident: Resident,
-  posts: PostQuery,
-  { cursor, limit }: PageQuery,
-): Promise<List<HelpPost>> {
-  const last = readCursor(z.tuple([instant, uuid]), cursor);
-  const rest = last
-    ? posts.where(sql<boolean>`(created_at, id) < (${new Date(last[0])}, ${last[1]})`)
-    : posts;
-  const rows = await rest
-    .orderBy('createdAt', 'desc')
-    .orderBy('id', 'desc')
-    .limit(limit + 1)
-    .execute();
-  return toPage(
-    rows,
-    limit,
-    ({ createdAt, id }) => [createdAt, id],
-    (row) => presentPost(ctx, resident, row),
-  );
-}
-
 export function listHelpPosts(
   ctx: Context,
   resident: Resident,
-  { type, ...page }: HelpQuery,
+  { type, category, ...page }: HelpQuery,
 ): Promise<List<HelpPost>> {
   const listed = selectPosts(ctx)
     .where(isInArea(ctx, resident))
-    .where(isListedFor(resident, 'helpPosts'));
-  return newestFirst(ctx, resident, type ? listed.where('type', '=', type) : listed, page);
+    .where(isListedFor(resident, 'helpPosts'))
+    .where((eb) => eb.and({ type, category }));
+  return newestFirst(listed, 'createdAt', page, (row) => presentPost(ctx, resident, row));
 }
 
 export function listOwnHelpPosts(
@@ -95,7 +71,8 @@ export function listOwnHelpPosts(
   resident: Resident,
   page: PageQuery,
 ): Promise<List<HelpPost>> {
-  return newestFirst(ctx, resident, selectPosts(ctx).where('authorId', '=', resident.id), page);
+  const own = selectPosts(ctx).where('authorId', '=', resident.id);
+  return newestFirst(own, 'createdAt', page, (row) => presentPost(ctx, resident, row));
 }
 
 /** The post, or a 404 if the resident may not see it. Inside a transaction it stays locked. */

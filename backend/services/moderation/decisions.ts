@@ -5,7 +5,7 @@ import type { Decision, ModerationAction, NewDecision } from '@buurtbaken/schema
 import { addMs, DAY_MS } from '@buurtbaken/schemas/time';
 import { transaction } from '../../core/context.ts';
 import type { Context } from '../../core/context.ts';
-import { notFound, Refusal } from '../../core/errors.ts';
+import { idInUse, notFound, Refusal } from '../../core/errors.ts';
 import type { Visibility } from '../../core/tables/platform.ts';
 import { announceAccountChange } from '../accounts/profile.ts';
 import type { Resident } from '../accounts/viewer.ts';
@@ -48,17 +48,16 @@ export function decide(
   return transaction(ctx, async (tx) => {
     const now = tx.clock.now();
     const content = await readContent(tx, target);
+    const earlier = await findDecision(tx, moderator, id);
+    if (earlier) return earlier;
+
     const settled = await tx.db
       .updateTable('flags')
       .set({ status: action === 'dismiss' ? 'dismissed' : 'actioned', decidedAt: now })
       .where((eb) => eb.and({ ...target, status: 'open' }))
       .returning('evidenceId')
       .execute();
-    if (settled.length === 0) {
-      const earlier = await findDecision(tx, moderator, id);
-      if (earlier) return earlier;
-      throw notFound('flagged item');
-    }
+    if (settled.length === 0) throw notFound('flagged item');
 
     // The moderator saw the flagged copies, so a later edit is not covered by a dismissal.
     const judged = await tx.db
@@ -77,7 +76,7 @@ export function decide(
       .onConflict((conflict) => conflict.doNothing())
       .returning('id')
       .executeTakeFirst();
-    if (!isRecorded) throw new Refusal('conflict', 'This id is already in use.');
+    if (!isRecorded) throw idInUse();
 
     if (content) {
       const visibility = visibilityAfter(action, content.visibility);

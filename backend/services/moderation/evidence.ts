@@ -5,9 +5,8 @@ import { sql } from 'kysely';
 import { transaction } from '../../core/context.ts';
 import type { Context } from '../../core/context.ts';
 import { attachPhotos } from '../photos/attachments.ts';
-import { fileKey } from '../photos/links.ts';
 import { removePhotos } from '../photos/removal.ts';
-import { storePhoto } from '../photos/uploads.ts';
+import { copyPhoto } from '../photos/uploads.ts';
 import type { Content } from './targets.ts';
 
 async function findEvidence(
@@ -37,8 +36,8 @@ export async function copyPhotos(
     return [];
   const copies: string[] = [];
   for (const { id } of photos) {
-    const bytes = await ctx.files.get(fileKey(id, 'full'));
-    if (bytes) copies.push((await storePhoto(ctx, authorId, bytes)).id);
+    const copy = await copyPhoto(ctx, authorId, id);
+    if (copy) copies.push(copy);
   }
   return copies;
 }

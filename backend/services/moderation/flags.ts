@@ -5,7 +5,7 @@ import type { Flag, NewFlag, Target } from '@buurtbaken/schemas/moderation';
 import { HOUR_MS } from '@buurtbaken/schemas/time';
 import { transaction } from '../../core/context.ts';
 import type { Context } from '../../core/context.ts';
-import { notFound, Refusal } from '../../core/errors.ts';
+import { idInUse, notFound, Refusal } from '../../core/errors.ts';
 import { spend } from '../../core/rate-limit.ts';
 import type { RateLimit } from '../../core/rate-limit.ts';
 import type { Resident } from '../accounts/viewer.ts';
@@ -86,7 +86,7 @@ export async function raiseFlag(
       .returning('id')
       .executeTakeFirst();
     const flag = await findFlag(tx, resident, id, target);
-    if (!flag) throw new Refusal('conflict', 'This id is already in use.');
+    if (!flag) throw idInUse();
     if (isNew && current) await hideIfDue(tx, target, current);
     return flag;
   });

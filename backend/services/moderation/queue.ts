@@ -1,10 +1,8 @@
-import { id as uuid, instant } from '@buurtbaken/schemas/common';
 import type { List, PageQuery } from '@buurtbaken/schemas/common';
 import type { FlaggedVersion, QueueItem, Target } from '@buurtbaken/schemas/moderation';
 import { sql } from 'kysely';
-import * as z from 'zod';
 import type { Context } from '../../core/context.ts';
-import { readCursor, toPage } from '../../core/paging.ts';
+import { readCursor, timeCursor, toPage } from '../../core/paging.ts';
 import { presentPerson, selectPerson } from '../accounts/people.ts';
 import type { Resident } from '../accounts/viewer.ts';
 import { selectPhotos } from '../photos/attachments.ts';
@@ -60,7 +58,7 @@ export async function listQueue(
   moderator: Resident,
   { cursor, limit }: PageQuery,
 ): Promise<List<QueueItem>> {
-  const last = readCursor(z.tuple([instant, uuid]), cursor);
+  const last = readCursor(timeCursor, cursor);
   const firstFlaggedAt = sql<Date>`min(flags.created_at)`;
   const waiting = ctx.db
     .selectFrom('flags')
@@ -70,9 +68,7 @@ export async function listQueue(
     .where('evidence.authorId', 'is distinct from', moderator.id)
     .groupBy(['flags.targetType', 'flags.targetId']);
   const rest = last
-    ? waiting.having(
-        sql<boolean>`(${firstFlaggedAt}, flags.target_id) > (${new Date(last[0])}, ${last[1]})`,
-      )
+    ? waiting.having(sql<boolean>`(${firstFlaggedAt}, flags.target_id) > (${sql.join(last)})`)
     : waiting;
   const rows = await rest
     .orderBy('since')

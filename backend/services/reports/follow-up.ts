@@ -2,7 +2,7 @@ import { UPDATES_PER_REPORT } from '@buurtbaken/schemas/reports';
 import type { NewReportUpdate, Report, ReportResolution } from '@buurtbaken/schemas/reports';
 import { transaction } from '../../core/context.ts';
 import type { Context } from '../../core/context.ts';
-import { invalidField, Refusal } from '../../core/errors.ts';
+import { idInUse, invalidField, Refusal } from '../../core/errors.ts';
 import { enqueue } from '../../core/jobs.ts';
 import type { Resident } from '../accounts/viewer.ts';
 import { openOwnReport, openReport, refuseUnlessActive } from './access.ts';
@@ -69,7 +69,7 @@ async function insertUpdate(
     .onConflict((conflict) => conflict.column('id').doNothing())
     .returning('id')
     .executeTakeFirst();
-  if (!added) throw new Refusal('conflict', 'This id is already in use.');
+  if (!added) throw idInUse();
   await saveReport(tx, report, {});
   await enqueue(tx, alertWitnessesJob, { type: 'report_update', reportId, updateId: added.id });
 }

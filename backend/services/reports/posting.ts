@@ -4,7 +4,7 @@ import type { NewReport, Report } from '@buurtbaken/schemas/reports';
 import { addMs, HOUR_MS } from '@buurtbaken/schemas/time';
 import { transaction } from '../../core/context.ts';
 import type { Context } from '../../core/context.ts';
-import { Refusal } from '../../core/errors.ts';
+import { idInUse, Refusal } from '../../core/errors.ts';
 import { enqueue } from '../../core/jobs.ts';
 import { lockUser } from '../accounts/viewer.ts';
 import type { Resident } from '../accounts/viewer.ts';
@@ -63,7 +63,7 @@ async function insertReport(tx: Context, author: Resident, draft: NewReport): Pr
     .onConflict((conflict) => conflict.column('id').doNothing())
     .returningAll()
     .executeTakeFirst();
-  if (!report) throw new Refusal('conflict', 'This id is already in use.');
+  if (!report) throw idInUse();
 
   if (photoIds.length > 0) await setReportPhotos(tx, author, report.id, photoIds);
   await enqueue(tx, alertNeighborsJob, { reportId: report.id });

@@ -1,4 +1,3 @@
-import { id as uuid, instant } from '@buurtbaken/schemas/common';
 import type { ModerationState, PageQuery } from '@buurtbaken/schemas/common';
 import type {
   Report,
@@ -8,10 +7,9 @@ import type {
 } from '@buurtbaken/schemas/reports';
 import { sql } from 'kysely';
 import type { SelectQueryBuilder } from 'kysely';
-import * as z from 'zod';
 import type { Context } from '../../core/context.ts';
 import { notFound } from '../../core/errors.ts';
-import { readCursor, toPage } from '../../core/paging.ts';
+import { newestFirst } from '../../core/paging.ts';
 import type { Tables } from '../../core/tables/index.ts';
 import { presentPerson, selectPerson } from '../accounts/people.ts';
 import { neighborhoodOf } from '../accounts/viewer.ts';
@@ -34,8 +32,6 @@ const UPDATES = sql<TimelineEntry[]>`(
   select coalesce(json_agg(json_build_object(
     'type', 'update', 'text', text, 'createdAt', iso_instant(created_at)) order by position), '[]')
   from report_updates where report_id = reports.id)`;
-
-const ownCursor = z.tuple([instant, uuid]);
 
 function selectSummaries(
   ctx: Context,
@@ -117,23 +113,11 @@ export async function listSummaries(
 }
 
 /** Newest first, also those that have left the map. */
-export async function listOwnReports(
+export function listOwnReports(
   ctx: Context,
   resident: Resident,
-  { cursor, limit }: PageQuery,
+  page: PageQuery,
 ): Promise<ReportSummaries> {
-  const after = readCursor(ownCursor, cursor);
-  let query = selectSummaries(ctx, resident).where('authorId', '=', resident.id);
-  if (after) query = query.where(sql<boolean>`(created_at, id) < (${after[0]}, ${after[1]})`);
-  const rows = await query
-    .orderBy('createdAt', 'desc')
-    .orderBy('id', 'desc')
-    .limit(limit + 1)
-    .execute();
-  return toPage(
-    rows,
-    limit,
-    (row) => [row.createdAt, row.id],
-    (row) => presentSummary(ctx, resident, row),
-  );
+  const own = selectSummaries(ctx, resident).where('authorId', '=', resident.id);
+  return newestFirst(own, 'createdAt', page, (row) => presentSummary(ctx, resident, row));
 }

@@ -1,3 +1,0 @@
-import type { AnyJob } from '../../core/jobs.ts';
-
-export const helpJobs: readonly AnyJob[] = [];
