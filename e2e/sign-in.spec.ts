@@ -1,4 +1,5 @@
-import { freshEmail, printedCode } from '../backend/tests/support/remote-residents.ts';
+import { printedCode } from '../backend/tests/support/remote-client.ts';
+import { freshEmail } from '../backend/tests/support/remote-residents.ts';
 import { button, expectAccessible } from './support/actions.ts';
 import { expect, test } from './support/fixtures.ts';
 

@@ -31,6 +31,13 @@ export function remoteClient(address, token?) {
   };
 }
 
+/** The latest code that the server has printed for this address. */
+export async function printedCode(server, email, from = 0) {
+  const line = `Sign-in code for ${email}: `;
+  const start = Math.max(from, server.output().lastIndexOf(line));
+  return (await server.waitFor(new RegExp(`${RegExp.escape(line)}(\\d{6})`), start))[1];
+}
+
 /** Signs in as a person would: with the code from the mail, or else from the server's terminal. */
 export async function signIn(server, email, mailServer?) {
   const stranger = remoteClient(server.address);
@@ -38,7 +45,7 @@ export async function signIn(server, email, mailServer?) {
   await stranger.post('/auth/code', { email });
   const code = mailServer
     ? mailServer.codeFor(email)
-    : (await server.waitFor(new RegExp(`Sign-in code for ${email}: (\\d{6})`), printedBefore))[1];
+    : await printedCode(server, email, printedBefore);
   const { body } = await stranger.post('/auth/verify', { email, code });
   return { ...remoteClient(server.address, body.token), id: body.user.id };
 }

@@ -1,16 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { distanceMeters } from '@buurtbaken/schemas/geo';
 import { VISIBLE_RADIUS_METERS } from '@buurtbaken/schemas/limits';
-import { remoteClient } from './remote-client.ts';
+import { remoteClient, signIn } from './remote-client.ts';
 
 export const freshEmail = () => `${randomUUID()}@example.test`;
-
-/** The latest code that the server has printed for this address. */
-export async function printedCode(server, email, from = 0) {
-  const line = `Sign-in code for ${email}: `;
-  const start = Math.max(from, server.output().lastIndexOf(line));
-  return (await server.waitFor(new RegExp(`${RegExp.escape(line)}(\\d{6})`), start))[1];
-}
 
 /** A user's way in: `get`, `post`, `put`, `patch` and `delete` give the body, or throw a refusal. */
 export function remoteUser(address, { token, user }) {
@@ -36,14 +29,10 @@ export function remoteUser(address, { token, user }) {
 
 /** Signs in through the real routes, and makes the given changes to the profile. */
 export async function createSession(server, { email = freshEmail(), subscriber, ...profile } = {}) {
-  const stranger = remoteUser(server.address, {});
-  const printedBefore = server.output().length;
-  await stranger.post('/auth/code', { email });
-  const code = await printedCode(server, email, printedBefore);
-  const session = await stranger.post('/auth/verify', { email, code });
-  const me = remoteUser(server.address, session);
+  const { token } = await signIn(server, email);
+  const me = remoteUser(server.address, { token });
   if (subscriber) await me.post('/subscription');
-  return { token: session.token, user: await me.patch('/me', { language: 'en', ...profile }) };
+  return { token, user: await me.patch('/me', { language: 'en', ...profile }) };
 }
 
 /** Homes that are out of each other's sight and in different municipalities, with no demo content. */
