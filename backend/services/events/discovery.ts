@@ -1,4 +1,4 @@
-import { id, instant } from '@buurtbaken/schemas/common';
+import { id } from '@buurtbaken/schemas/common';
 import { EVENT_PINS_PER_REPLY } from '@buurtbaken/schemas/events';
 import type {
   EventDays,
@@ -13,12 +13,12 @@ import { sql } from 'kysely';
 import type { RawBuilder } from 'kysely';
 import * as z from 'zod';
 import type { Context } from '../../core/context.ts';
-import { readCursor } from '../../core/paging.ts';
+import { cursorTime, readCursor, timeCursor } from '../../core/paging.ts';
 import type { Resident } from '../accounts/viewer.ts';
 import { isListedFor } from '../visibility.ts';
 import { areaOf, BY_START, datesOnOffer, offerIn, windowOf, withSeries } from './dates-on-offer.ts';
 import { recallFirstPage, rememberCards, VERSION } from './first-page.ts';
-import { dateCursor, listJson, pageByDate } from './paging.ts';
+import { listJson, pageByDate } from './paging.ts';
 import { narrowBySearch } from './search-plan.ts';
 import type { Selection } from './search-plan.ts';
 import { readSummaries } from './summaries.ts';
@@ -27,7 +27,7 @@ import { readSummaries } from './summaries.ts';
 const NO_DISTANCE = 2 ** 30;
 
 /** A date cursor with the rank, and the last change in attendance that the first page knew of. */
-const rankCursor = z.tuple([instant, id, z.int32(), z.int()]);
+const rankCursor = z.tuple([cursorTime, id, z.int32(), z.int()]);
 
 async function select(
   ctx: Context,
@@ -50,7 +50,7 @@ async function listByDate(ctx: Context, resident: Resident, query: EventQuery): 
   const recalled = isFirstPage && (await recallFirstPage(ctx, resident, query));
   if (recalled) return pageByDate(recalled, query.limit);
 
-  const after = readCursor(dateCursor, query.cursor);
+  const after = readCursor(timeCursor, query.cursor);
   const { offer, matches } = await select(ctx, resident, query);
   const isAfter = after && sql<boolean>`(${BY_START}) > (${sql.join(after)})`;
   const rows = await readSummaries<string>(ctx, resident, {

@@ -2,11 +2,11 @@ import type { MyEventsQuery, MyEventsView } from '@buurtbaken/schemas/events';
 import { sql } from 'kysely';
 import type { RawBuilder, SqlBool } from 'kysely';
 import type { Context } from '../../core/context.ts';
-import { readCursor } from '../../core/paging.ts';
+import { readCursor, timeCursor } from '../../core/paging.ts';
 import type { Resident } from '../accounts/viewer.ts';
 import { isListedFor } from '../visibility.ts';
 import { BY_START } from './dates-on-offer.ts';
-import { dateCursor, pageByDate } from './paging.ts';
+import { pageByDate } from './paging.ts';
 import { eventsWhere, readSummaries } from './summaries.ts';
 
 /** The ids of the dates that a view holds. */
@@ -32,7 +32,7 @@ export async function listMyEvents(
   resident: Resident,
   { view, cursor, limit }: MyEventsQuery,
 ): Promise<string> {
-  const after = readCursor(dateCursor, cursor);
+  const after = readCursor(timeCursor, cursor);
   const isPast = view === 'past';
   const conditions: RawBuilder<SqlBool>[] = [
     sql`e.id = any(array(${datesIn(ctx, resident, view)}))`,

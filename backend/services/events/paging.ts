@@ -1,10 +1,6 @@
-import { id, instant } from '@buurtbaken/schemas/common';
-import * as z from 'zod';
 import { toPage } from '../../core/paging.ts';
 import { summaryOf } from './summaries.ts';
 import type { SummaryRow } from './summaries.ts';
-
-export const dateCursor = z.tuple([instant, id]);
 
 /** A list as JSON text, from rows that are JSON text already. */
 export function listJson(

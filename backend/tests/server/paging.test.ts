@@ -7,6 +7,9 @@ const app = useTestApp();
 test.each([
   ['/alerts'],
   ['/reports/mine'],
+  ['/events'],
+  ['/events', { sort: 'popular' }, 0, 0],
+  ['/events/mine'],
   ['/help-posts'],
   ['/conversations'],
   ['/moderation/queue'],
