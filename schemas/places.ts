@@ -73,4 +73,3 @@ const tileNumber = z.coerce.number().int().min(0);
 export const tileParams = z
   .object({ z: tileNumber.max(MAX_TILE_ZOOM), x: tileNumber, y: tileNumber })
   .refine((tile) => Math.max(tile.x, tile.y) < 2 ** tile.z, problem('invalid'));
-export type TileAddress = z.infer<typeof tileParams>;

@@ -5,6 +5,7 @@ import { calendarCommand } from './calendar.ts';
 import { feedbackCommand } from './feedback.ts';
 import { moderatorCommand } from './moderator.ts';
 import { regionCommand } from './region.ts';
+import { signOutCommand } from './sign-out.ts';
 import { startCommand } from './start.ts';
 
 const program = new Command('buurtbaken')
@@ -14,6 +15,7 @@ const program = new Command('buurtbaken')
   .addCommand(regionCommand)
   .addCommand(calendarCommand)
   .addCommand(moderatorCommand)
+  .addCommand(signOutCommand)
   .addCommand(feedbackCommand);
 
 try {

@@ -1,14 +1,8 @@
-import { email } from '@buurtbaken/schemas/users';
 import type { User } from '@buurtbaken/schemas/users';
-import { Command, InvalidArgumentError } from 'commander';
+import { Command } from 'commander';
 import { moderatorEmails, setRole } from '../services/moderation/roles.ts';
+import { readEmail } from './arguments.ts';
 import { withContext } from './with-context.ts';
-
-function readEmail(input: string): string {
-  const parsed = email.safeParse(input);
-  if (!parsed.success) throw new InvalidArgumentError('It is not an e-mail address.');
-  return parsed.data;
-}
 
 function roleCommand(name: string, description: string, role: User['role']): Command {
   return new Command(name)

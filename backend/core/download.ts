@@ -22,7 +22,7 @@ export interface Download {
 }
 
 /** Its message names the cause and never the address, which may hold a secret. */
-export class DownloadError extends Error {}
+class DownloadError extends Error {}
 
 const MAX_REDIRECTS = 5;
 const REDIRECTS = new Set([301, 302, 303, 307, 308]);

@@ -34,6 +34,6 @@ export function publish<Event extends keyof ServerEvents>(
   );
 }
 
-export function disconnect(ctx: Context, from: string): void {
-  ctx.afterCommit(() => ctx.sockets.in(from).disconnectSockets(true));
+export function disconnect(ctx: Context, rooms: string[]): void {
+  if (rooms.length > 0) ctx.afterCommit(() => ctx.sockets.in(rooms).disconnectSockets(true));
 }

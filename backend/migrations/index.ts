@@ -9,6 +9,7 @@ import { moderation } from './0008-moderation.ts';
 import { news } from './0009-news.ts';
 import { game } from './0010-game.ts';
 import { feedback } from './0011-feedback.ts';
+import { sessionRenewal } from './0012-session-renewal.ts';
 
 /** SQL statements, one per string. A released migration never changes: add a new one. */
 export const migrations: Record<string, readonly string[]> = {
@@ -23,4 +24,5 @@ export const migrations: Record<string, readonly string[]> = {
   '0009-news': news,
   '0010-game': game,
   '0011-feedback': feedback,
+  '0012-session-renewal': sessionRenewal,
 };

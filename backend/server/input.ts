@@ -4,7 +4,7 @@ import type { Api } from '../api/route.ts';
 import { invalidInput, Refusal } from '../core/errors.ts';
 
 export const MAX_BODY_BYTES = 64 * 1024;
-export const MAX_NESTING = 8;
+const MAX_NESTING = 8;
 
 function isNestedBeyond(value: unknown, levels: number): boolean {
   if (typeof value !== 'object' || value === null) return false;

@@ -21,7 +21,7 @@ export interface UsersTable {
 
 export interface AccountTables {
   users: UsersTable;
-  sessions: { tokenHash: string; userId: string; expiresAt: Date };
+  sessions: { tokenHash: string; userId: string; startedAt: Date; expiresAt: Date };
   signInCodes: {
     emailHash: string;
     codeHash: string;

@@ -1,5 +1,5 @@
 import type { AnyJob, Job } from '../../core/jobs.ts';
-import { disconnect, room } from '../../core/realtime.ts';
+import { endSessions } from './sessions.ts';
 
 export const sweepExpiredJob: Job = {
   name: 'sweep-expired',
@@ -8,12 +8,7 @@ export const sweepExpiredJob: Job = {
     const { db, clock } = ctx;
     const now = clock.now();
     await db.deleteFrom('signInCodes').where('expiresAt', '<=', now).execute();
-    const ended = await db
-      .deleteFrom('sessions')
-      .where('expiresAt', '<=', now)
-      .returning('tokenHash')
-      .execute();
-    for (const { tokenHash } of ended) disconnect(ctx, room.session(tokenHash));
+    await endSessions(ctx, (eb) => eb('expiresAt', '<=', now));
     await db.deleteFrom('rateLimits').where('resetsAt', '<=', now).execute();
   },
 };

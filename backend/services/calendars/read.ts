@@ -13,7 +13,7 @@ import { parseCalendar } from './parse.ts';
 import { webUrl } from './sources.ts';
 import { plainLine, plainParagraph, valueOf } from './text.ts';
 
-export const IMPORT_DAYS = 365;
+const IMPORT_DAYS = 365;
 export const MAX_DATES_PER_SOURCE = 2000;
 /** Past this many, expanding stops and the source is refused. */
 const MAX_DATES_EXPANDED = 50_000;

@@ -2,7 +2,7 @@ import { DAY_MS } from '@buurtbaken/schemas/time';
 import { expect, test } from 'vitest';
 import { room } from '../../core/realtime.ts';
 import { sweepExpiredJob } from '../../services/accounts/jobs.ts';
-import { SESSION_DAYS, startSession } from '../../services/accounts/sessions.ts';
+import { revokeSessions, SESSION_DAYS, startSession } from '../../services/accounts/sessions.ts';
 import { UTRECHT } from '../reports/factories.ts';
 import { useTestApp } from '../support/test-app.ts';
 
@@ -18,11 +18,38 @@ function duringNextHandshake(action) {
   });
 }
 
-test('the socket of a session that has run out is closed', async () => {
-  const socket = await (await signedIn()).connect();
-  app.clock.advance(SESSION_DAYS * DAY_MS);
+const statusOf = async (client) => (await client.get('/me')).status;
+
+test('a session that goes unused ends, and is then swept with its socket', async () => {
+  const phone = await signedIn();
+  const socket = await phone.connect();
+  // Answered after the socket's own look at its session, which would count as use.
+  await socket.emitWithAck('message:delivered', {});
+  app.clock.advance(SESSION_DAYS.idle * DAY_MS);
+  expect(await statusOf(phone)).toBe(401);
   await sweepExpiredJob.run(app.ctx);
   await expect.poll(() => socket.connected).toBe(false);
+});
+
+test('use keeps a session going, up to its longest life', async () => {
+  const phone = await signedIn();
+  for (let days = 30; days < SESSION_DAYS.max; days += 30) {
+    app.clock.advance(30 * DAY_MS);
+    expect(await statusOf(phone)).toBe(200);
+  }
+  app.clock.advance(30 * DAY_MS);
+  expect(await statusOf(phone)).toBe(401);
+});
+
+test('the operator ends the sessions of one address, or of everyone', async () => {
+  const [anna, bram] = [await app.resident(), await app.resident()];
+  const socket = await anna.connect();
+  expect(await revokeSessions(app.ctx, 'nobody@example.test')).toBe(0);
+  expect(await revokeSessions(app.ctx, anna.email)).toBe(1);
+  expect([await statusOf(anna), await statusOf(bram)]).toEqual([401, 200]);
+  await expect.poll(() => socket.connected).toBe(false);
+  await revokeSessions(app.ctx);
+  expect(await statusOf(bram)).toBe(401);
 });
 
 test.each([

@@ -1,0 +1,3 @@
+export const sessionRenewal: readonly string[] = [
+  `alter table sessions add column started_at timestamptz not null default now()`,
+];
