@@ -5,8 +5,7 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { json } from 'node:stream/consumers';
 import { uploadPhoto } from '../../../backend/tests/support/images.ts';
-import { remoteClient } from '../../../backend/tests/support/remote-client.ts';
-import { printedCode } from '../../../backend/tests/support/remote-client.ts';
+import { printedCode, remoteClient } from '../../../backend/tests/support/remote-client.ts';
 import { createSession, emptyTowns } from '../../../backend/tests/support/remote-residents.ts';
 import { spawnServer } from '../../../scripts/harness/server-process.ts';
 
