@@ -7,6 +7,7 @@ import { afterAll, beforeAll, expect, test } from 'vitest';
 import { spawnServer } from '../../scripts/harness/server-process.ts';
 import { blankImage } from './support/images.ts';
 import { remoteClient, signIn } from './support/remote-client.ts';
+import { accepted } from './support/replies.ts';
 
 // The names that outside clients are written against, used as they would: over HTTP, on a server
 // in local mode, with no field but the required ones.
@@ -36,20 +37,14 @@ afterAll(async () => {
   rmSync(dataDir, { recursive: true, force: true });
 });
 
-async function bodyOf(request) {
-  const { status, body } = await request;
-  expect(status, JSON.stringify(body)).toBeLessThan(300);
-  return body;
-}
-
 async function resident(home = HOME) {
   const client = await signIn(server, `${randomUUID()}@example.test`);
-  await bodyOf(client.request('PATCH', '/me', { displayName: 'Anna', home }));
+  await accepted(client.request('PATCH', '/me', { displayName: 'Anna', home }));
   return client;
 }
 
 async function idsIn(client, path) {
-  const list = await bodyOf(client.get(path));
+  const list = await accepted(client.get(path));
   expect(list).toHaveProperty('nextCursor');
   return list.items.map(({ id }) => id);
 }
@@ -70,23 +65,23 @@ test('the server is healthy, and an error has a code and a message', async () =>
 
 test('a home is a point, a postcode or a neighbourhood', async () => {
   const anna = await resident();
-  const place = await bodyOf(anna.get(`/neighborhoods/lookup?${new URLSearchParams(HOME)}`));
+  const place = await accepted(anna.get(`/neighborhoods/lookup?${new URLSearchParams(HOME)}`));
   expectFields(place, 'id name districtName municipality province newsCoverage');
-  expect((await bodyOf(anna.get('/neighborhoods/lookup?postcode=3511ab'))).id).toBe(place.id);
+  expect((await accepted(anna.get('/neighborhoods/lookup?postcode=3511ab'))).id).toBe(place.id);
 
   for (const home of [HOME, { postcode: ' 3511ab ' }, { neighborhoodId: place.id }]) {
-    expect((await bodyOf(anna.request('PATCH', '/me', { home }))).neighborhood.id).toBe(place.id);
+    expect((await accepted(anna.request('PATCH', '/me', { home }))).neighborhood.id).toBe(place.id);
   }
   expectFields(
-    await bodyOf(anna.get('/me')),
+    await accepted(anna.get('/me')),
     'id email displayName role neighborhoodId postcode isSubscriber subscriptionExpiresAt suspendedUntil createdAt deletionRequestedAt',
   );
 });
 
 test('reports', async () => {
   const [anna, bram] = [await resident(), await resident()];
-  const photo = await bodyOf(anna.upload(await blankImage().jpeg().toBuffer()));
-  const report = await bodyOf(anna.post('/reports', { ...NUISANCE, photoIds: [photo.id] }));
+  const photo = await accepted(anna.upload(await blankImage().jpeg().toBuffer()));
+  const report = await accepted(anna.post('/reports', { ...NUISANCE, photoIds: [photo.id] }));
   expectFields(report, 'id neighborhoodId seenCount createdAt updatedAt');
   expect(report).toMatchObject({ ...NUISANCE, authorId: anna.id, status: 'active' });
   expect((await bram.get(report.photoUrls[0])).status).toBe(200);
@@ -103,16 +98,16 @@ test('reports', async () => {
     .toContain(report.id);
 
   const path = `/reports/${report.id}`;
-  expect((await bodyOf(bram.post(`${path}/confirmations`))).seenCount).toBe(1);
-  expect((await bodyOf(anna.request('PATCH', path, { title: 'Stiller' }))).title).toBe('Stiller');
-  expect((await bodyOf(anna.post(`${path}/resolve`))).status).toBe('resolved');
-  await bodyOf(anna.request('DELETE', path));
+  expect((await accepted(bram.post(`${path}/confirmations`))).seenCount).toBe(1);
+  expect((await accepted(anna.request('PATCH', path, { title: 'Stiller' }))).title).toBe('Stiller');
+  expect((await accepted(anna.post(`${path}/resolve`))).status).toBe('resolved');
+  await accepted(anna.request('DELETE', path));
   expect((await bram.get(path)).status).toBe(404);
 });
 
 test('events, their limit and the subscription that raises it', async () => {
   const [anna, bram] = [await resident(), await resident()];
-  const event = await bodyOf(anna.post('/events', MARKET));
+  const event = await accepted(anna.post('/events', MARKET));
   expectFields(event, 'id scope municipality province title startsAt endsAt place imageUrl');
   expect(event).toMatchObject({ organizerId: anna.id, status: 'upcoming', goingCount: 0 });
 
@@ -125,27 +120,29 @@ test('events, their limit and the subscription that raises it', async () => {
   }
 
   const repeat = { every: 'week', until: addDays(day, 14) };
-  await bodyOf(anna.post('/events', { ...MARKET, title: 'Koffieochtend', repeat }));
+  await accepted(anna.post('/events', { ...MARKET, title: 'Koffieochtend', repeat }));
   expect(await idsIn(bram, '/events?q=koffieochtend')).toHaveLength(3);
   expect(await anna.post('/events', MARKET)).toMatchObject({
     status: 429,
     body: { code: 'event_limit' },
   });
-  expect((await bodyOf(anna.get('/subscription'))).isSubscriber).toBe(false);
-  expect((await bodyOf(anna.post('/subscription'))).isSubscriber).toBe(true);
-  await bodyOf(anna.post('/events', MARKET));
+  expect((await accepted(anna.get('/subscription'))).isSubscriber).toBe(false);
+  expect((await accepted(anna.post('/subscription'))).isSubscriber).toBe(true);
+  await accepted(anna.post('/events', MARKET));
 
   const path = `/events/${event.id}`;
-  expect((await bodyOf(bram.request('PUT', `${path}/attendance`))).goingCount).toBe(1);
-  expect((await bodyOf(bram.request('DELETE', `${path}/attendance`))).goingCount).toBe(0);
-  expect((await bodyOf(anna.request('PATCH', path, { place: 'De Brink' }))).place).toBe('De Brink');
-  expect(String(await bodyOf(bram.get(`${path}/calendar.ics`)))).toContain('SUMMARY:Rommelmarkt');
-  expect((await bodyOf(anna.post(`${path}/cancel`))).status).toBe('cancelled');
+  expect((await accepted(bram.request('PUT', `${path}/attendance`))).goingCount).toBe(1);
+  expect((await accepted(bram.request('DELETE', `${path}/attendance`))).goingCount).toBe(0);
+  expect((await accepted(anna.request('PATCH', path, { place: 'De Brink' }))).place).toBe(
+    'De Brink',
+  );
+  expect(String(await accepted(bram.get(`${path}/calendar.ics`)))).toContain('SUMMARY:Rommelmarkt');
+  expect((await accepted(anna.post(`${path}/cancel`))).status).toBe('cancelled');
 });
 
 test('help posts, conversations and flags', async () => {
   const [anna, bram] = [await resident(), await resident()];
-  const post = await bodyOf(anna.post('/help-posts', { ...LADDER, needBy: day }));
+  const post = await accepted(anna.post('/help-posts', { ...LADDER, needBy: day }));
   expectFields(post, 'id neighborhoodId createdAt');
   expect(post).toMatchObject({ ...LADDER, needBy: day, authorId: anna.id, status: 'open' });
   expect(await idsIn(bram, '/help-posts?type=request&category=tools')).toContain(post.id);
@@ -154,41 +151,41 @@ test('help posts, conversations and flags', async () => {
   }
 
   const context = { contextType: 'help', contextId: post.id };
-  const conversation = await bodyOf(bram.post('/conversations', context));
+  const conversation = await accepted(bram.post('/conversations', context));
   expectFields(conversation, 'id contextType contextId lastMessageAt');
   expect(conversation.participantIds.sort()).toEqual([anna.id, bram.id].sort());
   expect(await idsIn(anna, '/conversations')).toEqual([conversation.id]);
   expect(await idsIn(anna, `/conversations/${conversation.id}/messages`)).toEqual([]);
 
   const target = { targetType: 'help', targetId: post.id };
-  const flag = await bodyOf(bram.post('/flags', { ...target, reason: 'spam' }));
+  const flag = await accepted(bram.post('/flags', { ...target, reason: 'spam' }));
   expect(flag).toMatchObject({ ...target, reporterId: bram.id, reason: 'spam', status: 'open' });
   const moderator = await signIn(server, 'moderator@example.test');
-  expect((await bodyOf(moderator.get('/moderation/queue'))).items).toContainEqual(
+  expect((await accepted(moderator.get('/moderation/queue'))).items).toContainEqual(
     expect.objectContaining(target),
   );
 });
 
 test('news', async () => {
   const sanne = await signIn(server, 'resident@example.test');
-  const { items, coverage } = await bodyOf(sanne.get('/news?kind=police'));
+  const { items, coverage } = await accepted(sanne.get('/news?kind=police'));
   expectFields(items[0], 'id kind province title source url imageUrl publishedAt');
   expect(coverage).toBe('full');
-  expect((await bodyOf(sanne.get('/news?province=Zeeland'))).coverage).toBe('partial');
+  expect((await accepted(sanne.get('/news?province=Zeeland'))).coverage).toBe('partial');
 });
 
 // Tried again for the one run in which midnight falls between the start and the guess.
 test('the game', { retry: 1 }, async () => {
   const anna = await resident();
-  expect(await bodyOf(anna.get('/game/today'))).toMatchObject({ status: 'ready', guesses: [] });
-  expect((await bodyOf(anna.post('/game/start'))).status).toBe('playing');
-  expect((await bodyOf(anna.post('/game/guesses', { word: 'FIETS' }))).guesses).toHaveLength(1);
+  expect(await accepted(anna.get('/game/today'))).toMatchObject({ status: 'ready', guesses: [] });
+  expect((await accepted(anna.post('/game/start'))).status).toBe('playing');
+  expect((await accepted(anna.post('/game/guesses', { word: 'FIETS' }))).guesses).toHaveLength(1);
 });
 
 test('feedback and deletion', async () => {
   const anna = await resident();
-  expect((await bodyOf(anna.post('/feedback', { text: 'Fijne app' }))).text).toBe('Fijne app');
-  await bodyOf(anna.post('/deletion-requests'));
+  expect((await accepted(anna.post('/feedback', { text: 'Fijne app' }))).text).toBe('Fijne app');
+  await accepted(anna.post('/deletion-requests'));
   expect((await anna.get('/me')).status).toBe(401);
 });
 
@@ -197,7 +194,7 @@ test.each(['application/json', 'application/x-www-form-urlencoded', 'text/plain'
   'an empty body of type %s counts as none',
   async (type) => {
     const anna = await resident();
-    const { id } = await bodyOf(anna.post('/reports', NUISANCE));
+    const { id } = await accepted(anna.post('/reports', NUISANCE));
     const headers = { authorization: `Bearer ${anna.token}`, 'content-type': type };
     for (const path of ['/subscription', `/reports/${id}/resolve`]) {
       const { status } = await fetch(server.address + path, { method: 'POST', headers, body: '' });

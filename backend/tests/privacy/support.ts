@@ -5,14 +5,9 @@ import { createEvent } from '../events/factories.ts';
 import { play } from '../game/support.ts';
 import { postReport } from '../reports/factories.ts';
 import { uploadPhoto } from '../support/images.ts';
+import { accepted } from '../support/replies.ts';
 
 const FRONT_DOOR = inSampleTown(237, 181);
-
-async function accepted(request) {
-  const { status, body } = await request;
-  expect(status, JSON.stringify(body)).toBeLessThan(300);
-  return body;
-}
 
 async function say(author, conversationId, text) {
   const socket = await author.connect();
