@@ -59,7 +59,7 @@ function FeedActions({ url }: { url: string | null }): ReactNode {
         variant="dangerSoft"
         label={t('events.feed.revoke')}
         loading={isPending}
-        onPress={revoke}
+        onPress={() => void revoke()}
       />
     </>
   );

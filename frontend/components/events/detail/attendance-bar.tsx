@@ -55,7 +55,7 @@ export function AttendanceBar({ event }: { event: EventSummary }): ReactNode {
       <Button
         role="switch"
         aria-checked={isGoing}
-        icon={isGoing ? 'check-circle' : 'circle'}
+        icon={isShutOut ? 'slash' : isGoing ? 'check-circle' : 'circle'}
         label={t(isShutOut ? 'events.full' : 'events.detail.going')}
         disabled={isShutOut}
         dimmed={!canWrite}

@@ -54,7 +54,7 @@ export function OrganizerTools({ event }: { event: EventDetail }): ReactNode {
   return (
     <Section title={t('events.manage.title')}>
       <RowGroup>
-        {isUpcoming && (
+        {(isUpcoming || event.isPublic) && (
           <SwitchRow
             icon="globe"
             label={t('events.form.isPublic')}
