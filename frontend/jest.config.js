@@ -6,6 +6,7 @@ const UNCOMPILED_PACKAGES = [
   '@protomaps',
   '@sentry',
   '@shopify/flash-list',
+  'fast-check',
   'kdbush',
   'lucide-react-native',
   'nativewind',

@@ -103,3 +103,9 @@ jest.mock('@/services/map-glyphs', () => ({
     strong: 'NotoSans',
   }),
 }));
+
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: jest.fn(() => null),
+  DateTimePickerAndroid: { open: jest.fn() },
+}));
