@@ -1,15 +1,15 @@
 import type { EventDetail, SeriesDate } from '@buurtbaken/schemas/events';
 import { inAmsterdam } from '@buurtbaken/schemas/time';
 import type { ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
-import { CARD_CLASSES, Section } from '@/components/ui/card';
+import { View } from 'react-native';
+import { CARD_CLASSES } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
 import { Tap } from '@/components/ui/tap';
 import { Text } from '@/components/ui/text';
 import { useFormat } from '@/hooks/use-format';
 import { useT } from '@/hooks/use-t';
-import { useWideLayout } from '@/hooks/use-wide-layout';
 import { cn } from '@/lib/cn';
+import { Strip } from '../strip';
 
 function DateTile({ date, onPress }: { date: SeriesDate; onPress(): void }): ReactNode {
   const t = useT();
@@ -51,20 +51,12 @@ export function OtherDates({
   onOpen(id: string): void;
 }): ReactNode {
   const t = useT();
-  const isWide = useWideLayout();
   if (event.otherDates.length === 0) return null;
   return (
-    <Section title={t('events.detail.otherDates')}>
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={isWide}
-        className="-mx-4"
-        contentContainerClassName="gap-2 px-4"
-      >
-        {event.otherDates.map((date) => (
-          <DateTile key={date.id} date={date} onPress={() => onOpen(date.id)} />
-        ))}
-      </ScrollView>
-    </Section>
+    <Strip title={t('events.detail.otherDates')}>
+      {event.otherDates.map((date) => (
+        <DateTile key={date.id} date={date} onPress={() => onOpen(date.id)} />
+      ))}
+    </Strip>
   );
 }

@@ -1,7 +1,7 @@
 import type { PopularEvent } from '@buurtbaken/schemas/events';
 import type { ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
-import { CARD_CLASSES, Section } from '@/components/ui/card';
+import { View } from 'react-native';
+import { CARD_CLASSES } from '@/components/ui/card';
 import { Tap } from '@/components/ui/tap';
 import { Text } from '@/components/ui/text';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
@@ -9,12 +9,12 @@ import { useEventWording } from '@/hooks/use-event-wording';
 import { usePopularEvents } from '@/hooks/use-events';
 import { useNow } from '@/hooks/use-now';
 import { useT } from '@/hooks/use-t';
-import { useWideLayout } from '@/hooks/use-wide-layout';
 import { cn } from '@/lib/cn';
 import { stillToCome } from '@/lib/events/status';
 import { CATEGORY_LOOKS } from '../category-looks';
 import { Meta } from '../event-card';
 import { EventCover } from '../event-cover';
+import { Strip } from '../strip';
 
 function PopularCard({ event }: { event: PopularEvent }): ReactNode {
   const t = useT();
@@ -46,21 +46,13 @@ function PopularCard({ event }: { event: PopularEvent }): ReactNode {
 
 export function PopularStrip(): ReactNode {
   const t = useT();
-  const isWide = useWideLayout();
   const events = stillToCome(usePopularEvents().data?.items ?? [], useNow());
   if (events.length === 0) return null;
   return (
-    <Section title={t('events.popular.title')}>
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={isWide}
-        className="-mx-3"
-        contentContainerClassName="gap-2.5 px-3"
-      >
-        {events.map((event) => (
-          <PopularCard key={event.id} event={event} />
-        ))}
-      </ScrollView>
-    </Section>
+    <Strip title={t('events.popular.title')}>
+      {events.map((event) => (
+        <PopularCard key={event.id} event={event} />
+      ))}
+    </Strip>
   );
 }
