@@ -38,6 +38,14 @@ function rethrow(error: unknown): never {
 }
 
 /**
+ * Under load, the driver's own result outlives the quick garbage collections. With the rows left
+ * in it, a busy server made five times as many full ones.
+ */
+function takeRows(result: pg.QueryResult): pg.QueryResult {
+  return { ...result, rows: result.rows.splice(0) };
+}
+
+/**
  * The pool as Kysely uses it, with two additions: statements are named, so that PostgreSQL parses
  * and plans each once per connection, and an outage becomes a 503.
  */
@@ -57,7 +65,7 @@ export function preparingPool(pool: pg.Pool): PostgresPool {
       const query = (text: string, values: unknown[]): Promise<pg.QueryResult> =>
         client
           .query({ text, values, name: values.length > 0 ? nameOf(text) : undefined })
-          .catch(rethrow);
+          .then(takeRows, rethrow);
       // Kysely's type also covers cursors, which nothing here uses.
       return { query, release: () => client.release() } as unknown as PostgresPoolClient;
     },
