@@ -1,15 +1,6 @@
-import { METERS_PER_DEGREE } from '@buurtbaken/schemas/geo';
 import { button } from './actions.ts';
 
-export const north = ({ lat, lng }, meters) => ({ lat: lat + meters / METERS_PER_DEGREE, lng });
-
-export const postReport = (author, fields = {}) =>
-  author.post('/reports', {
-    category: 'nuisance',
-    title: 'Loud music on the square',
-    ...author.home,
-    ...fields,
-  });
+export { north, postReport } from '../../backend/tests/support/remote-reports.ts';
 
 export const theMap = (page) => page.getByTestId('map').filter({ visible: true });
 

@@ -59,7 +59,7 @@ export function AuthorActions({ report: { id, status } }: { report: Report }): R
           tone="danger"
           trailing={null}
           label={t('common.delete')}
-          onPress={() => remove().catch(showError)}
+          onPress={() => void remove().catch(showError)}
         />
       </RowGroup>
       {followUp && (
