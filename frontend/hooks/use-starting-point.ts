@@ -1,6 +1,6 @@
 import type { Point } from '@buurtbaken/schemas/geo';
+import { isInArea } from '@buurtbaken/schemas/report-rules';
 import { useQuery } from '@tanstack/react-query';
-import { isNearHome } from '@/lib/report-form';
 import { currentLocation, locationPermission } from '@/services/location';
 import { useMe } from './use-me';
 
@@ -20,7 +20,7 @@ export function useStartingPoint(): Point {
     gcTime: 0,
     meta: { persist: false },
   });
-  if (position && isNearHome(position, neighborhood)) return position;
+  if (position && isInArea(neighborhood, { ...position, neighborhoodId: null })) return position;
   // A home that came from the device is private, so it is never offered as a pin.
   return postcode ? home : neighborhood.center;
 }

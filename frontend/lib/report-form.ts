@@ -1,6 +1,4 @@
-import { approximatePoint, distanceMeters, type Point } from '@buurtbaken/schemas/geo';
-import { VISIBLE_RADIUS_METERS } from '@buurtbaken/schemas/limits';
-import type { Neighborhood } from '@buurtbaken/schemas/neighborhoods';
+import { approximatePoint, type Point } from '@buurtbaken/schemas/geo';
 import { photo } from '@buurtbaken/schemas/photos';
 import { isApproximateByDefault, type ReportCategory } from '@buurtbaken/schemas/report-categories';
 import { newReport, type NewReport, type Report } from '@buurtbaken/schemas/reports';
@@ -57,9 +55,4 @@ export function requestOf(values: ReportFormValues): NewReport {
 
 export function isWorthKeeping({ title, description, photos }: ReportFormValues): boolean {
   return title !== '' || Boolean(description) || photos.length > 0;
-}
-
-/** The circle of the resident's area. A large neighbourhood counts too where it reaches beyond. */
-export function isNearHome(point: Point, home: Neighborhood): boolean {
-  return distanceMeters(point, home.center) <= VISIBLE_RADIUS_METERS;
 }

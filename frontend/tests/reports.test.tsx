@@ -237,13 +237,13 @@ describe('a report', () => {
 
     await anna.delete(`/reports/${id}`);
 
-    expect(await screen.findByText(/has been removed/)).toBeOnTheScreen();
+    await waitFor(() => expect(screen.getByText(/has been removed/)).toBeOnTheScreen());
   });
 
   test('from another town it cannot be read', async () => {
     const { id } = await postReport(await resident());
     await renderApp(await loner(), `reports/${id}`);
 
-    expect(await screen.findByText(/isn't visible to you/)).toBeOnTheScreen();
+    await waitFor(() => expect(screen.getByText(/isn't visible to you/)).toBeOnTheScreen());
   });
 });

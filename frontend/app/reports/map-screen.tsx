@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { TabHeader } from '@/components/frame/tab-header';
 import { FLOATING } from '@/components/map/map-button';
 import { RangeToggle } from '@/components/reports/report-filters';
@@ -11,16 +11,14 @@ import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useFilteredReports } from '@/hooks/use-filtered-reports';
 import { useReportPins } from '@/hooks/use-reports';
 import { useT } from '@/hooks/use-t';
+import { useWideLayout } from '@/hooks/use-wide-layout';
 import { cn } from '@/lib/cn';
 import { useReportMap } from '@/store/report-map';
-
-/** From this width the list stands beside the map. */
-const SIDE_BY_SIDE_WIDTH = 900;
 
 export function MapScreen(): ReactNode {
   const t = useT();
   const navigation = useAppNavigation();
-  const isWide = useWindowDimensions().width >= SIDE_BY_SIDE_WIDTH;
+  const isWide = useWideLayout();
   const showsList = useReportMap((state) => state.view === 'list') || isWide;
   const query = useReportPins();
   const reports = useFilteredReports(query.data?.items);

@@ -1,7 +1,7 @@
 import { approximatePoint, type Point } from '@buurtbaken/schemas/geo';
 import { VISIBLE_RADIUS_METERS } from '@buurtbaken/schemas/limits';
 import type { ReportCategory } from '@buurtbaken/schemas/report-categories';
-import { isOnMap } from '@buurtbaken/schemas/report-rules';
+import { isInArea, isOnMap } from '@buurtbaken/schemas/report-rules';
 import type { ReactNode } from 'react';
 import { LocationPicker } from '@/components/map/location-picker';
 import { FieldFrame } from '@/components/ui/field-frame';
@@ -14,7 +14,6 @@ import { useT } from '@/hooks/use-t';
 import { useTheme } from '@/hooks/use-theme';
 import { ApiError } from '@/lib/api-error';
 import { errorText } from '@/lib/error-text';
-import { isNearHome } from '@/lib/report-form';
 import { categoryLook, reportLook } from '@/lib/report-looks';
 
 interface WhereFieldProps {
@@ -41,7 +40,7 @@ export function WhereField({
   const pins = useReportPins().data?.items;
   const shown = approximate ? approximatePoint(point) : point;
   const place = useNeighborhoodAt(shown).data;
-  const isOutside = place && place.id !== neighborhood.id && !isNearHome(shown, neighborhood);
+  const isOutside = place && !isInArea(neighborhood, { ...shown, neighborhoodId: place.id });
   const dots = pins
     ?.filter((pin) => isOnMap(pin, '24h', now))
     .map((pin) => ({ lat: pin.lat, lng: pin.lng, color: tones[reportLook(pin).tone].solid }));
