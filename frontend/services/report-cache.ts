@@ -16,8 +16,8 @@ export const reportKeys = {
   /** Every list row that has been fetched, in one entry, so that any filter finds it offline. */
   rows: ['reports', 'rows'],
   rowRequests: ['reports', 'row-requests'],
-  rowRequest: (ids: readonly string[]) => ['reports', 'row-requests', ...ids],
-  detail: (id: string) => ['reports', 'detail', id],
+  rowRequest: (ids: readonly string[]): string[] => ['reports', 'row-requests', ...ids],
+  detail: (id: string): string[] => ['reports', 'detail', id],
 };
 
 export type ReportRows = Partial<Record<string, ReportSummary>>;

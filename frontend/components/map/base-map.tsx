@@ -43,7 +43,7 @@ export function BaseMap(props: BaseMapProps): ReactNode {
       {region && (
         <View className="pointer-events-none absolute bottom-0 right-0 rounded-tl-md bg-card/90 pl-1.5 pr-2.5">
           <Text tone="body" allowFontScaling={false} className="text-[10px] leading-[14px]">
-            {region.attribution.map(({ text }) => text).join(' · ')}
+            {region.attribution.map(({ text }) => text.replaceAll(' ', '\u00a0')).join(' · ')}
           </Text>
         </View>
       )}

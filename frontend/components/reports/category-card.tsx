@@ -4,7 +4,6 @@ import {
   type ReportKind,
 } from '@buurtbaken/schemas/report-categories';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { Card } from '@/components/ui/card';
 import { Chip, ChipRow } from '@/components/ui/chip';
 import { IconTile } from '@/components/ui/icon-tile';

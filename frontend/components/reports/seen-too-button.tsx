@@ -1,6 +1,5 @@
 import type { ReportSummary } from '@buurtbaken/schemas/reports';
 import { useMutation } from '@tanstack/react-query';
-import * as Haptics from 'expo-haptics';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/button';
@@ -10,6 +9,7 @@ import { useWriteGuard } from '@/hooks/use-write-guard';
 import { ApiError } from '@/lib/api-error';
 import { cn } from '@/lib/cn';
 import { errorText } from '@/lib/error-text';
+import { vibrate } from '@/services/haptics';
 import { confirmReport } from '@/services/report-actions';
 import { showToast } from '@/store/toast';
 
@@ -27,7 +27,7 @@ export function SeenTooButton({ report, onConfirmed, className }: SeenTooButtonP
     async mutationFn() {
       if (report.isMine) throw new ApiError('own_report');
       if (report.status !== 'active') throw new ApiError('report_closed');
-      void Haptics.selectionAsync();
+      vibrate('key');
       await confirmReport(report);
     },
     onSuccess() {
