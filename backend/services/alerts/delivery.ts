@@ -24,23 +24,30 @@ export interface EventNotice {
 
 type Notice = { type: AlertType } & Partial<Omit<ReportNotice, 'type'> & Omit<EventNotice, 'type'>>;
 
-type Draft = Omit<AlertRow, 'silent'> & { authorId: string | null };
+type Draft = Omit<AlertRow, 'silent'> & { authorId: string | null; isShown: boolean };
 
-/** Undefined once the report or event is hidden or deleted. */
+/** Undefined once the post is hidden or deleted. One under review may return, with its alerts. */
 async function draftAlert(ctx: Context, notice: Notice): Promise<Draft | undefined> {
   const { type, reportId = null, eventId = null, updateId = null, key = null } = notice;
-  const { rows } = await sql<Subject & Pick<Draft, 'authorId'>>`
-    select ${SUBJECT_COLUMNS}, coalesce(reports.author_id, series.author_id) as author_id
+  const { rows } = await sql<Subject & Pick<Draft, 'authorId' | 'isShown'>>`
+    select ${SUBJECT_COLUMNS}, coalesce(reports.author_id, series.author_id) as author_id,
+      coalesce(reports.visibility, series.visibility) = 'visible' as is_shown
     from (values (${type}::text, ${reportId}::uuid, ${eventId}::uuid, ${updateId}::uuid))
       as alerts (type, report_id, event_id, update_id) ${JOIN_SUBJECTS}
-    where coalesce(reports.visibility, series.visibility) = 'visible'`.execute(ctx.db);
+    where coalesce(reports.visibility, series.visibility) in ('visible', 'under_review')`.execute(
+    ctx.db,
+  );
   const id = idFromName([type, reportId, eventId, updateId, key].join());
   const own = { id, type, reportId, eventId, updateId, readAt: null, createdAt: ctx.clock.now() };
   return rows[0] && { ...rows[0], ...own };
 }
 
 /** Alerts those who do not have this alert yet. */
-async function send(ctx: Context, alert: AlertRow, userIds: readonly string[]): Promise<void> {
+async function send(
+  ctx: Context,
+  alert: Draft & AlertRow,
+  userIds: readonly string[],
+): Promise<void> {
   if (userIds.length === 0) return;
   const { id, type, reportId, eventId, updateId, silent, createdAt } = alert;
   // The lock passes over an account that is being erased. The order keeps two runs from deadlock.
@@ -50,7 +57,7 @@ async function send(ctx: Context, alert: AlertRow, userIds: readonly string[]): 
     from users where id = any(${userIds}::uuid[]) order by id for key share
     on conflict do nothing returning user_id`.execute(ctx.db);
   const to = rows.map(({ userId }) => room.user(userId));
-  publish(ctx, { to }, 'alert:new', presentAlert(ctx, alert));
+  if (alert.isShown) publish(ctx, { to }, 'alert:new', presentAlert(ctx, alert));
 }
 
 /**

@@ -2,6 +2,8 @@ import { describe, expect, test } from 'vitest';
 import { transaction } from '../../core/context.ts';
 import { releaseEventsOf } from '../../services/events/erasure.ts';
 import { eventRemindersJob } from '../../services/events/notices.ts';
+import { decide, flagTimes } from '../moderation/factories.ts';
+import { settle } from '../reports/factories.ts';
 import { useTestApp } from '../support/test-app.ts';
 import { alertTypes, attendee, createEvent, pinAt, startingAt } from './factories.ts';
 
@@ -124,4 +126,17 @@ describe('notices', () => {
       { pinLat: null, pinLng: null },
     ]);
   });
+});
+
+test('a cancellation made under review is told once the event is restored, and not before', async () => {
+  const { anna, event, url, bram } = await eventWithGuest();
+  const socket = await bram.connect();
+  await flagTimes(app, 3, 'event', event);
+  await anna.post(`${url}/cancel`);
+  expect(await alertTypes(app, bram)).toEqual([]);
+  await settle(bram, socket);
+  expect(socket.received('alert:new')).toEqual([]);
+
+  await decide(await app.resident({ role: 'moderator' }), 'dismiss');
+  expect(await alertTypes(app, bram)).toEqual(['event_cancelled']);
 });
