@@ -102,7 +102,12 @@ const config: ExpoConfig = {
       },
     ],
   ],
-  experiments: { baseUrl: '/app', reactCompiler: true },
+  experiments: {
+    baseUrl: '/app',
+    reactCompiler: true,
+    // Otherwise all code that two lazy screens share is loaded before the first screen.
+    chunking: { mode: 'granular' },
+  },
 };
 
 export default config;

@@ -1,5 +1,6 @@
 import { registerRootComponent } from 'expo';
 import './global.css';
+import '@/services/background-alerts';
 import { App } from '@/app/app';
 import { startCrashReports } from '@/services/crash-reports';
 

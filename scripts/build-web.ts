@@ -9,7 +9,7 @@ import { existsSync, globSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
 import { brotliCompressSync, constants, gzipSync } from 'node:zlib';
-import { FRONTEND, ROOT, runExpo, TREE_SHAKING } from './expo.ts';
+import { FRONTEND, ROOT, runExpo } from './expo.ts';
 
 const DIST = path.join(FRONTEND, 'dist');
 const STAMP = path.join(DIST, '.built-from');
@@ -48,10 +48,14 @@ const isFresh = existsSync(STAMP) && readFileSync(STAMP, 'utf8') === sources;
 
 if (!(isFresh && options['if-stale'])) {
   console.log('Building the web app. The first time takes a minute or two.');
-  await runExpo(
-    ['export', '--platform', 'web', '--output-dir', DIST, ...(isQuick ? ['--no-minify'] : [])],
-    isQuick ? {} : TREE_SHAKING,
-  );
+  await runExpo([
+    'export',
+    '--platform',
+    'web',
+    '--output-dir',
+    DIST,
+    ...(isQuick ? ['--no-minify'] : []),
+  ]);
   if (!isQuick) writeCompressedCopies();
   writeFileSync(STAMP, sources);
 }

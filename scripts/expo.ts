@@ -6,12 +6,6 @@ import path from 'node:path';
 export const ROOT = path.resolve(import.meta.dirname, '..');
 export const FRONTEND = path.join(ROOT, 'frontend');
 
-/** Drops the unused exports of libraries, which takes a tenth off the bundles. */
-export const TREE_SHAKING = {
-  EXPO_UNSTABLE_TREE_SHAKING: '1',
-  EXPO_UNSTABLE_METRO_OPTIMIZE_GRAPH: '1',
-};
-
 /** Starts Expo's command line for the app, with no calls to Expo's own services. */
 export function spawnExpo(args: string[], env: NodeJS.ProcessEnv = {}): ChildProcess {
   const cli = createRequire(path.join(FRONTEND, 'package.json')).resolve('expo/bin/cli');

@@ -11,13 +11,17 @@ import { loadFonts } from '@/services/fonts';
 import { queryClient } from '@/services/query-client';
 import { persistQueries } from '@/services/query-persistence';
 import { restoreSession } from '@/services/session';
+import { useLanguage } from '@/store/language';
 import { isResident, useSession } from '@/store/session';
 import { WelcomeScreen } from './account/welcome-screen';
 import { lazyScreen } from './navigation/lazy-screen';
-import { Navigator } from './navigation/navigator';
 
 const OnboardingScreen = lazyScreen<object>(() =>
   import('./account/onboarding-screen').then((module) => module.OnboardingScreen),
+);
+
+const Navigator = lazyScreen<object>(() =>
+  import('./navigation/navigator').then((module) => module.Navigator),
 );
 
 function Stage(): ReactNode {
@@ -29,12 +33,18 @@ function Stage(): ReactNode {
 
 export function App(): ReactNode {
   const [isReady, setIsReady] = useState(false);
+  const language = useLanguage();
 
   useEffect(() => watchConnection(), []);
   useEffect(() => persistQueries(), []);
   useEffect(() => {
     void Promise.allSettled([loadFonts(), restoreSession()]).then(() => setIsReady(true));
   }, []);
+
+  useEffect(() => {
+    // Screen readers choose their voice by it.
+    if (process.env.EXPO_OS === 'web') document.documentElement.lang = language;
+  }, [language]);
 
   return (
     <SafeAreaProvider initialMetrics={initialWindowMetrics}>

@@ -1,0 +1,68 @@
+import { screen } from '@testing-library/react-native';
+import { HOME_CHANGES_PER_DAY } from '@buurtbaken/schemas/users';
+import { fill, press, renderApp, resident } from './support/app';
+
+test('a free resident has the buttons of the spec, but no badge and no moderation', async () => {
+  await renderApp(await resident(), 'profile');
+  for (const name of [
+    'Subscription',
+    'Notification settings',
+    'App Feedback',
+    'Request data deletion',
+    'Sign out',
+  ]) {
+    expect(await screen.findByRole('button', { name })).toBeOnTheScreen();
+  }
+  expect(screen.queryByText('Your badge')).toBeNull();
+  expect(screen.queryByRole('button', { name: 'Moderation' })).toBeNull();
+});
+
+test('a moderator finds the queue in the profile', async () => {
+  await renderApp(await resident({ email: 'moderator@example.test' }), 'profile');
+  await press('Moderation');
+  expect(await screen.findByRole('heading', { name: 'Moderation' })).toBeOnTheScreen();
+});
+
+test('own posts are listed', async () => {
+  const anna = await resident();
+  await anna.post('/reports', {
+    category: 'other',
+    title: 'Broken street light',
+    description: '',
+    ...anna.home,
+  });
+  await renderApp(anna, 'profile');
+  await press('My posts', 'radio');
+  expect(await screen.findByText('Broken street light')).toBeOnTheScreen();
+});
+
+test('a blank name is refused, and a good one shows at once', async () => {
+  await renderApp(await resident(), 'profile');
+  await press('Change name');
+  await fill('Display name', '     ');
+  await press('Save');
+  expect(await screen.findByText('Fill this in.')).toBeOnTheScreen();
+
+  await fill('Display name', 'Anna de Wit');
+  await press('Save');
+  expect(await screen.findByRole('heading', { name: 'Anna de Wit' })).toBeOnTheScreen();
+});
+
+test('a sixth move in a day is refused, with the time when it is possible again', async () => {
+  const anna = await resident();
+  for (let move = 1; move <= HOME_CHANGES_PER_DAY; move += 1) {
+    await anna.patch('/me', { home: { lat: 52.09 + move / 100, lng: 5.12 } });
+  }
+  await renderApp(anna, 'profile/home');
+  await press(/Look around Voorbeeldam/);
+  await press('Yes, I live here');
+
+  expect(
+    await screen.findByText(/at most 5 times a day\. This is possible again from/),
+  ).toBeOnTheScreen();
+});
+
+test('About credits the sources of the data', async () => {
+  await renderApp(await resident(), 'about');
+  expect(await screen.findByRole('link', { name: /GeoNames/ })).toBeOnTheScreen();
+});
