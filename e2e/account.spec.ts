@@ -1,4 +1,4 @@
-import { printedCode } from '../backend/tests/support/remote-residents.ts';
+import { printedCode } from '../backend/tests/support/remote-client.ts';
 import { button, expectAccessible, visibleText } from './support/actions.ts';
 import { expect, test } from './support/fixtures.ts';
 

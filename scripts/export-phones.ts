@@ -10,17 +10,25 @@ const platforms = requested.length > 0 ? requested : ['android', 'ios'];
 // Hermes's compiler is not published for Linux on Arm.
 const hasHermes = !(process.platform === 'linux' && process.arch === 'arm64');
 
+// Without a DSN the bundles would leave Sentry out, and a store build has it.
+const settings = {
+  EXPO_PUBLIC_SENTRY_DSN: process.env.EXPO_PUBLIC_SENTRY_DSN || 'https://key@sentry.invalid/1',
+};
+
 // One after the other, since two exports at once break NativeWind's cache.
 for (const platform of platforms) {
   const folder = mkdtempSync(path.join(tmpdir(), 'buurtbaken-export-'));
-  await runExpo([
-    'export',
-    '--platform',
-    platform,
-    '--output-dir',
-    folder,
-    ...(hasHermes ? [] : ['--no-bytecode']),
-  ]);
+  await runExpo(
+    [
+      'export',
+      '--platform',
+      platform,
+      '--output-dir',
+      folder,
+      ...(hasHermes ? [] : ['--no-bytecode']),
+    ],
+    settings,
+  );
   const bundles = globSync(path.join(folder, '_expo/static/js/**/*.{hbc,js}'));
   const megabytes = bundles.reduce((sum, file) => sum + statSync(file).size, 0) / 1e6;
   rmSync(folder, { recursive: true });

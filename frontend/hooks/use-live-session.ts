@@ -1,4 +1,5 @@
 import { focusManager } from '@tanstack/react-query';
+import { Image } from 'expo-image';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 import { queryClient } from '@/services/query-client';
@@ -35,6 +36,10 @@ function refreshInForeground(): () => void {
   return () => subscription.remove();
 }
 
+function forgetPhotosIfSignedOut(): void {
+  if (!useSession.getState().user) void Image.clearDiskCache();
+}
+
 /** The server writes its mail in the language that the app was last used in. */
 function useLanguageOnServer(): void {
   const language = useLanguage();
@@ -57,4 +62,5 @@ export function useLiveSession(): void {
   useEffect(() => refreshWhenBackOnline(), []);
   useEffect(() => refreshAfterMoving(), []);
   useEffect(() => refreshInForeground(), []);
+  useEffect(() => forgetPhotosIfSignedOut, []);
 }

@@ -24,19 +24,27 @@ interface PhotoUploads {
   remove(key: string): void;
 }
 
-export function usePhotoUploads(onUploaded: (photo: Photo) => void): PhotoUploads {
+export function usePhotoUploads(
+  photos: Photo[],
+  onChange: (photos: Photo[]) => void,
+): PhotoUploads {
   const [uploads, setUploads] = useState<Upload[]>([]);
   const [refusal, refuse] = useState<string>();
   const removed = useRef(new Set<string>());
-  const deliver = useRef(onUploaded);
+  const latest = useRef(photos);
+  const deliver = useRef(onChange);
 
   useEffect(() => {
-    deliver.current = onUploaded;
+    latest.current = photos;
+  }, [photos]);
+
+  useEffect(() => {
+    deliver.current = onChange;
     // A photo that arrives after its form has closed must not come back as a new draft.
     return () => {
       deliver.current = () => undefined;
     };
-  }, [onUploaded]);
+  }, [onChange]);
 
   function update(key: string, change: Partial<Upload>): void {
     setUploads((all) =>
@@ -54,7 +62,10 @@ export function usePhotoUploads(onUploaded: (photo: Photo) => void): PhotoUpload
     update(key, { uri, progress: 0, failure: undefined });
     try {
       const photo = await uploadPhoto(uri, (progress) => update(key, { progress }));
-      if (!removed.current.has(key)) deliver.current(photo);
+      if (removed.current.has(key)) return;
+      // Two photos can arrive before the form has drawn the first.
+      latest.current = [...latest.current, photo];
+      deliver.current(latest.current);
       remove(key);
     } catch (error) {
       update(key, { failure: errorText(error) });

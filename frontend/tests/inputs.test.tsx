@@ -10,12 +10,6 @@ import { DateField, TimeField } from '@/components/ui/date-time-field';
 import { startSession } from '@/services/session';
 import { press, resident } from './support/app';
 
-jest.mock('@react-native-community/datetimepicker', () => ({
-  __esModule: true,
-  default: jest.fn(() => null),
-  DateTimePickerAndroid: { open: jest.fn() },
-}));
-
 describe('dates and times', () => {
   async function pick(label, instant) {
     await press(label);

@@ -32,9 +32,7 @@ export function PhotoPicker({
 }: PhotoPickerProps): ReactNode {
   const t = useT();
   const [cameraState, setCameraState] = useState<'closed' | 'open' | 'denied'>('closed');
-  const { uploads, refusal, refuse, add, retry, remove } = usePhotoUploads((photo) =>
-    onChange([...value, photo]),
-  );
+  const { uploads, refusal, refuse, add, retry, remove } = usePhotoUploads(value, onChange);
   const count = value.length + uploads.length;
   const isPending = uploads.length > 0;
 
