@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
+import { LoadMoreButton } from '@/components/ui/load-more-button';
 import { QueryView } from '@/components/ui/query-view';
 import { useMyHelpPosts } from '@/hooks/use-help-posts';
 import { itemsOf } from '@/hooks/use-paged-query';
@@ -24,14 +24,7 @@ export function MyHelpPosts(): ReactNode {
           )
         }
       </QueryView>
-      {query.hasNextPage && (
-        <Button
-          variant="ghost"
-          label={t('common.loadMore')}
-          loading={query.isFetchingNextPage}
-          onPress={query.fetchNextPage}
-        />
-      )}
+      <LoadMoreButton query={query} />
     </View>
   );
 }

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { Button } from '@/components/ui/button';
 import { Card, Section } from '@/components/ui/card';
+import { LoadMoreButton } from '@/components/ui/load-more-button';
 import { QueryView, Skeleton } from '@/components/ui/query-view';
 import { Text } from '@/components/ui/text';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
@@ -30,14 +30,7 @@ export function MyReports(): ReactNode {
           )
         }
       </QueryView>
-      {query.hasNextPage && (
-        <Button
-          variant="ghost"
-          label={t('common.loadMore')}
-          loading={query.isFetchingNextPage}
-          onPress={query.fetchNextPage}
-        />
-      )}
+      <LoadMoreButton query={query} />
     </Section>
   );
 }

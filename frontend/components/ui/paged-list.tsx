@@ -2,8 +2,7 @@ import { useFocusEffect } from '@react-navigation/native';
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import { useCallback, useEffect, useRef, useState, type ReactNode, type Ref } from 'react';
 import { View } from 'react-native';
-import { useT } from '@/hooks/use-t';
-import { Button } from './button';
+import { LoadMoreButton } from './load-more-button';
 import { QueryView, StaleNotice, type QueryState } from './query-view';
 
 const REFRESH_ON_RETURN_AFTER_MS = 30_000;
@@ -57,7 +56,6 @@ export function PagedList<Item>({
   footer,
   ...list
 }: PagedListProps<Item>): ReactNode {
-  const t = useT();
   const [isPulled, setIsPulled] = useState(false);
   useRefreshOnReturn(query);
 
@@ -97,14 +95,7 @@ export function PagedList<Item>({
       ListFooterComponent={
         // The last card stays clear of a floating button.
         <View className="gap-2.5 pb-24">
-          {query.hasNextPage && (
-            <Button
-              variant="ghost"
-              label={t('common.loadMore')}
-              loading={query.isFetchingNextPage}
-              onPress={loadMore}
-            />
-          )}
+          <LoadMoreButton query={query} onPress={loadMore} />
           {footer}
         </View>
       }
