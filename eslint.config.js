@@ -21,6 +21,7 @@ export default defineConfig(
     '**/dist/',
     '**/.expo/',
     'data/',
+    'frontend/public/*.mjs',
     'frontend/android/',
     'frontend/ios/',
     '**/test-results/',

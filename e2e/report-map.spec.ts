@@ -31,11 +31,14 @@ test('acceptance check 1: a new user sees the empty message and no pins', async 
 
 test('acceptance check 10: offline, cached pins and the banner show and posting is blocked', async ({
   resident,
-  open, context, page }) => {
-const anna = await resident();
+  open,
+  context,
+  page,
+}) => {
+  const anna = await resident();
   await postReport(await resident({ displayName: 'Bram' }), { description: 'Since midnight.' });
   await Promise.all([firstTile(page), open(anna)]);
-await pins(page, 'Loud music').click();
+  await pins(page, 'Loud music').click();
   await expect(visibleText(page, 'Bram')).toBeVisible();
   await button(page, 'Back').click();
 
@@ -77,8 +80,11 @@ test('one resident posts, and the other sees the pin and the alert without a rel
 
 test('the map catches up on what was posted while it was offline', async ({
   resident,
-  open, context, page }) => {
-await Promise.all([firstTile(page), open(await resident())]);
+  open,
+  context,
+  page,
+}) => {
+  await Promise.all([firstTile(page), open(await resident())]);
   await context.setOffline(true);
   await expect(visibleText(page, /^Offline$/)).toBeVisible();
 

@@ -82,6 +82,7 @@ const config: ExpoConfig = {
       'expo-location',
       {
         locationWhenInUsePermission: REASONS.nl.NSLocationWhenInUseUsageDescription,
+        locationFullAccuracyPermission: REASONS.nl.NSLocationWhenInUseUsageDescription,
         locationAlwaysAndWhenInUsePermission: false,
         locationAlwaysPermission: false,
         motionUsagePermission: false,

@@ -39,7 +39,6 @@ function watchForFaults(context, address, faults) {
 
 export const test = base.extend({
   servers: [
-    // eslint-disable-next-line no-empty-pattern -- Playwright reads what a fixture needs from it
     async ({}, use) => {
       const current = { file: undefined, server: undefined };
       await use(current);
@@ -60,7 +59,6 @@ export const test = base.extend({
   baseURL: ({ server }, use) => use(server.address),
 
   /** Any console error, crash or request to another host fails the test. */
-  // eslint-disable-next-line no-empty-pattern -- as above
   async faults({}, use) {
     const faults = [];
     await use(faults);

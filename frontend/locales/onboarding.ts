@@ -50,7 +50,7 @@ export const onboarding = defineTexts({
       trySample: 'Kijk rond in %{town}',
       sampleText: 'Een verzonnen stadje met straten, meldingen en evenementen.',
       sample: 'Voorbeeld',
-      useLocation: 'Huidige locatie gebruiken',
+      useLocation: 'Gebruik huidige locatie',
       enterPostcode: 'Postcode invullen',
       search: 'Een plaats zoeken',
       postcode: 'Postcode',

@@ -43,15 +43,13 @@ describe('clusters', () => {
   const bounds = [5, 52, 5.3, 52.2];
   // Steps of about a metre, over a few scales, so that spots often coincide or nearly do.
   const step = fc.oneof(fc.nat(2), fc.nat(30), fc.nat(3000));
-  const places = fc
-    .array(fc.tuple(step, step), { maxLength: 60 })
-    .map((steps) =>
-      steps.map(([up, across], id) => ({
-        id: `${id}`,
-        lat: CENTER.lat + up / 1e5,
-        lng: CENTER.lng + across / 1e5,
-      })),
-    );
+  const places = fc.array(fc.tuple(step, step), { maxLength: 60 }).map((steps) =>
+    steps.map(([up, across], id) => ({
+      id: `${id}`,
+      lat: CENTER.lat + up / 1e5,
+      lng: CENTER.lng + across / 1e5,
+    })),
+  );
   const zooms = fc.double({ min: ZOOM.min, max: ZOOM.max, noNaN: true });
   const check = (property) => fc.assert(fc.property(places, zooms, property), { seed: 112 });
   const idsOf = (list) => list.map(({ id }) => id).sort();

@@ -68,7 +68,10 @@ function activityQueries({ db }: Context, userId: string): Queries {
       .select(['conversationId', 'text', 'createdAt'])
       .where('authorId', '=', userId)
       .orderBy('createdAt'),
-    blocks: db.selectFrom('blocks').select(['blockedId', 'createdAt']).where('blockerId', '=', userId),
+    blocks: db
+      .selectFrom('blocks')
+      .select(['blockedId', 'createdAt'])
+      .where('blockerId', '=', userId),
     flags: db
       .selectFrom('flags')
       .select(['targetType', 'targetId', 'reason', 'status', 'createdAt'])
@@ -90,7 +93,10 @@ function activityQueries({ db }: Context, userId: string): Queries {
       .select(['puzzleDate', 'words', 'startedAt', 'durationSec', 'score'])
       .where('userId', '=', userId)
       .orderBy('puzzleDate'),
-    feedback: db.selectFrom('feedback').select(['id', 'text', 'createdAt']).where('userId', '=', userId),
+    feedback: db
+      .selectFrom('feedback')
+      .select(['id', 'text', 'createdAt'])
+      .where('userId', '=', userId),
   };
 }
 

@@ -8,8 +8,9 @@ import { FONTS } from '@/lib/theme';
 import { APP_PATH } from '@/services/server-address';
 import { FIT_PADDING, MOVE_MS, type CanvasMarker, type MapCanvasProps } from './canvas-props';
 
-// Metro bundles no workers, so this one is served as it comes.
-setWorkerUrl(`/${APP_PATH}/maplibre-gl-worker.mjs?v=${getVersion()}`);
+// Metro bundles no workers, so this one is served as it comes: in development, from the root.
+const WORKER_FOLDER = __DEV__ ? '' : `/${APP_PATH}`;
+setWorkerUrl(`${WORKER_FOLDER}/maplibre-gl-worker.mjs?v=${getVersion()}`);
 
 type Look = Pick<MapCanvasProps, 'scheme' | 'tiles' | 'shapes'>;
 
