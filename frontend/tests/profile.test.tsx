@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { HOME_CHANGES_PER_DAY } from '@buurtbaken/schemas/users';
 import { fill, press, renderApp, resident } from './support/app';
 
@@ -54,7 +54,11 @@ test('a sixth move in a day is refused, with the time when it is possible again'
     await anna.patch('/me', { home: { lat: 52.09 + move / 100, lng: 5.12 } });
   }
   await renderApp(anna, 'profile/home');
-  await press(/Look around Voorbeeldam/);
+  await waitFor(async () => {
+    const sampleTown = screen.queryByRole('button', { name: /Look around Voorbeeldam/ });
+    if (sampleTown) await fireEvent.press(sampleTown);
+    expect(screen.getByRole('button', { name: 'Yes, I live here' })).toBeOnTheScreen();
+  });
   await press('Yes, I live here');
 
   expect(
