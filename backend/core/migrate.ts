@@ -2,9 +2,11 @@ import { sql } from 'kysely';
 import type { Kysely } from 'kysely';
 import { Migrator } from 'kysely/migration';
 import type { Migration } from 'kysely/migration';
-import { migrations } from '../migrations/index.ts';
 import { OperatorError } from './errors.ts';
 import type { Tables } from './tables/index.ts';
+
+/** SQL statements, by the name of their migration. */
+type Migrations = Record<string, readonly string[]>;
 
 function asMigration(statements: readonly string[]): Migration {
   return {
@@ -15,7 +17,7 @@ function asMigration(statements: readonly string[]): Migration {
 }
 
 /** Kysely's migrator takes a lock, so servers may start together. */
-export async function migrate(db: Kysely<Tables>): Promise<void> {
+export async function migrate(db: Kysely<Tables>, migrations: Migrations): Promise<void> {
   const known = Object.entries(migrations).map(([name, steps]) => [name, asMigration(steps)]);
   const provider = { getMigrations: async () => Object.fromEntries(known) };
   const { error } = await new Migrator({ db: db.withoutPlugins(), provider }).migrateToLatest();

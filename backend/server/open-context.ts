@@ -10,6 +10,7 @@ import { migrate } from '../core/migrate.ts';
 import type { SocketServer } from '../core/realtime.ts';
 import { loadSigningKey } from '../core/secrets.ts';
 import { joinCluster } from '../core/socket-cluster.ts';
+import { migrations } from '../migrations/index.ts';
 import { allJobs } from '../services/jobs.ts';
 
 type Parts = Pick<Context, 'settings' | 'region'> &
@@ -24,7 +25,7 @@ export async function openContext(
   parts: Parts,
 ): Promise<{ ctx: Context; close(): Promise<void> }> {
   const { settings, log = createLog(settings.logLevel) } = parts;
-  await migrate(database.db);
+  await migrate(database.db, migrations);
   const queue = await openQueue(database, allJobs, log);
   const sockets: SocketServer = new Server({ serveClient: false });
   const leaveCluster = database.url ? joinCluster(sockets, database.url, log) : undefined;

@@ -40,8 +40,9 @@ async function clearTables({ db, queue }) {
 /**
  * The real server for one test file, on an in-memory database or on PostgreSQL. Each test starts
  * with empty tables and the clock at START. Jobs run only when the test says so.
+ * `restore(db, dataDir)` instead stores data before the server opens, which the tests then share.
  */
-export function useTestApp({ env = {}, region = starterRegion } = {}) {
+export function useTestApp({ env = {}, region = starterRegion, restore } = {}) {
   let now = START;
   let shutDown;
 
@@ -102,6 +103,7 @@ export function useTestApp({ env = {}, region = starterRegion } = {}) {
       app,
       typeof env === 'function' ? await env() : env,
     );
+    await restore?.(database.db, app.dataDir);
     const write = (line) => {
       app.logLines.push(line);
       if (line.includes('unexpected error')) console.error(JSON.parse(line).err.stack);
@@ -123,6 +125,7 @@ export function useTestApp({ env = {}, region = starterRegion } = {}) {
     now = START;
     app.mails.length = 0;
     app.logLines.length = 0;
+    if (restore) return;
     rmSync(join(app.dataDir, 'files'), { recursive: true, force: true });
     await clearTables(app.ctx);
   });
