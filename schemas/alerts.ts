@@ -7,7 +7,7 @@ import { inAmsterdam } from './time.ts';
 
 export const ALERT_KEPT_DAYS = 30;
 
-export const alertType = z.enum([
+const alertType = z.enum([
   'report_new',
   'report_update',
   'report_resolved',
@@ -18,7 +18,7 @@ export const alertType = z.enum([
 export type AlertType = z.infer<typeof alertType>;
 
 /** Either `reportId` or `eventId` is set. The other fields show that post as it is now. */
-export const alert = z.object({
+const alert = z.object({
   id: z.string(),
   type: alertType,
   reportId: z.string().nullable(),
@@ -29,6 +29,7 @@ export const alert = z.object({
   /** Of a report. */
   category: reportCategory.nullable(),
   point: point.nullable(),
+  isResolved: z.boolean(),
   /** The author's update, or the note left on resolving. */
   text: z.string().nullable(),
   /** Of an event. */

@@ -5,8 +5,8 @@ import type { ReportCategory } from './report-categories.ts';
 import type { ReportPin, ReportRange } from './reports.ts';
 import { HOUR_MS } from './time.ts';
 
-export const FRESH_REPORT_HOURS = 1;
-export const SIMILAR_REPORT = { meters: 250, hours: 24 } as const;
+const FRESH_REPORT_HOURS = 1;
+const SIMILAR_REPORT = { meters: 250, hours: 24 } as const;
 
 function isWithinHours(instant: string, hours: number, now: Date): boolean {
   return now.getTime() - Date.parse(instant) < hours * HOUR_MS;

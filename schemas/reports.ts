@@ -14,7 +14,7 @@ export const SUMMARIES_PER_REQUEST = 50;
 export const UPDATE_LENGTH = { min: 1, max: 500 } as const;
 export const UPDATES_PER_REPORT = 20;
 
-export const reportStatus = z.enum(['active', 'resolved', 'hidden']);
+const reportStatus = z.enum(['active', 'resolved', 'hidden']);
 export type ReportStatus = z.infer<typeof reportStatus>;
 
 export const reportRange = z.enum(['24h', '7d']);
@@ -52,7 +52,7 @@ export type ReportSummary = z.infer<typeof reportSummary>;
 export const reportSummaries = list(reportSummary);
 export type ReportSummaries = z.infer<typeof reportSummaries>;
 
-export const timelineEntry = z.object({
+const timelineEntry = z.object({
   type: z.enum(['posted', 'edited', 'update', 'resolved']),
   /** The author's update, or the note left on resolving. */
   text: z.string().nullable(),
@@ -93,7 +93,6 @@ export type PinQuery = z.infer<typeof pinQuery>;
 export const summaryQuery = z.object({
   ids: commaSeparated(z.array(id).min(1).max(SUMMARIES_PER_REQUEST)),
 });
-export type SummaryQuery = z.infer<typeof summaryQuery>;
 
 const reportFields = z.object({
   category: reportCategory,

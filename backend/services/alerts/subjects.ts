@@ -13,6 +13,7 @@ export interface Subject {
   lat: number | null;
   lng: number | null;
   neighborhoodId: string | null;
+  isResolved: boolean;
   place: string | null;
   startsAt: Date | null;
   text: string | null;
@@ -26,7 +27,8 @@ export const JOIN_SUBJECTS: RawBuilder<unknown> = sql`
 
 export const SUBJECT_COLUMNS: RawBuilder<unknown> = sql`
   coalesce(reports.title, series.title) as title, reports.category, reports.lat, reports.lng,
-  reports.neighborhood_id, series.place, events.starts_at,
+  reports.neighborhood_id, reports.resolved_at is not null as is_resolved,
+  series.place, events.starts_at,
   case alerts.type
     when 'report_update' then (select text from report_updates where id = alerts.update_id)
     when 'report_resolved' then reports.resolution_note
@@ -45,6 +47,7 @@ export function presentAlert(ctx: Context, row: AlertRow): Alert {
     place: row.place ?? neighborhoodOf(ctx, row.neighborhoodId)?.name ?? null,
     category: row.category,
     point: lat === null || lng === null ? null : { lat, lng },
+    isResolved: row.isResolved,
     text: row.text,
     startsAt: row.startsAt?.toISOString() ?? null,
     silent: row.silent,

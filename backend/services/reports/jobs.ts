@@ -2,6 +2,7 @@ import { boundsAround } from '@buurtbaken/schemas/geo';
 import { ALERT_RADIUS_METERS } from '@buurtbaken/schemas/limits';
 import { sql } from 'kysely';
 import type { Expression, SqlBool } from 'kysely';
+import { transaction } from '../../core/context.ts';
 import type { Context } from '../../core/context.ts';
 import type { AnyJob, Job } from '../../core/jobs.ts';
 import { deliverAlerts } from '../alerts/delivery.ts';
@@ -10,30 +11,31 @@ import { isWithinMeters, neighborhoodsSeeing } from './area.ts';
 import type { Spot } from './area.ts';
 
 /** Alerts the users for whom `isConcerned` holds, if they may see the report and did not write it. */
-async function alertResidents(
+function alertResidents(
   ctx: Context,
   notice: ReportNotice,
   isConcerned: (spot: Spot) => Expression<SqlBool>,
 ): Promise<void> {
-  const report = await ctx.db
-    .selectFrom('reports')
-    .select(['lat', 'lng', 'neighborhoodId', 'authorId'])
-    .where((eb) => eb.and({ id: notice.reportId, visibility: 'visible' }))
-    .executeTakeFirst();
-  if (!report) return;
-  const residents = await ctx.db
-    .selectFrom('users')
-    .select('id')
-    .where(isConcerned(report))
-    .where(sql<boolean>`neighborhood_id = any(${neighborhoodsSeeing(ctx, report)}::text[])`)
-    .where('displayName', 'is not', null)
-    .where('id', 'is distinct from', report.authorId)
-    .execute();
-  await deliverAlerts(
-    ctx,
-    notice,
-    residents.map(({ id }) => id),
-  );
+  return transaction(ctx, async (tx) => {
+    // Without the lock, an alert could follow the news that its report was deleted or hidden.
+    const report = await tx.db
+      .selectFrom('reports')
+      .select(['lat', 'lng', 'neighborhoodId', 'authorId'])
+      .where((eb) => eb.and({ id: notice.reportId, visibility: 'visible' }))
+      .forShare()
+      .executeTakeFirst();
+    if (!report) return;
+    const residents = await tx.db
+      .selectFrom('users')
+      .select('id')
+      .where(isConcerned(report))
+      .where(sql<boolean>`neighborhood_id = any(${neighborhoodsSeeing(tx, report)}::text[])`)
+      .where('displayName', 'is not', null)
+      .where('id', 'is distinct from', report.authorId)
+      .execute();
+    const userIds = residents.map(({ id }) => id);
+    await deliverAlerts(tx, notice, userIds);
+  });
 }
 
 function livesInRange(spot: Spot, now: Date): Expression<SqlBool> {

@@ -1,9 +1,13 @@
 import { addMs, DAY_MS, instantAt, MINUTE_MS } from '@buurtbaken/schemas/time';
+import { sql } from 'kysely';
 import { expect, test } from 'vitest';
+import { transaction } from '../../core/context.ts';
 import { deliverAlerts } from '../../services/alerts/delivery.ts';
 import { sweepAlertsJob } from '../../services/alerts/jobs.ts';
 import { inSampleTown } from '../../services/demo/residents.ts';
+import { alertNeighborsJob } from '../../services/reports/jobs.ts';
 import { block, hide, inbox, MARKET, postReport, settle, UTRECHT } from '../reports/factories.ts';
+import { POSTGRES_URL } from '../support/databases.ts';
 import { START, useTestApp } from '../support/test-app.ts';
 
 const app = useTestApp();
@@ -14,6 +18,13 @@ async function alerted(fields = {}) {
   const report = await postReport(author, fields);
   await app.runJobs();
   return { author, report, url: `/reports/${report.id}` };
+}
+
+async function isWaitedFor(tx) {
+  const { rows } = await sql`
+    select from pg_locks where not granted and pg_backend_pid() = any(pg_blocking_pids(pid))
+  `.execute(tx.db);
+  return rows.length > 0;
 }
 
 test('a neighbour gets the same alert live and in the inbox; the author gets none', async () => {
@@ -137,6 +148,30 @@ test('a report that is deleted before its job runs alerts nobody', async () => {
   await app.runJobs();
   await settle(neighbor, socket);
   expect(socket.received('alert:new')).toEqual([]);
+});
+
+test('no alert follows a removal that overtakes its job', async () => {
+  const [author, neighbor] = [await app.resident(), await app.resident()];
+  const socket = await neighbor.connect();
+  const { id } = await postReport(author);
+  let job;
+  await transaction(app.ctx, async (tx) => {
+    await hide({ ctx: tx }, { id });
+    job = alertNeighborsJob.run(app.ctx, { reportId: id });
+    // The embedded database runs one transaction at a time; PostgreSQL shows who waits.
+    if (POSTGRES_URL) await expect.poll(() => isWaitedFor(tx)).toBe(true);
+  });
+  await job;
+  await settle(neighbor, socket);
+  expect(socket.received('alert:new')).toEqual([]);
+});
+
+test('an alert says that its report has since been resolved', async () => {
+  const neighbor = await app.resident();
+  const { author, url } = await alerted({ category: 'fire' });
+  expect(await inbox(neighbor)).toMatchObject([{ type: 'report_new', isResolved: false }]);
+  await author.post(`${url}/resolve`, {});
+  expect(await inbox(neighbor)).toMatchObject([{ type: 'report_new', isResolved: true }]);
 });
 
 test('the inbox is paged, and marking as read touches only my own alerts', async () => {
