@@ -8,6 +8,7 @@ import { line } from './text.ts';
 export const HOME_CHANGES_PER_DAY = 5;
 export const SIGN_IN_CODE_MINUTES = 10;
 export const SIGN_IN_CODE_TRIES = 5;
+export const BACKUP_CODE_DIGITS = 20;
 
 export const language = z.enum(['nl', 'en']);
 export type Language = z.infer<typeof language>;
@@ -30,7 +31,9 @@ export const codeVerification = z.object({
     .string()
     .overwrite((value) => value.replace(/[\s-]/g, ''))
     .refine(
-      (value) => value.length === SIGN_IN_CODE_DIGITS && /^\d+$/.test(value),
+      (value) =>
+        [SIGN_IN_CODE_DIGITS, BACKUP_CODE_DIGITS].some((digits) => value.length === digits) &&
+        /^\d+$/.test(value),
       problem('code_format'),
     ),
 });

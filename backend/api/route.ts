@@ -22,8 +22,8 @@ declare module 'fastify' {
   interface FastifyContextConfig {
     /** Every route must say who may call it; the server refuses to start otherwise. */
     access?: Access;
-    /** Replaces the default rate of a write, or gives a costly read one. */
-    rate?: Rate;
+    /** Replaces the default rate of a write, or the rate that all reads share. */
+    rate?: Rate | 'unlimited';
   }
 
   interface FastifyRequest {

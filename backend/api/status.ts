@@ -8,11 +8,14 @@ import type { Routes } from './route.ts';
 
 const ok = z.object({ status: z.literal('ok') });
 
+/** A load balancer takes any refusal for a dead server. */
+const probe = { access: 'public', rate: 'unlimited' } as const;
+
 export const statusRoutes: Routes = (api, ctx) => {
   api.get(
     '/health',
     {
-      config: { access: 'public' },
+      config: probe,
       schema: { summary: 'The server is up', response: { 200: ok } },
     },
     async () => ({ status: 'ok' }) as const,
@@ -21,7 +24,7 @@ export const statusRoutes: Routes = (api, ctx) => {
   api.get(
     '/ready',
     {
-      config: { access: 'public' },
+      config: probe,
       schema: { summary: 'The server can reach its database', response: { 200: ok } },
     },
     async () => {

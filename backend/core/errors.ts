@@ -51,6 +51,12 @@ export function invalidField(
   return new Refusal('invalid_input', message, { fields: { [field]: { code, limit } } });
 }
 
+export function tooManyRequests(retryAt: Date, code: ErrorCode = 'rate_limit'): Refusal {
+  return new Refusal(code, `Too many requests. Try again after ${retryAt.toISOString()}.`, {
+    retryAt,
+  });
+}
+
 export function unavailable(service: string, cause: unknown): Refusal {
   return new Refusal('unavailable', `The ${service} is unavailable. Try again shortly.`, { cause });
 }

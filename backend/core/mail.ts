@@ -7,7 +7,7 @@ export interface Mail {
   subject: string;
   text: string;
   /** What local mode prints in place of sending. */
-  terminalLine: string;
+  terminalText: string;
 }
 
 export interface Mailer {
@@ -18,7 +18,7 @@ export interface Mailer {
 const TIMEOUTS = { connectionTimeout: 3000, greetingTimeout: 3000, socketTimeout: 6000 };
 
 export function createMailer({ smtpUrl, mailFrom }: Settings): Mailer {
-  if (!smtpUrl) return { send: async ({ terminalLine }) => console.log(terminalLine) };
+  if (!smtpUrl) return { send: async ({ terminalText }) => console.log(terminalText) };
 
   const transport = createTransport({ url: smtpUrl, ...TIMEOUTS });
   return {

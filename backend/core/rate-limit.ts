@@ -2,7 +2,7 @@ import type { ErrorCode } from '@buurtbaken/schemas/errors';
 import { addMs } from '@buurtbaken/schemas/time';
 import { sql } from 'kysely';
 import type { Context } from './context.ts';
-import { Refusal } from './errors.ts';
+import { tooManyRequests } from './errors.ts';
 import { sign } from './secrets.ts';
 
 export interface RateLimit {
@@ -18,8 +18,11 @@ function counterKey(ctx: Context, limit: RateLimit, subject: string): string {
   return sign(ctx, 'rate', limit.name, subject);
 }
 
-/** Counts one use, in the database so that all servers agree, and refuses past the limit. */
-export async function spend(ctx: Context, limit: RateLimit, subject: string): Promise<void> {
+/**
+ * Counts one use, in the database so that all servers agree, and refuses past the limit. Returns
+ * the uses in this window.
+ */
+export async function spend(ctx: Context, limit: RateLimit, subject: string): Promise<number> {
   const now = ctx.clock.now();
   const isOver = sql`rate_limits.resets_at <= ${now}`;
   const { uses, resetsAt } = await ctx.db
@@ -33,13 +36,8 @@ export async function spend(ctx: Context, limit: RateLimit, subject: string): Pr
     )
     .returning(['uses', 'resetsAt'])
     .executeTakeFirstOrThrow();
-  if (uses > limit.max) {
-    throw new Refusal(
-      limit.code ?? 'rate_limit',
-      `Too many requests. Try again after ${resetsAt.toISOString()}.`,
-      { retryAt: resetsAt },
-    );
-  }
+  if (uses > limit.max) throw tooManyRequests(resetsAt, limit.code);
+  return uses;
 }
 
 /** Gives back a use that turned out not to count. */

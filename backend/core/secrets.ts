@@ -1,8 +1,12 @@
-import { createHmac, hash, randomBytes, timingSafeEqual } from 'node:crypto';
+import { createHmac, hash, randomBytes, randomInt, timingSafeEqual } from 'node:crypto';
 import type { Context } from './context.ts';
 
 export function randomToken(): string {
   return randomBytes(32).toString('base64url');
+}
+
+export function randomDigits(length: number): string {
+  return Array.from({ length }, () => randomInt(10)).join('');
 }
 
 /** What is stored of a random token, so that a copy of the database opens nothing. */

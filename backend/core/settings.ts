@@ -45,6 +45,7 @@ const environment = z.object({
   S3_SECRET_ACCESS_KEY: z.string().optional(),
   CORS_ORIGINS: commaSeparated.pipe(z.array(origin)).default([]),
   TRUSTED_PROXIES: commaSeparated.pipe(z.array(addressOrRange)).default([]),
+  READS_PER_MINUTE: z.coerce.number('must be a number').int().min(0).optional(),
   METRICS_HOST: z.string().default('127.0.0.1'),
   METRICS_PORT: port.optional(),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).optional(),
@@ -76,6 +77,8 @@ export interface Settings {
   bucket?: BucketSettings;
   corsOrigins: string[];
   trustedProxies: string[];
+  /** For each account. Zero means no limit. */
+  readsPerMinute: number;
   metrics?: { host: string; port: number };
   logLevel: string;
   localBilling: boolean;
@@ -121,6 +124,7 @@ export function readSettings(variables: NodeJS.ProcessEnv): Settings {
     bucket: bucketSettings(env),
     corsOrigins: env.CORS_ORIGINS,
     trustedProxies: env.TRUSTED_PROXIES,
+    readsPerMinute: env.READS_PER_MINUTE ?? (isLocal ? 0 : 1200),
     metrics:
       env.METRICS_PORT === undefined
         ? undefined

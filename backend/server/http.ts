@@ -11,6 +11,7 @@ import { setBrowserPolicy } from './browser-policy.ts';
 import { MAX_BODY_BYTES, readInput } from './input.ts';
 import { logRequests, serveMetrics } from './monitoring.ts';
 import { describeApi } from './openapi.ts';
+import { createReadLimit } from './read-limit.ts';
 import { sendRefusal, toRefusal } from './refusals.ts';
 import { serveSockets } from './sockets.ts';
 import { serveWebApp } from './web-app.ts';
@@ -46,6 +47,7 @@ export async function buildApi(ctx: Context): Promise<Api> {
   await readInput(api);
   await describeApi(api);
   await api.register(serveWebApp);
+  const readLimit = createReadLimit(ctx);
   await api.register(async (guarded: Api) => {
     await guarded.register(compress, {
       encodings: ['gzip'],
@@ -53,9 +55,9 @@ export async function buildApi(ctx: Context): Promise<Api> {
       zlibOptions: { level: 1 },
       globalDecompression: false,
     });
-    guardRoutes(guarded, ctx);
+    guardRoutes(guarded, ctx, readLimit);
     for (const routes of allRoutes) routes(guarded, ctx);
   });
-  serveSockets(api, ctx);
+  serveSockets(api, ctx, readLimit);
   return api;
 }

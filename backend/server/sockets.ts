@@ -9,10 +9,16 @@ import { spend } from '../core/rate-limit.ts';
 import { room } from '../core/realtime.ts';
 import { authenticate } from '../services/accounts/sessions.ts';
 import { admitResident } from '../services/accounts/viewer.ts';
+import type { Viewer } from '../services/accounts/viewer.ts';
 import { MAX_BODY_BYTES } from './input.ts';
+import type { ReadLimit } from './read-limit.ts';
 import { toRefusal } from './refusals.ts';
 
 const MAX_WAITING_EVENTS = 500;
+
+function viewerOf(ctx: Context, { handshake }: Socket): Promise<Viewer> {
+  return authenticate(ctx, handshake.auth.token);
+}
 
 /** The account is read anew for each event, so sign-out and suspension apply at once. */
 async function answer(
@@ -24,8 +30,7 @@ async function answer(
   const event: SocketEvent | undefined = chatSocketEvents.find((known) => known.name === name);
   try {
     if (!event) throw new Refusal('not_found', 'There is no such event.');
-    const viewer = await authenticate(ctx, socket.handshake.auth.token);
-    const resident = admitResident(ctx, viewer, event.access);
+    const resident = admitResident(ctx, await viewerOf(ctx, socket), event.access);
     await spend(ctx, { ...event.rate, name: event.name }, resident.id);
     return { ok: true, result: await event.handle(ctx, resident, payload) };
   } catch (error) {
@@ -50,23 +55,24 @@ function answerInTurn(ctx: Context, socket: Socket): void {
   });
 }
 
-async function roomsFor(ctx: Context, socket: Socket): Promise<string[]> {
-  const { id, sessionId, neighborhoodId } = await authenticate(ctx, socket.handshake.auth.token);
+function roomsOf({ id, sessionId, neighborhoodId }: Viewer): string[] {
   const home = neighborhoodId === null ? [] : [room.neighborhood(neighborhoodId)];
   return [room.session(sessionId), room.user(id), ...home];
 }
 
-async function admit(ctx: Context, socket: Socket): Promise<void> {
-  await socket.join(await roomsFor(ctx, socket));
+async function admit(ctx: Context, socket: Socket, readLimit: ReadLimit): Promise<void> {
+  const viewer = await viewerOf(ctx, socket);
+  readLimit.byAccount(viewer.id);
+  await socket.join(roomsOf(viewer));
 }
 
 /** A sign-out or a move passes over a socket that is still connecting, so that one starts anew. */
 async function closeIfOutdated(ctx: Context, socket: Socket): Promise<void> {
-  const rooms = await roomsFor(ctx, socket).catch(() => undefined);
+  const rooms = await viewerOf(ctx, socket).then(roomsOf, () => undefined);
   if (!rooms?.every((name) => socket.rooms.has(name))) socket.conn.close();
 }
 
-export function serveSockets(api: Api, ctx: Context): void {
+export function serveSockets(api: Api, ctx: Context, readLimit: ReadLimit): void {
   const sockets: Server = ctx.sockets;
   sockets.attach(api.server, {
     maxHttpBufferSize: MAX_BODY_BYTES,
@@ -74,7 +80,7 @@ export function serveSockets(api: Api, ctx: Context): void {
   });
 
   sockets.use((socket, next) => {
-    admit(ctx, socket).then(
+    admit(ctx, socket, readLimit).then(
       () => next(),
       (error: unknown) => {
         const { code, body } = toRefusal(ctx, error, 'handshake');

@@ -25,7 +25,8 @@ export async function spawnServer(
   ],
   cwd?: string,
 ): Promise<ServerProcess> {
-  const env = { PATH: process.env.PATH, PORT: '0', ...settings };
+  // Reads are counted, so that their cost is measured, but one caller may load the whole server.
+  const env = { PATH: process.env.PATH, PORT: '0', READS_PER_MINUTE: '100000000', ...settings };
   const child = spawn(program, [...args, 'start'], { env, cwd });
   let output = '';
   let isClosed = false;

@@ -19,15 +19,17 @@ export interface UsersTable {
   createdAt: Date;
 }
 
+export interface CodesTable {
+  emailHash: string;
+  codeHash: string;
+  language: Language;
+  expiresAt: Date;
+}
+
 export interface AccountTables {
   users: UsersTable;
   sessions: { tokenHash: string; userId: string; startedAt: Date; expiresAt: Date };
-  signInCodes: {
-    emailHash: string;
-    codeHash: string;
-    language: Language;
-    tries: number;
-    expiresAt: Date;
-  };
+  signInCodes: CodesTable & { tries: number };
+  backupCodes: CodesTable;
   blocks: { blockerId: string; blockedId: string; createdAt: Date };
 }

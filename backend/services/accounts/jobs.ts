@@ -7,7 +7,8 @@ export const sweepExpiredJob: Job = {
   async run(ctx) {
     const { db, clock } = ctx;
     const now = clock.now();
-    await db.deleteFrom('signInCodes').where('expiresAt', '<=', now).execute();
+    for (const table of ['signInCodes', 'backupCodes'] as const)
+      await db.deleteFrom(table).where('expiresAt', '<=', now).execute();
     await endSessions(ctx, (eb) => eb('expiresAt', '<=', now));
     await db.deleteFrom('rateLimits').where('resetsAt', '<=', now).execute();
   },

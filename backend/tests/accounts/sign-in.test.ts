@@ -60,6 +60,36 @@ test('asking for new codes does not reset the budget of guesses', async () => {
   expect((await verify(await askCode())).status).toBe(200);
 });
 
+const backupCode = (mail = app.mails.at(-1)) => /^\d{4}( \d{4}){4}$/m.exec(mail.text)?.[0];
+
+test('whoever spends the guesses and the mails of an address does not lock its owner out', async () => {
+  await guessWrong(await askCode(), 10);
+  expect(backupCode()).toBeUndefined();
+  await askCode();
+  const ownersMail = app.mails.at(-1);
+  for (let round = 0; round < 3; round += 1) await askCode();
+  app.clock.advance(10 * MINUTE_MS - 1);
+  expect((await app.client().post('/auth/code', { email })).status).toBe(429);
+  expect((await verify('000000')).status).toBe(429);
+  expect((await verify('0'.repeat(20))).body.code).toBe('invalid_code');
+
+  expect((await verify(backupCode(ownersMail))).body.user.email).toBe(email);
+  expect((await verify('000000')).status).toBe(429);
+});
+
+test('a backup code works once, for its own address, and for ten minutes', async () => {
+  for (let round = 0; round < 3; round += 1) await askCode();
+  const [earlier, last] = app.mails.slice(1).map((mail) => backupCode(mail));
+  expect((await verify(last, 'bram@example.nl')).status).toBe(400);
+  const replies = await Promise.all([verify(last), verify(last)]);
+  expect(replies.map(({ status }) => status).sort()).toEqual([200, 400]);
+  expect((await verify(earlier)).status).toBe(400);
+
+  await askCode();
+  app.clock.advance(10 * MINUTE_MS);
+  expect((await verify(backupCode())).body.code).toBe('invalid_code');
+});
+
 test('one address gets five unused codes, while signing in often is fine', async () => {
   for (let round = 0; round < 12; round += 1)
     expect((await verify(await askCode())).status).toBe(200);
