@@ -34,6 +34,8 @@ const alert = z.object({
   text: z.string().nullable(),
   /** Of an event. */
   startsAt: z.string().nullable(),
+  /** A moderator took the event down, so its title is empty and it cannot be opened. */
+  isRemoved: z.boolean(),
   /** It came during quiet hours: list and count it, but show no notification. */
   silent: z.boolean(),
   isRead: z.boolean(),

@@ -5,6 +5,8 @@ import type { ReportServerEvents } from './reports-live.ts';
 export interface ServerEvents extends ReportServerEvents, ChatServerEvents {
   /** The user's role, suspension, subscription or home changed. */
   'account:changed': () => void;
+  /** An event was hidden, with all its dates. */
+  'event:removed': (removal: { seriesId: string }) => void;
 }
 
 export type ClientEvents = ChatClientEvents;

@@ -4,7 +4,8 @@ import type { Translate } from './i18n';
 
 export const reportPath = (id: string): string => `reports/${id}`;
 
-export function alertPath({ reportId, eventId }: Alert): string {
+export function alertPath({ reportId, eventId, isRemoved }: Alert): string {
+  if (isRemoved) return 'alerts';
   return reportId ? reportPath(reportId) : `events/${eventId}`;
 }
 
@@ -15,9 +16,18 @@ export function alertKind({ type, category }: Alert, t: Translate): string {
     : t(`alerts.types.${type}`);
 }
 
+export function alertTitle({ title, isRemoved }: Alert, t: Translate): string {
+  return isRemoved ? t('events.removed') : title;
+}
+
 /** Its id is the post's path, so that newer news replaces it and removing the post takes it back. */
 export function alertMessage(alert: Alert, t: Translate): PushMessage {
   const path = alertPath(alert);
   const title = [alertKind(alert, t), alert.place].filter(Boolean).join(' · ');
-  return { id: path, path, title, body: [alert.title, alert.text].filter(Boolean).join(': ') };
+  return {
+    id: path,
+    path,
+    title,
+    body: [alertTitle(alert, t), alert.text].filter(Boolean).join(': '),
+  };
 }

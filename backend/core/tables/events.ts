@@ -58,7 +58,7 @@ export interface EventsTable extends EventArea {
   revision: Generated<number>;
 }
 
-export interface EventAttendancesTable {
+interface EventAttendancesTable {
   eventId: string;
   userId: string;
   /** Where the user lived on joining, for "popular with your neighbours". Cleared once past. */

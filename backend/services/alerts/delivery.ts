@@ -6,7 +6,7 @@ import { idFromName } from '../../core/ids.ts';
 import { publish, room } from '../../core/realtime.ts';
 import { blockersOf } from '../visibility.ts';
 import { settingsOf } from './settings.ts';
-import { JOIN_SUBJECTS, presentAlert, SUBJECT_COLUMNS } from './subjects.ts';
+import { IS_REMOVAL, JOIN_SUBJECTS, presentAlert, SUBJECT_COLUMNS } from './subjects.ts';
 import type { AlertRow, Subject } from './subjects.ts';
 
 export interface ReportNotice {
@@ -31,12 +31,11 @@ async function draftAlert(ctx: Context, notice: Notice): Promise<Draft | undefin
   const { type, reportId = null, eventId = null, updateId = null, key = null } = notice;
   const { rows } = await sql<Subject & Pick<Draft, 'authorId' | 'isShown'>>`
     select ${SUBJECT_COLUMNS}, coalesce(reports.author_id, series.author_id) as author_id,
-      coalesce(reports.visibility, series.visibility) = 'visible' as is_shown
+      coalesce(reports.visibility, series.visibility) = 'visible' or ${IS_REMOVAL} as is_shown
     from (values (${type}::text, ${reportId}::uuid, ${eventId}::uuid, ${updateId}::uuid))
       as alerts (type, report_id, event_id, update_id) ${JOIN_SUBJECTS}
-    where coalesce(reports.visibility, series.visibility) in ('visible', 'under_review')`.execute(
-    ctx.db,
-  );
+    where coalesce(reports.visibility, series.visibility) in ('visible', 'under_review')
+      or ${IS_REMOVAL}`.execute(ctx.db);
   const id = idFromName([type, reportId, eventId, updateId, key].join());
   const own = { id, type, reportId, eventId, updateId, readAt: null, createdAt: ctx.clock.now() };
   return rows[0] && { ...rows[0], ...own };

@@ -7,13 +7,13 @@ import { readCursor, timeCursor, toPage } from '../../core/paging.ts';
 import type { Resident } from '../accounts/viewer.ts';
 import { reportIsInArea } from '../reports/area.ts';
 import { isListedFor } from '../visibility.ts';
-import { JOIN_SUBJECTS, presentAlert, SUBJECT_COLUMNS } from './subjects.ts';
+import { IS_REMOVAL, JOIN_SUBJECTS, presentAlert, SUBJECT_COLUMNS } from './subjects.ts';
 import type { AlertRow } from './subjects.ts';
 
 /** An alert is there for as long as the resident may see its report or event. */
 function fromInbox(resident: Resident): RawBuilder<unknown> {
   return sql`from alerts ${JOIN_SUBJECTS}
-    where alerts.user_id = ${resident.id} and (${isListedFor(resident, 'series')}
+    where alerts.user_id = ${resident.id} and (${isListedFor(resident, 'series')} or ${IS_REMOVAL}
       or (${isListedFor(resident, 'reports')} and ${reportIsInArea(resident.neighborhood)}))`;
 }
 

@@ -17,6 +17,7 @@ export interface Subject {
   place: string | null;
   startsAt: Date | null;
   text: string | null;
+  isRemoved: boolean;
 }
 
 /** Follows `from alerts`. */
@@ -25,10 +26,14 @@ export const JOIN_SUBJECTS: RawBuilder<unknown> = sql`
   left join events on events.id = alerts.event_id
   left join event_series series on series.id = events.series_id`;
 
+/** The one alert that outlives its post: guests are told that a hidden event is off. */
+export const IS_REMOVAL: RawBuilder<boolean> = sql`
+  (alerts.type = 'event_cancelled' and series.visibility = 'hidden')`;
+
 export const SUBJECT_COLUMNS: RawBuilder<unknown> = sql`
   coalesce(reports.title, series.title) as title, reports.category, reports.lat, reports.lng,
   reports.neighborhood_id, reports.resolved_at is not null as is_resolved,
-  series.place, events.starts_at,
+  series.place, events.starts_at, ${IS_REMOVAL} as is_removed,
   case alerts.type
     when 'report_update' then (select text from report_updates where id = alerts.update_id)
     when 'report_resolved' then reports.resolution_note
@@ -37,7 +42,7 @@ export const SUBJECT_COLUMNS: RawBuilder<unknown> = sql`
 export type AlertRow = Omit<AlertsTable, 'userId'> & Subject;
 
 export function presentAlert(ctx: Context, row: AlertRow): Alert {
-  const { lat, lng } = row;
+  const { lat, lng, isRemoved } = row;
   return {
     id: row.id,
     type: row.type,
@@ -51,7 +56,9 @@ export function presentAlert(ctx: Context, row: AlertRow): Alert {
     text: row.text,
     startsAt: row.startsAt?.toISOString() ?? null,
     silent: row.silent,
+    isRemoved,
     isRead: row.readAt !== null,
     createdAt: row.createdAt.toISOString(),
+    ...(isRemoved && { title: '', place: null }),
   };
 }

@@ -8,6 +8,7 @@ import { presentPerson, selectPerson } from '../accounts/people.ts';
 import { lockUser } from '../accounts/viewer.ts';
 import type { Viewer } from '../accounts/viewer.ts';
 import { announceConversation } from '../chat/participants.ts';
+import { leaveEventsOf } from '../events/attendance.ts';
 
 /** True if either has blocked the other. */
 export async function isBlockBetween(ctx: Context, one: string, other: string): Promise<boolean> {
@@ -79,6 +80,7 @@ export function block(ctx: Context, { id: blockerId }: Viewer, blockedId: string
       .values({ blockerId, blockedId, createdAt: tx.clock.now() })
       .onConflict((conflict) => conflict.doNothing())
       .execute();
+    await leaveEventsOf(tx, blockerId, blockedId);
     await announceBlockChange(tx, blockerId, blockedId);
   });
 }

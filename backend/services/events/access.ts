@@ -4,9 +4,7 @@ import type { RawBuilder, SqlBool } from 'kysely';
 import type { Context } from '../../core/context.ts';
 import { notFound, Refusal } from '../../core/errors.ts';
 import type { EventSeriesTable, EventsTable } from '../../core/tables/events.ts';
-import type { Visibility } from '../../core/tables/platform.ts';
 import type { Resident } from '../accounts/viewer.ts';
-import { withholdPhotos } from '../photos/attachments.ts';
 import { isOpenTo } from '../visibility.ts';
 
 /** One date with all that its series holds. In this folder's SQL, `e` is the date and `s` the series. */
@@ -88,13 +86,4 @@ export function refuseIfClosed(ctx: Context, event: EventRow): void {
   if (!isUpcoming(ctx, event) || event.visibility !== 'visible') {
     throw new Refusal('event_closed', 'This event is over, cancelled or hidden.');
   }
-}
-
-export async function setEventVisibility(
-  tx: Context,
-  seriesId: string,
-  visibility: Visibility,
-): Promise<void> {
-  await tx.db.updateTable('eventSeries').set({ visibility }).where('id', '=', seriesId).execute();
-  await withholdPhotos(tx, { type: 'event', id: seriesId }, visibility !== 'visible');
 }

@@ -1,9 +1,10 @@
 import { placesLeft } from '@buurtbaken/schemas/event-rules';
+import { sql } from 'kysely';
 import { transaction } from '../../core/context.ts';
 import type { Context } from '../../core/context.ts';
 import { Refusal } from '../../core/errors.ts';
 import type { Resident } from '../accounts/viewer.ts';
-import { openEvent, refuseIfClosed } from './access.ts';
+import { lockSeries, openEvent, refuseIfClosed } from './access.ts';
 
 async function recordChange(tx: Context, eventId: string, change: 1 | -1): Promise<void> {
   await tx.db
@@ -44,4 +45,19 @@ export function leaveEvent(ctx: Context, resident: Resident, eventId: string): P
       .executeTakeFirst();
     if (left) await recordChange(tx, eventId, -1);
   });
+}
+
+/** Whoever blocks an organiser can no longer open their events, so their places go to others. */
+export async function leaveEventsOf(
+  tx: Context,
+  userId: string,
+  organizerId: string,
+): Promise<void> {
+  await lockSeries(tx, sql`s.author_id = ${organizerId}`);
+  const { rows } = await sql<{ eventId: string }>`
+    delete from event_attendances going using events e join event_series s on s.id = e.series_id
+    where going.event_id = e.id and going.user_id = ${userId}
+      and s.author_id = ${organizerId} and e.ends_at > ${tx.clock.now()}
+    returning going.event_id`.execute(tx.db);
+  for (const { eventId } of rows) await recordChange(tx, eventId, -1);
 }

@@ -14,7 +14,7 @@ import type { Times } from './recurrence.ts';
 /** Keeps a statement well within the number of parameters that a query can have. */
 const ROWS_PER_INSERT = 1000;
 
-export type Whereabouts = Pick<EventRow, 'place' | 'hasPin' | 'lat' | 'lng'>;
+type Whereabouts = Pick<EventRow, 'place' | 'hasPin' | 'lat' | 'lng'>;
 
 export interface PlannedDate extends Times {
   id: string;

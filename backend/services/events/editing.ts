@@ -9,7 +9,7 @@ import { transaction } from '../../core/context.ts';
 import type { Context } from '../../core/context.ts';
 import { invalidField, parseOrRefuse } from '../../core/errors.ts';
 import type { Resident } from '../accounts/viewer.ts';
-import { findEvents, isUpcoming, openOwnEvent, refuseIfClosed } from './access.ts';
+import { findEvents, openOwnEvent, refuseIfClosed } from './access.ts';
 import type { EventRow } from './access.ts';
 import { placeEvent, priceColumns, refuseIfPast, setImage } from './content.ts';
 import { applyPlan, isSameTime, planDates, reviseDates } from './dates.ts';
@@ -57,10 +57,16 @@ function changedSchedule(ctx: Context, event: EventRow, change: EventChange): Ne
   return { times, firstDay, repeat };
 }
 
-function refuseIfOverbooked(ctx: Context, dates: EventRow[], capacity: number): void {
+/** Also counts dates that are off now: a skipped one can return, and so can one past the old end. */
+function refuseIfOverbooked(
+  ctx: Context,
+  plan: PlannedDate[],
+  before: EventRow[],
+  capacity: number,
+): void {
   const going = Math.max(
-    ...dates
-      .filter((date) => date.state === 'skipped' || isUpcoming(ctx, date))
+    ...before
+      .filter(({ id, endsAt }) => endsAt > ctx.clock.now() && plan.some((date) => date.id === id))
       .map(({ goingCount }) => goingCount),
   );
   if (going > capacity) {
@@ -108,7 +114,6 @@ export function editEvent(
       repeat,
     });
     const before = await findEvents(tx, sql`s.id = ${event.seriesId}`);
-    if (change.capacity) refuseIfOverbooked(tx, before, change.capacity);
 
     const { title = event.title, place = event.place, description = event.description } = change;
     const movesPin = change.lat !== undefined && (change.lat !== null || event.hasPin);
@@ -141,6 +146,7 @@ export function editEvent(
       before,
       (date) => isSameTime(event, times) || (date.id !== id && date.startsAt <= tx.clock.now()),
     );
+    if (series.capacity) refuseIfOverbooked(tx, plan, before, series.capacity);
     await applyPlan(tx, before, plan);
     await reviseDates(tx, [series.id]);
     if (change.imageId !== undefined) await setImage(tx, organizer.id, series.id, change.imageId);

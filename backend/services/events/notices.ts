@@ -22,7 +22,10 @@ interface Recipients {
   userIds: string[];
 }
 
-/** Someone going to several dates of a series hears once, about the soonest. */
+/**
+ * Someone going to several dates of a series hears once, about the soonest. A date that has been
+ * put back in the meantime is not reported as cancelled.
+ */
 export const eventNoticeJob: Job<Notice> = {
   name: 'event-notice',
   async run(ctx, { type, eventIds, key }) {
@@ -32,6 +35,8 @@ export const eventNoticeJob: Job<Notice> = {
         from event_attendances going join events e on e.id = going.event_id
         join event_series s on s.id = e.series_id
         where e.id = any(${eventIds}::uuid[]) and going.user_id is distinct from s.author_id
+          and (${type === 'event_changed'} or e.state in ('cancelled', 'skipped')
+            or s.visibility = 'hidden')
         order by going.user_id, s.id, e.starts_at) soonest
       group by event_id`.execute(ctx.db);
     for (const { eventId, userIds } of rows) {

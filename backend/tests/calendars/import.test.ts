@@ -6,7 +6,7 @@ import { join } from 'node:path';
 import { instantAt } from '@buurtbaken/schemas/time';
 import { afterAll, describe, expect, onTestFinished, test } from 'vitest';
 import { CALENDAR_LIMITS } from '../../services/calendars/sources.ts';
-import { setEventVisibility } from '../../services/events/access.ts';
+import { setEventVisibility } from '../../services/events/moderation.ts';
 import { importCalendarsJob } from '../../services/events/jobs.ts';
 import {
   ALMERE,

@@ -1,6 +1,6 @@
 import ical from 'node-ical';
 import { describe, expect, test } from 'vitest';
-import { setEventVisibility } from '../../services/events/access.ts';
+import { setEventVisibility } from '../../services/events/moderation.ts';
 import { CALENDAR_LINK_MS } from '../../services/events/calendar-links.ts';
 import { useTestApp } from '../support/test-app.ts';
 import { attendee, createEvent, createEvents, pinAt, UTRECHT } from './factories.ts';

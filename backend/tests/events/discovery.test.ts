@@ -1,7 +1,7 @@
 import { distanceMeters } from '@buurtbaken/schemas/geo';
 import { eventList, eventPins } from '@buurtbaken/schemas/events';
 import { describe, expect, test } from 'vitest';
-import { setEventVisibility } from '../../services/events/access.ts';
+import { setEventVisibility } from '../../services/events/moderation.ts';
 import { retireEventsJob } from '../../services/events/upkeep.ts';
 import { block } from '../reports/factories.ts';
 import { useTestApp } from '../support/test-app.ts';

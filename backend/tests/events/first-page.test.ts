@@ -1,6 +1,6 @@
 import { DAY_MS } from '@buurtbaken/schemas/time';
 import { expect, test } from 'vitest';
-import { setEventVisibility } from '../../services/events/access.ts';
+import { setEventVisibility } from '../../services/events/moderation.ts';
 import { block } from '../reports/factories.ts';
 import { uploadPhoto } from '../support/images.ts';
 import { useTestApp } from '../support/test-app.ts';

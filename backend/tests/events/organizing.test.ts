@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { DAY_MS } from '@buurtbaken/schemas/time';
 import { describe, expect, test } from 'vitest';
-import { setEventVisibility } from '../../services/events/access.ts';
+import { setEventVisibility } from '../../services/events/moderation.ts';
 import { uploadPhoto } from '../support/images.ts';
 import { useTestApp } from '../support/test-app.ts';
 import { ALMERE, createEvent, eventInput, listed, pinAt, startingAt } from './factories.ts';

@@ -1,7 +1,7 @@
 import { DomUtils, parseDocument } from 'htmlparser2';
 import sharp from 'sharp';
 import { expect, test } from 'vitest';
-import { setEventVisibility } from '../../services/events/access.ts';
+import { setEventVisibility } from '../../services/events/moderation.ts';
 import { uploadPhoto } from '../support/images.ts';
 import { useTestApp } from '../support/test-app.ts';
 import { attendee, createEvent, pinAt, UTRECHT } from './factories.ts';

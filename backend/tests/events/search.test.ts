@@ -1,5 +1,5 @@
 import { beforeEach, expect, test } from 'vitest';
-import { setEventVisibility } from '../../services/events/access.ts';
+import { setEventVisibility } from '../../services/events/moderation.ts';
 import { useTestApp } from '../support/test-app.ts';
 import { ALMERE, createEvents, startingAt, titles } from './factories.ts';
 

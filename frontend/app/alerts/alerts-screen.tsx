@@ -28,10 +28,10 @@ export function AlertsScreen({ navigation }: ScreenProps<'Alerts'>): ReactNode {
     onPress: () => navigation.navigate('NotificationSettings'),
   };
 
-  function open({ id, isRead, reportId, eventId }: Alert): void {
+  function open({ id, isRead, isRemoved, reportId, eventId }: Alert): void {
     if (!isRead) readOne.mutate(id);
     if (reportId) navigation.navigate('ReportDetail', { id: reportId });
-    else if (eventId) navigation.navigate('EventDetail', { id: eventId });
+    else if (eventId && !isRemoved) navigation.navigate('EventDetail', { id: eventId });
   }
 
   return (

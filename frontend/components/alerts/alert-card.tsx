@@ -9,7 +9,7 @@ import { Pill } from '@/components/ui/pill';
 import { useFormat } from '@/hooks/use-format';
 import { useMe } from '@/hooks/use-me';
 import { useT } from '@/hooks/use-t';
-import { alertKind } from '@/lib/alert-message';
+import { alertKind, alertTitle } from '@/lib/alert-message';
 import { categoryLook } from '@/lib/report-looks';
 import type { Tone } from '@/lib/theme';
 
@@ -35,7 +35,7 @@ export function AlertCard({ alert, onPress }: { alert: Alert; onPress(): void })
   ];
   return (
     <ListCard
-      title={alert.title}
+      title={alertTitle(alert, t)}
       leading={<IconTile {...look} solid={!isRead} />}
       text={alert.text ?? whereAndWhen.filter(Boolean).join(' · ')}
       pills={<Pill tone={look.tone} label={alertKind(alert, t)} />}

@@ -26,6 +26,7 @@ export function AlertsListener(): ReactNode {
   useSocketEvent('report:removed', ({ id }) =>
     Promise.all([pushService.dismiss(reportPath(id)), refreshAlertsAfterRemoval()]),
   );
+  useSocketEvent('event:removed', refreshAlertsAfterRemoval);
   useCatchUp(refreshAlerts);
 
   useEffect(() => pushService.onOpen((message) => onOpen(message)), []);
