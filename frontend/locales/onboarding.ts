@@ -13,6 +13,9 @@ export const onboarding = defineTexts({
       codeSent: 'De code voor %{email} heeft 6 cijfers en is %{minutes} minuten geldig.',
       printed: 'Deze server verstuurt geen e-mail. De code staat in de terminal waarin hij draait.',
       code: 'Code',
+      haveCode: 'Ik heb al een code',
+      locked:
+        'Je hoeft niet te wachten: vul de reservecode uit je laatste e-mail in. Staat die er niet in? Vraag dan een nieuwe code aan.',
       resend: 'Stuur een nieuwe code',
       resent: 'Er is een nieuwe code onderweg.',
     },
@@ -77,6 +80,9 @@ export const onboarding = defineTexts({
       codeSent: 'The code for %{email} has 6 digits and is valid for %{minutes} minutes.',
       printed: "This server doesn't send e-mail. The code is in the terminal where it runs.",
       code: 'Code',
+      haveCode: 'I already have a code',
+      locked:
+        'No need to wait: enter the backup code from your latest e-mail. If it has none, ask for a new code.',
       resend: 'Send a new code',
       resent: 'A new code is on its way.',
     },

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import * as Location from 'expo-location';
 import * as Notifications from 'expo-notifications';
+import { remoteClient } from '../../backend/tests/support/remote-client.ts';
 import { freshEmail } from '../../backend/tests/support/remote-residents.ts';
 import { fill, press, renderApp, resident, setOffline, signInCode } from './support/app';
 
@@ -56,6 +57,24 @@ test('a returning user goes straight to the map', async () => {
   await signIn(anna.email);
 
   expect(await screen.findByRole('tab', { name: 'Map', selected: true })).toBeOnTheScreen();
+});
+
+test('a user whose guesses and mails someone else has spent is led to the backup code', async () => {
+  const [email, stranger] = [freshEmail(), remoteClient(process.env.EXPO_PUBLIC_SERVER_URL)];
+  for (let guess = 0; guess < 10; guess += 1)
+    await stranger.post('/auth/verify', { email, code: '000000' });
+  for (let mail = 0; mail < 5; mail += 1) await stranger.post('/auth/code', { email });
+  await renderApp();
+  await fill('E-mail address', email);
+  await press('Send me a code');
+  await press('I already have a code');
+  await fill('Code', await signInCode(email));
+  await press('Sign in');
+  expect(await screen.findByText(/enter the backup code/)).toBeOnTheScreen();
+
+  await fill('Code', '1234 5678 9012 3456 7890');
+  await press('Sign in');
+  expect(await screen.findByText(/code is wrong/i)).toBeOnTheScreen();
 });
 
 test('asking for a code while offline says so, and keeps the address', async () => {

@@ -1,6 +1,11 @@
-import { codeVerification, SIGN_IN_CODE_MINUTES } from '@buurtbaken/schemas/users';
+import {
+  BACKUP_CODE_DIGITS,
+  codeVerification,
+  SIGN_IN_CODE_MINUTES,
+} from '@buurtbaken/schemas/users';
 import { useMutation } from '@tanstack/react-query';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
 import { StepIntro } from '@/components/account/step-intro';
 import { Screen } from '@/components/frame/screen';
 import { Button } from '@/components/ui/button';
@@ -11,16 +16,23 @@ import { useSchemaForm } from '@/hooks/use-schema-form';
 import { useServerInfo } from '@/hooks/use-server-info';
 import { requestCode, signIn } from '@/hooks/use-sign-in';
 import { useT } from '@/hooks/use-t';
+import { hasCode } from '@/lib/api-error';
 import { showError, showToast } from '@/store/toast';
 
 export function CodeScreen({ email, onBack }: { email: string; onBack(): void }): ReactNode {
   const t = useT();
   const printsCodes = useServerInfo()?.printsCodes;
+  const [isLocked, setLocked] = useState(false);
   const form = useSchemaForm({
     schema: codeVerification,
     defaultValues: { email, code: '' },
-    onSubmit: signIn,
+    onSubmit: (verification) =>
+      signIn(verification).catch((error: unknown) => {
+        if (hasCode(error, 'rate_limit')) setLocked(true);
+        throw error;
+      }),
   });
+  const isLong = useWatch({ control: form.control, name: 'code' }).length > BACKUP_CODE_DIGITS / 2;
   const resend = useMutation({
     mutationFn: () => requestCode(email),
     onSuccess: () => showToast(t('signIn.resent')),
@@ -35,6 +47,7 @@ export function CodeScreen({ email, onBack }: { email: string; onBack(): void })
         text={t('signIn.codeSent', { email, minutes: SIGN_IN_CODE_MINUTES })}
       />
       {printsCodes && <Notice icon="terminal" text={t('signIn.printed')} />}
+      {isLocked && <Notice icon="mail" text={t('signIn.locked')} />}
       <Field
         control={form.control}
         name="code"
@@ -44,7 +57,7 @@ export function CodeScreen({ email, onBack }: { email: string; onBack(): void })
         autoComplete="one-time-code"
         enterKeyHint="go"
         onSubmitEditing={form.submit}
-        inputClassName="min-h-16 text-center font-bold text-3xl tracking-[8px]"
+        inputClassName={`min-h-16 text-center font-bold ${isLong ? 'text-base' : 'text-3xl tracking-[8px]'}`}
       />
       <SubmitButton form={form} label={t('signIn.title')} />
       <Button
