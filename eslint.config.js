@@ -4,17 +4,33 @@ import typescript from 'typescript-eslint';
 
 const tests = ['**/tests/**', 'e2e/**'];
 
-/** Imports run one way, so each layer names the layers that it may not reach. */
-const layer = (files, forbidden) => ({
-  files,
+/** Imports run one way, so each layer names what it may not reach. The last match for a file holds. */
+const layer = (folder, ...forbidden) => ({
+  files: [`${folder}/**/*.{ts,tsx}`],
   ignores: tests,
   rules: {
     '@typescript-eslint/no-restricted-imports': [
       'error',
-      { patterns: [{ regex: forbidden, message: 'This import runs against the layering.' }] },
+      {
+        patterns: forbidden.map((regex) => ({
+          regex,
+          message: 'This import runs against the layering in docs/architecture.md.',
+        })),
+      },
     ],
   },
 });
+
+/** Matches `@/name/` and `../name/` alike, so that a relative path is no way around a rule. */
+const folders = (...names) => `^(@/|(\\.\\./)+)(${names.join('|')})/`;
+
+const serverLayer = (folder, ...forbidden) =>
+  layer(`backend/${folder}`, folders('frontend', 'bench', 'scripts', 'tests'), ...forbidden);
+const appLayer = (folder, ...forbidden) =>
+  layer(`frontend/${folder}`, '^node:', folders('backend', 'tests'), ...forbidden);
+
+/** Screens and their parts reach the server through hooks. */
+const API_CLIENT = '/services/api$';
 
 export default defineConfig(
   globalIgnores([
@@ -62,11 +78,16 @@ export default defineConfig(
     files: ['**/tests/**/*.ts', 'e2e/**/*.ts'],
     rules: { '@typescript-eslint/no-non-null-assertion': 'off' },
   },
-  layer(['schemas/**/*.ts'], '^node:|/backend/|/frontend/|^react'),
-  layer(['backend/core/**/*.ts'], '\\./(api|services|cli)/'),
-  layer(['backend/services/**/*.ts'], '\\./(api|cli)/|^fastify'),
-  layer(['backend/api/**/*.ts'], '\\./cli/|^kysely'),
-  layer(['frontend/{services,store,lib}/**/*.{ts,tsx}'], '^@/(app|components|hooks)/'),
-  layer(['frontend/hooks/**/*.{ts,tsx}'], '^@/(app|components)/'),
-  layer(['frontend/components/**/*.{ts,tsx}'], '^@/app/'),
+  layer('schemas', '^node:', '^react', folders('backend', 'frontend')),
+  serverLayer('{cli,server}'),
+  serverLayer('api', folders('cli', 'server'), '^kysely'),
+  serverLayer('services', folders('cli', 'server', 'api'), '^fastify'),
+  serverLayer('core', folders('cli', 'server', 'api', 'services')),
+  // A released migration must do tomorrow what it does today.
+  serverLayer('migrations', '^\\.\\./', '^@buurtbaken/'),
+  appLayer('app', API_CLIENT),
+  appLayer('components', folders('app'), API_CLIENT),
+  appLayer('components/ui', folders('app', 'components'), '^\\.\\./', API_CLIENT),
+  appLayer('hooks', folders('app', 'components')),
+  appLayer('{services,store,lib,locales}', folders('app', 'components', 'hooks')),
 );
