@@ -3,7 +3,7 @@ import { Image } from 'expo-image';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 import { queryClient } from '@/services/query-client';
-import { keepConnected, reconnect } from '@/services/socket';
+import { keepConnected } from '@/services/socket';
 import { useConnectivity } from '@/store/connectivity';
 import { useLanguage } from '@/store/language';
 import { updateUser, useSession } from '@/store/session';
@@ -15,17 +15,21 @@ const checkAccount = (): void => void refreshMe().catch(() => undefined);
 
 function refreshWhenBackOnline(): () => void {
   return useConnectivity.subscribe(({ isOnline }) => {
-    if (!isOnline) return;
-    reconnect();
-    void queryClient.invalidateQueries(undefined, { cancelRefetch: false });
+    if (isOnline) void queryClient.invalidateQueries(undefined, { cancelRefetch: false });
   });
 }
+
+/** Resetting these would take controls from under the user's finger, for no new answer. */
+const SAME_AT_EVERY_HOME: unknown[] = ['region', 'server-info', 'places', 'location-permission'];
 
 /** What was fetched for the old home no longer applies. */
 function refreshAfterMoving(): () => void {
   return useSession.subscribe(({ user }, previous) => {
     const hasMoved = JSON.stringify(user?.home) !== JSON.stringify(previous.user?.home);
-    if (user && hasMoved) void queryClient.resetQueries();
+    if (!user || !hasMoved) return;
+    void queryClient.resetQueries({
+      predicate: ({ queryKey }) => !SAME_AT_EVERY_HOME.includes(queryKey[0]),
+    });
   });
 }
 

@@ -62,7 +62,9 @@ export function useSchemaForm<Input extends FieldValues, Output>({
     const fields = Object.entries(error instanceof ApiError ? error.fields : {}).filter(
       ([path]) => get(form.getValues(), path) !== undefined,
     );
-    for (const [path, problem] of fields) form.setError(path as Path<Input>, toFormError(problem));
+    fields.forEach(([path, problem], index) =>
+      form.setError(path as Path<Input>, toFormError(problem), { shouldFocus: index === 0 }),
+    );
     if (fields.length === 0) form.setError('root', { message: errorText(error) });
   }
 

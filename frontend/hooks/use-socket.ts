@@ -1,5 +1,5 @@
 import type { ServerEvents } from '@buurtbaken/schemas/realtime';
-import { useEffect, useEffectEvent, useSyncExternalStore } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import { AppState } from 'react-native';
 import type { Socket } from 'socket.io-client';
 import { socket } from '@/services/socket';
@@ -16,15 +16,6 @@ export function useSocketEvent<Name extends keyof ServerEvents>(
     untyped.on<string>(name, listener);
     return () => void untyped.off<string>(name, listener);
   }, [name]);
-}
-
-function subscribeToConnection(onChange: () => void): () => void {
-  socket.on('connect', onChange).on('disconnect', onChange);
-  return () => socket.off('connect', onChange).off('disconnect', onChange);
-}
-
-export function useIsConnected(): boolean {
-  return useSyncExternalStore(subscribeToConnection, () => socket.connected);
 }
 
 /** Runs whenever live events may have been missed: on each connect and return to the foreground. */

@@ -22,7 +22,7 @@ const DATE_STYLES = {
   /** 19:00 */
   time: { hour: '2-digit', minute: '2-digit', hourCycle: 'h23' },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
-export type DateStyle = keyof typeof DATE_STYLES;
+type DateStyle = keyof typeof DATE_STYLES;
 
 /** An instant, or a day as `YYYY-MM-DD`. */
 type Moment = Date | string;

@@ -3,7 +3,6 @@ import { I18n } from 'i18n-js';
 import { LOCALE_FILES, type TextKey } from '@/locales';
 import { currentLanguage } from '@/store/language';
 
-export type { TextKey };
 /** `%{name}` in a text takes `values.name`; `values.count` chooses between `one` and `other`. */
 export type Translate = (key: TextKey, values?: Record<string, string | number>) => string;
 

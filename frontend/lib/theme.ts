@@ -24,7 +24,7 @@ const SOLIDS = {
 /** A hue with a meaning: a status, or a category of report or event. */
 export type Tone = keyof typeof SOLIDS;
 
-export interface ToneColors {
+interface ToneColors {
   /** Text and icons, on the tint or on any surface. */
   text: string;
   tint: string;

@@ -1,7 +1,9 @@
 import type { ClientEvents, ServerEvents } from '@buurtbaken/schemas/realtime';
+import { AppState } from 'react-native';
 import { io, type Socket } from 'socket.io-client';
+import { useConnectivity } from '@/store/connectivity';
 import { useSession } from '@/store/session';
-import { checkConnection } from './connectivity';
+import { checkConnection, REACHABLE_WITHIN_MS } from './connectivity';
 import { SERVER_URL } from './server-address';
 
 const REFUSED_RETRY_MS = 3000;
@@ -11,8 +13,19 @@ export const socket: Socket<ServerEvents, ClientEvents> = io(SERVER_URL, {
   autoConnect: false,
   // Polling would need every request to reach the same one of several servers.
   transports: ['websocket'],
+  // No other attempt is made while one hangs, which by default is for 20 seconds.
+  timeout: REACHABLE_WITHIN_MS,
   auth: (send) => send({ token: useSession.getState().token }),
 });
+
+/**
+ * Starts afresh when the socket disagrees with the network. Left alone, it would wait out its
+ * backoff, or take 45 seconds of missed heartbeats to notice that its connection is dead.
+ */
+function followNetwork(): void {
+  const { isOnline } = useConnectivity.getState();
+  if (socket.active && socket.connected !== isOnline) socket.disconnect().connect();
+}
 
 /**
  * Keeps the socket connected until the returned function is called. `onRefused` runs when the
@@ -29,19 +42,21 @@ export function keepConnected(onRefused: () => void): () => void {
     timer = setTimeout(() => socket.connect(), REFUSED_RETRY_MS * (1 + Math.random()));
   }
 
-  function onDisconnect(): void {
+  function onDisconnect(reason: Socket.DisconnectReason): void {
+    if (reason === 'io client disconnect') return;
     void checkConnection();
     onLost();
   }
 
+  const stopFollowing = useConnectivity.subscribe(followNetwork);
+  const foreground = AppState.addEventListener('change', (state) => {
+    if (state === 'active') followNetwork();
+  });
   socket.on('disconnect', onDisconnect).on('connect_error', onLost).connect();
   return () => {
     clearTimeout(timer);
+    stopFollowing();
+    foreground.remove();
     socket.off('disconnect', onDisconnect).off('connect_error', onLost).disconnect();
   };
-}
-
-/** Shakes hands anew, without waiting for the backoff. */
-export function reconnect(): void {
-  if (!socket.connected && socket.active) socket.disconnect().connect();
 }

@@ -1,5 +1,6 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { HOME_CHANGES_PER_DAY } from '@buurtbaken/schemas/users';
+import { refreshMe } from '@/hooks/use-me';
 import { fill, press, renderApp, resident } from './support/app';
 
 test('a free resident has the buttons of the spec, but no badge and no moderation', async () => {
@@ -54,16 +55,23 @@ test('a sixth move in a day is refused, with the time when it is possible again'
     await anna.patch('/me', { home: { lat: 52.09 + move / 100, lng: 5.12 } });
   }
   await renderApp(anna, 'profile/home');
-  await waitFor(async () => {
-    const sampleTown = screen.queryByRole('button', { name: /Look around Voorbeeldam/ });
-    if (sampleTown) await fireEvent.press(sampleTown);
-    expect(screen.getByRole('button', { name: 'Yes, I live here' })).toBeOnTheScreen();
-  });
+  await press(/Look around Voorbeeldam/);
   await press('Yes, I live here');
 
   expect(
     await screen.findByText(/at most 5 times a day\. This is possible again from/),
   ).toBeOnTheScreen();
+});
+
+test('a move on another device leaves the choices for a new home in place', async () => {
+  const anna = await resident();
+  await renderApp(anna, 'profile/home');
+  const sampleTown = await screen.findByRole('button', { name: /Look around Voorbeeldam/ });
+
+  await anna.patch('/me', { home: { lat: 52.09, lng: 5.12 } });
+  await act(refreshMe);
+  await fireEvent.press(sampleTown);
+  expect(await screen.findByText('Is this your neighbourhood?')).toBeOnTheScreen();
 });
 
 test('About credits the sources of the data', async () => {

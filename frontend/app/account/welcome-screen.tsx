@@ -1,9 +1,10 @@
 import { useState, type ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { EmailForm } from '@/components/account/email-form';
 import { StreetScene } from '@/components/account/street-scene';
 import { StatusNotices } from '@/components/frame/status-notices';
+import { AboveKeyboard } from '@/components/ui/above-keyboard';
 import { Chip } from '@/components/ui/chip';
 import { Notice } from '@/components/ui/notice';
 import { Text } from '@/components/ui/text';
@@ -23,7 +24,7 @@ export function WelcomeScreen(): ReactNode {
     return <CodeScreen email={email} onBack={() => setRequest({ email, isSent: false })} />;
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+    <AboveKeyboard>
       <ScrollView
         keyboardShouldPersistTaps="handled"
         contentContainerClassName="grow sm:justify-center sm:py-8"
@@ -55,6 +56,6 @@ export function WelcomeScreen(): ReactNode {
           </View>
         </View>
       </ScrollView>
-    </KeyboardAvoidingView>
+    </AboveKeyboard>
   );
 }

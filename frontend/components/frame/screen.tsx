@@ -1,9 +1,12 @@
 import { NavigationContext } from '@react-navigation/native';
 import { use, useEffect, type ComponentRef, type ReactNode, type Ref } from 'react';
-import { BackHandler, KeyboardAvoidingView, Platform, ScrollView, View } from 'react-native';
+import { BackHandler, Platform, RefreshControl, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { AboveKeyboard } from '@/components/ui/above-keyboard';
 import { IconButton } from '@/components/ui/icon-button';
 import { Text } from '@/components/ui/text';
+import { usePullToRefresh } from '@/hooks/use-pull-to-refresh';
+import { useReturnFocus } from '@/hooks/use-return-focus';
 import { useT } from '@/hooks/use-t';
 import { cn } from '@/lib/cn';
 import { StatusNotices } from './status-notices';
@@ -21,6 +24,8 @@ interface ScreenProps {
   /** False while a map inside is being dragged. */
   scrollEnabled?: boolean;
   scrollRef?: Ref<ComponentRef<typeof ScrollView>>;
+  /** Lets a phone refresh by pulling down. */
+  onRefresh?(): unknown;
   /** In place of going back a screen. */
   onBack?(): void;
   className?: string;
@@ -35,6 +40,7 @@ export function Screen({
   scroll = true,
   scrollEnabled,
   scrollRef,
+  onRefresh,
   onBack,
   className,
   children,
@@ -43,6 +49,8 @@ export function Screen({
   const insets = useSafeAreaInsets();
   const navigation = use(NavigationContext);
   const goBack = onBack ?? navigation?.goBack;
+  const pull = usePullToRefresh(onRefresh);
+  useReturnFocus();
 
   useEffect(() => navigation?.setOptions({ title }), [navigation, title]);
 
@@ -57,7 +65,7 @@ export function Screen({
   }, [navigation, onBack]);
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+    <AboveKeyboard>
       <View className="flex-1 bg-background">
         <View className="border-b border-border bg-card" style={{ paddingTop: insets.top }}>
           <View
@@ -68,7 +76,13 @@ export function Screen({
             )}
           >
             {goBack && <IconButton icon="arrow-left" label={t('common.back')} onPress={goBack} />}
-            <Text variant="heading" numberOfLines={2} className="flex-1">
+            <Text
+              variant="heading"
+              aria-level={1}
+              maxFontSizeMultiplier={1.4}
+              numberOfLines={2}
+              className="flex-1"
+            >
               {title}
             </Text>
             {actions}
@@ -80,6 +94,9 @@ export function Screen({
             ref={scrollRef}
             scrollEnabled={scrollEnabled}
             keyboardShouldPersistTaps="handled"
+            refreshControl={
+              onRefresh && process.env.EXPO_OS !== 'web' ? <RefreshControl {...pull} /> : undefined
+            }
             className="flex-1"
           >
             <View className={cn(COLUMN, 'gap-4 p-4 pb-8', className)}>{children}</View>
@@ -94,6 +111,6 @@ export function Screen({
           {footer ? <View className={cn(COLUMN, 'gap-2 px-4 py-3')}>{footer}</View> : null}
         </View>
       </View>
-    </KeyboardAvoidingView>
+    </AboveKeyboard>
   );
 }

@@ -1,6 +1,5 @@
 import { cva } from 'class-variance-authority';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { cn } from '@/lib/cn';
 import type { Ink } from '@/lib/theme';
 import { Icon, type IconSource } from './icon';
@@ -16,7 +15,6 @@ const INKS = {
   danger: 'onPrimary',
   dangerSoft: 'danger',
 } satisfies Record<string, Ink>;
-export type ButtonVariant = keyof typeof INKS;
 
 const buttonVariants = cva('flex-row items-center justify-center gap-2 rounded-xl py-2', {
   variants: {
@@ -36,7 +34,7 @@ const buttonVariants = cva('flex-row items-center justify-center gap-2 rounded-x
 export interface ButtonProps extends Omit<TapProps, 'children'> {
   label: string;
   icon?: IconSource;
-  variant?: ButtonVariant;
+  variant?: keyof typeof INKS;
   size?: 'normal' | 'small';
   loading?: boolean;
   /** Looks disabled but still answers, so that it can say why. */
@@ -65,9 +63,7 @@ export function Button({
       {...props}
     >
       {loading ? (
-        <View aria-hidden>
-          <Spinner tone={ink} />
-        </View>
+        <Spinner decorative tone={ink} />
       ) : (
         icon && <Icon icon={icon} size={18} tone={ink} />
       )}

@@ -34,7 +34,8 @@ export function Chip({
       role={role}
       aria-checked={role === 'button' ? undefined : selected}
       aria-label={count === undefined ? label : `${label}, ${count}`}
-      className={cn('max-w-full justify-center rounded-full', className)}
+      // A scrolling row would clip a focus ring outside the chip.
+      className={cn('max-w-full justify-center rounded-full web:!-outline-offset-2', className)}
       {...props}
     >
       <View

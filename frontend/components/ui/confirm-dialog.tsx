@@ -14,22 +14,23 @@ export function ConfirmDialog(): ReactNode {
   if (!question) return null;
   const decline = (): void => question.answer(false);
   return (
-    <Overlay label={question.title} onClose={decline} className="justify-center px-6 py-16">
+    <Overlay label={question.title} onClose={decline} className="justify-center px-5 pb-12">
       <Card className="w-full max-w-sm shrink gap-5 rounded-3xl p-5">
         <ScrollView className="grow-0" contentContainerClassName="gap-2">
           <Text variant="heading">{question.title}</Text>
           {question.message ? <Text>{question.message}</Text> : null}
         </ScrollView>
-        <View className="gap-2">
-          <Button
-            variant={question.destructive ? 'danger' : 'primary'}
-            label={question.confirmLabel}
-            onPress={() => question.answer(true)}
-          />
+        {/* The safe answer comes first, so that it is the one that gets the focus. */}
+        <View className="flex-col-reverse gap-2">
           <Button
             variant="outline"
             label={question.cancelLabel ?? t('common.cancel')}
             onPress={decline}
+          />
+          <Button
+            variant={question.destructive ? 'danger' : 'primary'}
+            label={question.confirmLabel}
+            onPress={() => question.answer(true)}
           />
         </View>
       </Card>

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { useT } from '@/hooks/use-t';
 import { cn } from '@/lib/cn';
 import { Icon } from './icon';
@@ -19,6 +20,8 @@ export interface FieldLabels {
 interface FieldFrameProps extends FieldLabels {
   /** At the end of the label's line, such as a counter. */
   aside?: ReactNode;
+  /** The id of the hint or error, for the input's `aria-describedby`. */
+  noteId?: string;
   children: ReactNode;
 }
 
@@ -29,6 +32,7 @@ export function FieldFrame({
   error,
   optional,
   aside,
+  noteId,
   className,
   children,
 }: FieldFrameProps): ReactNode {
@@ -43,14 +47,19 @@ export function FieldFrame({
         {aside}
       </View>
       {children}
-      {error ? <ErrorLine text={error} /> : hint ? <Text variant="caption">{hint}</Text> : null}
+      {error || hint ? (
+        <View id={noteId}>
+          {error ? <ErrorLine text={error} /> : <Text variant="caption">{hint}</Text>}
+        </View>
+      ) : null}
     </View>
   );
 }
 
 export function ErrorLine({ text }: { text: string }): ReactNode {
+  useAnnouncement(text);
   return (
-    <View accessible role="alert" aria-live="polite" className="flex-row gap-1.5">
+    <View accessible role="alert" className="flex-row gap-1.5">
       <View className="pt-0.5">
         <Icon icon="alert-circle" size={16} tone="danger" />
       </View>

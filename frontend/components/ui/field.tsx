@@ -1,5 +1,5 @@
 import { characterCount } from '@buurtbaken/schemas/text';
-import type { ComponentRef, ReactNode, Ref } from 'react';
+import { useId, type ComponentRef, type ReactNode, type Ref } from 'react';
 import { useController, type Control, type FieldValues, type Path } from 'react-hook-form';
 import { TextInput, type TextInputProps } from 'react-native';
 import { useTheme } from '@/hooks/use-theme';
@@ -23,7 +23,7 @@ function Counter({ value, limit }: { value: string; limit: number }): ReactNode 
   );
 }
 
-export function TextField({
+function TextField({
   label,
   hint,
   error,
@@ -34,14 +34,16 @@ export function TextField({
   ...input
 }: TextFieldProps): ReactNode {
   const { colors } = useTheme();
+  const noteId = useId();
   return (
     <FieldFrame
-      {...{ label, hint, error, optional, className }}
+      {...{ label, hint, error, optional, noteId, className }}
       aside={limit && input.value ? <Counter value={input.value} limit={limit} /> : null}
     >
       <TextInput
         aria-label={label}
         aria-invalid={Boolean(error)}
+        aria-describedby={error || hint ? noteId : undefined}
         accessibilityHint={error ?? hint}
         placeholderTextColor={colors.muted}
         maxFontSizeMultiplier={2}

@@ -46,16 +46,19 @@ export function IconButton({
   loading,
   unread = 0,
   className,
+  onPress,
   ...props
 }: IconButtonProps): ReactNode {
   const t = useT();
   return (
     <Tap
       aria-label={unread > 0 ? t('common.withUnread', { label, count: unread }) : label}
+      aria-busy={loading}
+      onPress={loading ? undefined : onPress}
       className={cn(iconButtonVariants({ variant, disabled: props.disabled }), className)}
       {...props}
     >
-      {loading ? <Spinner tone={tone} /> : <Icon icon={icon} size={22} tone={tone} />}
+      {loading ? <Spinner decorative tone={tone} /> : <Icon icon={icon} size={22} tone={tone} />}
       {unread > 0 && (
         <View className="absolute right-0 top-0 min-w-[22px] items-center rounded-full border-2 border-card bg-danger px-1">
           <Text variant="meta" tone="onPrimary" maxFontSizeMultiplier={1.2} className="text-[11px]">

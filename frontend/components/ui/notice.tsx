@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { useTheme } from '@/hooks/use-theme';
 import { cn } from '@/lib/cn';
 import { Icon, type IconSource } from './icon';
@@ -35,10 +36,12 @@ export function Notice({
   className,
 }: NoticeProps): ReactNode {
   const { tint, text: edge } = useTheme().tones[tone];
+  const isAlert = tone === 'danger';
+  useAnnouncement(isAlert ? [title, text].filter(Boolean).join('. ') : null);
   return (
     <View
-      role={tone === 'danger' ? 'alert' : 'status'}
-      aria-live="polite"
+      role={isAlert ? 'alert' : 'status'}
+      aria-live={isAlert ? undefined : 'polite'}
       className={cn('gap-3 rounded-xl px-3.5 py-2.5', className)}
       style={{ backgroundColor: tint }}
     >
@@ -46,22 +49,24 @@ export function Notice({
         className="pointer-events-none absolute inset-0 rounded-xl border opacity-20"
         style={{ borderColor: edge }}
       />
-      <View className="flex-row items-center gap-3">
-        <Icon icon={icon} tone={tone} />
-        <View className="flex-1">
-          {title ? (
-            <Text tone={tone} className="font-bold">
-              {title}
-            </Text>
-          ) : null}
-          {text ? (
-            <Text tone="foreground" className="text-sm">
-              {text}
-            </Text>
-          ) : null}
+      <View className="flex-row flex-wrap items-center justify-end gap-x-3 gap-y-1">
+        <View className="shrink grow basis-44 flex-row items-center gap-3">
+          <Icon icon={icon} tone={tone} />
+          <View className="flex-1">
+            {title ? (
+              <Text tone={tone} className="font-bold">
+                {title}
+              </Text>
+            ) : null}
+            {text ? (
+              <Text tone="foreground" className="text-sm">
+                {text}
+              </Text>
+            ) : null}
+          </View>
         </View>
         {action && (
-          <Tap onPress={action.onPress} className="-my-2 max-w-[40%] justify-center">
+          <Tap onPress={action.onPress} className="-my-2 max-w-full justify-center rounded-lg">
             <Text tone={tone} className="text-right font-bold text-sm underline">
               {action.label}
             </Text>

@@ -1,7 +1,8 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import { useCallback, useEffect, useRef, useState, type ReactNode, type Ref } from 'react';
+import { useCallback, useEffect, useRef, type ReactNode, type Ref } from 'react';
 import { View } from 'react-native';
+import { usePullToRefresh } from '@/hooks/use-pull-to-refresh';
 import { LoadMoreButton } from './load-more-button';
 import { QueryView, StaleNotice, type QueryState } from './query-view';
 
@@ -56,14 +57,8 @@ export function PagedList<Item>({
   footer,
   ...list
 }: PagedListProps<Item>): ReactNode {
-  const [isPulled, setIsPulled] = useState(false);
+  const pull = usePullToRefresh(() => query.refetch());
   useRefreshOnReturn(query);
-
-  async function refresh(): Promise<void> {
-    setIsPulled(true);
-    await query.refetch();
-    setIsPulled(false);
-  }
 
   function loadMore(): void {
     if (query.hasNextPage && !query.isFetching) query.fetchNextPage?.();
@@ -74,8 +69,7 @@ export function PagedList<Item>({
       data={items}
       keyExtractor={keyOf}
       renderItem={({ item, index }) => <View className="pb-2.5">{renderItem(item, index)}</View>}
-      refreshing={isPulled}
-      onRefresh={refresh}
+      {...pull}
       onEndReached={query.error ? undefined : loadMore}
       onEndReachedThreshold={1}
       keyboardShouldPersistTaps="handled"

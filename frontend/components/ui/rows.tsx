@@ -27,7 +27,7 @@ function Row({
   return (
     <Tap
       className={cn(
-        'flex-row items-center gap-3 py-2.5',
+        'flex-row items-center gap-3 rounded-lg py-2.5',
         props.disabled && 'opacity-50',
         className,
       )}
@@ -66,13 +66,13 @@ export function MenuRow({
   return <Row control={trailing && <Icon icon={trailing} tone="muted" />} {...props} />;
 }
 
-interface ToggleRowProps extends RowProps {
+interface SwitchRowProps extends RowProps {
   value: boolean;
   onChange(value: boolean): void;
 }
 
 /** The whole row is the switch, so that it is one large target with one label. */
-export function SwitchRow({ value, onChange, ...props }: ToggleRowProps): ReactNode {
+export function SwitchRow({ value, onChange, ...props }: SwitchRowProps): ReactNode {
   const track = (
     <View
       className={cn(
@@ -94,34 +94,16 @@ export function SwitchRow({ value, onChange, ...props }: ToggleRowProps): ReactN
   );
 }
 
-function Mark({ isOn, className }: { isOn: boolean; className: string }): ReactNode {
-  return (
+export function RadioRow({ selected, ...props }: RowProps & { selected: boolean }): ReactNode {
+  const mark = (
     <View
       className={cn(
-        'h-6 w-6 items-center justify-center border-2',
-        isOn ? 'border-primary bg-primary' : 'border-input bg-card',
-        className,
+        'h-6 w-6 items-center justify-center rounded-full border-2',
+        selected ? 'border-primary bg-primary' : 'border-input bg-card',
       )}
     >
-      {isOn && <Icon icon="check" size={16} tone="onPrimary" />}
+      {selected && <Icon icon="check" size={16} tone="onPrimary" />}
     </View>
   );
-}
-
-export function CheckboxRow({ value, onChange, ...props }: ToggleRowProps): ReactNode {
-  const box = <Mark isOn={value} className="rounded-md" />;
-  return (
-    <Row
-      role="checkbox"
-      aria-checked={value}
-      onPress={() => onChange(!value)}
-      control={box}
-      {...props}
-    />
-  );
-}
-
-export function RadioRow({ selected, ...props }: RowProps & { selected: boolean }): ReactNode {
-  const dot = <Mark isOn={selected} className="rounded-full" />;
-  return <Row role="radio" aria-checked={selected} control={dot} {...props} />;
+  return <Row role="radio" aria-checked={selected} control={mark} {...props} />;
 }

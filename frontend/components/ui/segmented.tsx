@@ -13,6 +13,7 @@ interface SegmentedProps<Value> {
   className?: string;
 }
 
+/** One of a few options. Those that do not fit, as with large text, go on to another line. */
 export function Segmented<Value extends string>({
   label,
   options,
@@ -24,7 +25,7 @@ export function Segmented<Value extends string>({
     <View
       role="radiogroup"
       aria-label={label}
-      className={cn('flex-row rounded-xl bg-border', className)}
+      className={cn('flex-row flex-wrap rounded-xl bg-border', className)}
     >
       {options.map((option) => {
         const isSelected = option.value === value;
@@ -35,7 +36,7 @@ export function Segmented<Value extends string>({
             role="radio"
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
-            className="shrink grow rounded-xl p-[3px]"
+            className="max-w-full grow rounded-xl p-[3px]"
           >
             <View
               className={cn(

@@ -18,11 +18,7 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactNode {
   const t = useT();
   const insets = useSafeAreaInsets();
   return (
-    <Overlay
-      label={title}
-      onClose={onClose}
-      className="justify-end pt-16 sm:justify-center sm:pb-16"
-    >
+    <Overlay label={title} onClose={onClose} className="justify-end sm:justify-center sm:pb-6">
       <View
         className="w-full max-w-lg shrink rounded-t-3xl bg-card sm:rounded-3xl"
         style={{ paddingBottom: insets.bottom }}

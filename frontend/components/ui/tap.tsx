@@ -8,20 +8,20 @@ export interface TapProps extends Omit<PressableProps, 'children' | 'onPress'> {
 }
 
 interface KeyEvent {
-  nativeEvent: { key: string };
+  nativeEvent: { key: string; repeat?: boolean };
   preventDefault(): void;
 }
 
 /** The base of every control: a role, room for a thumb, and a sign that it was pressed. */
 export function Tap({ role = 'button', className, onPress, ...props }: TapProps): ReactNode {
-  // In a browser, Pressable answers the space bar only as a button.
-  function pressOnSpace(event: KeyEvent): void {
-    if (event.nativeEvent.key !== ' ' || props.disabled) return;
+  // In a browser, Pressable answers the space bar only as a button, and Enter never as a link.
+  function pressOnKey(event: KeyEvent): void {
+    const { key, repeat } = event.nativeEvent;
+    if (key !== (role === 'link' ? 'Enter' : ' ') || props.disabled) return;
     event.preventDefault();
-    onPress?.();
+    if (!repeat) onPress?.();
   }
-  const keyboard = process.env.EXPO_OS === 'web' &&
-    role !== 'button' && { onKeyDown: pressOnSpace };
+  const keyboard = process.env.EXPO_OS === 'web' && role !== 'button' && { onKeyDown: pressOnKey };
 
   return (
     <Pressable

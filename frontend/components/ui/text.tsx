@@ -20,17 +20,23 @@ const textVariants = cva('', {
   defaultVariants: { variant: 'body' },
 });
 
+/** Large type grows less, as on phones themselves, so that a long word still fits on a line. */
+const HEADINGS = {
+  title: { role: 'heading', 'aria-level': 1, maxFontSizeMultiplier: 1.4 },
+  heading: { role: 'heading', 'aria-level': 2, maxFontSizeMultiplier: 1.7 },
+} as const;
+
 export interface TextProps extends NativeTextProps, VariantProps<typeof textVariants> {
   tone?: Ink;
 }
 
 export function Text({ variant, tone, className, style, ...props }: TextProps): ReactNode {
   const theme = useTheme();
-  const isHeading = variant === 'title' || variant === 'heading';
+  const heading = (variant === 'title' || variant === 'heading') && HEADINGS[variant];
   return (
     <NativeText
-      role={isHeading ? 'heading' : undefined}
       maxFontSizeMultiplier={2}
+      {...heading}
       className={cn(textVariants({ variant }), className)}
       style={tone ? [{ color: inkColor(theme, tone) }, style] : style}
       {...props}
