@@ -43,6 +43,8 @@ test('Enter follows a link, and going back returns the focus', async ({ open, re
   await expect(page.locator('body')).toHaveAttribute('data-opened', /opentaal\.org/);
 
   await button(page, 'Back').press('Enter');
+  await button(page, 'About Buurtbaken').press('Enter');
+  await button(page, 'Back').press('Enter');
   await expect(button(page, 'About Buurtbaken')).toBeFocused();
 });
 

@@ -4,7 +4,7 @@ import { BackHandler, Platform, RefreshControl, ScrollView, View } from 'react-n
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AboveKeyboard } from '@/components/ui/above-keyboard';
 import { IconButton } from '@/components/ui/icon-button';
-import { Text } from '@/components/ui/text';
+import { BAR_TEXT_SCALE, Text } from '@/components/ui/text';
 import { usePullToRefresh } from '@/hooks/use-pull-to-refresh';
 import { useReturnFocus } from '@/hooks/use-return-focus';
 import { useT } from '@/hooks/use-t';
@@ -79,9 +79,11 @@ export function Screen({
             <Text
               variant="heading"
               aria-level={1}
-              maxFontSizeMultiplier={1.4}
+              maxFontSizeMultiplier={BAR_TEXT_SCALE}
               numberOfLines={2}
-              className="flex-1"
+              // Lets the arrow keys scroll a screen that has no controls.
+              tabIndex={process.env.EXPO_OS === 'web' ? 0 : undefined}
+              className="flex-1 web:!-outline-offset-2"
             >
               {title}
             </Text>

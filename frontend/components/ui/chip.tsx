@@ -35,7 +35,10 @@ export function Chip({
       aria-checked={role === 'button' ? undefined : selected}
       aria-label={count === undefined ? label : `${label}, ${count}`}
       // A scrolling row would clip a focus ring outside the chip.
-      className={cn('max-w-full justify-center rounded-full web:!-outline-offset-2', className)}
+      className={cn(
+        'max-w-full justify-center rounded-full py-0.5 web:!-outline-offset-2',
+        className,
+      )}
       {...props}
     >
       <View

@@ -26,7 +26,10 @@ export function EmptyState({
 }: EmptyStateProps): ReactNode {
   return (
     <View className={cn('items-center gap-4 px-6 py-12', className)}>
-      <IconTile icon={icon} tone={tone} size={64} />
+      {/* The frame sets the tile off from the page, which is nearly the colour of its tint. */}
+      <View className="rounded-3xl border border-border bg-card p-1.5">
+        <IconTile icon={icon} tone={tone} size={56} />
+      </View>
       <View className="max-w-sm gap-1">
         <Text variant="subheading" className="text-center">
           {text}

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useLargeText } from '@/hooks/use-large-text';
 import { cn } from '@/lib/cn';
 import type { Tone } from '@/lib/theme';
 import { CARD_CLASSES } from './card';
@@ -38,12 +39,13 @@ export function ListCard({
   className,
   ...props
 }: ListCardProps): ReactNode {
+  const isLargeText = useLargeText();
   const metaLine = [meta].flat().filter(Boolean).join(' · ');
   return (
     <Tap className={cn(CARD_CLASSES, 'flex-row items-start gap-3 p-3.5', className)} {...props}>
-      {leading ?? (icon && <IconTile icon={icon} tone={tone} />)}
+      {leading ?? (icon && !isLargeText && <IconTile icon={icon} tone={tone} />)}
       <View className="min-h-[46px] flex-1 justify-center gap-1">
-        <Text variant="subheading" numberOfLines={3}>
+        <Text variant="subheading" numberOfLines={isLargeText ? 5 : 3}>
           {title}
         </Text>
         {text ? (

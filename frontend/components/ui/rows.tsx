@@ -1,5 +1,6 @@
 import { Children, isValidElement, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { useLargeText } from '@/hooks/use-large-text';
 import { cn } from '@/lib/cn';
 import type { Tone } from '@/lib/theme';
 import { Card } from './card';
@@ -24,6 +25,7 @@ function Row({
   control,
   ...props
 }: RowProps & { control: ReactNode }): ReactNode {
+  const isLargeText = useLargeText();
   return (
     <Tap
       className={cn(
@@ -33,7 +35,7 @@ function Row({
       )}
       {...props}
     >
-      {icon && <IconTile icon={icon} tone={tone} size={36} />}
+      {icon && !isLargeText && <IconTile icon={icon} tone={tone} size={36} />}
       <View className="flex-1">
         <Text variant="label">{label}</Text>
         {hint ? <Text variant="caption">{hint}</Text> : null}

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { cn } from '@/lib/cn';
 import { Icon, type IconSource } from './icon';
 import { Tap } from './tap';
-import { Text } from './text';
+import { BAR_TEXT_SCALE, Text } from './text';
 
 interface SegmentedProps<Value> {
   label: string;
@@ -45,7 +45,11 @@ export function Segmented<Value extends string>({
               )}
             >
               {option.icon && <Icon icon={option.icon} size={16} tone={ink} />}
-              <Text tone={ink} className="shrink text-center font-bold text-sm">
+              <Text
+                tone={ink}
+                maxFontSizeMultiplier={BAR_TEXT_SCALE}
+                className="shrink text-center font-bold text-sm"
+              >
                 {option.label}
               </Text>
             </View>

@@ -20,6 +20,9 @@ const textVariants = cva('', {
   defaultVariants: { variant: 'body' },
 });
 
+/** For text in a bar that stays in view, which at full size would crowd out the content. */
+export const BAR_TEXT_SCALE = 1.4;
+
 /** Large type grows less, as on phones themselves, so that a long word still fits on a line. */
 const HEADINGS = {
   title: { role: 'heading', 'aria-level': 1, maxFontSizeMultiplier: 1.4 },
