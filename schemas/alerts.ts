@@ -83,7 +83,7 @@ export type Delivery = 'notify' | 'silent' | 'none';
 
 /** How an alert that goes out at `now` reaches someone, given their settings. */
 export function deliveryRule(
-  { type, category }: { type: AlertType; category: ReportCategory | null },
+  { type, category }: { type: AlertType | 'message'; category: ReportCategory | null },
   now: Date,
 ): (settings: NotificationSettings) => Delivery {
   const time = inAmsterdam(now).toFormat('HH:mm', { numberingSystem: 'latn' });

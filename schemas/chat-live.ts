@@ -4,6 +4,8 @@ import type { Acknowledgement } from './realtime.ts';
 /** Carries the sender's name, so that a notification needs no further request. */
 export interface LiveMessage extends Message {
   senderName: string;
+  /** Show no notification: it is the user's own, or it came during their quiet hours. */
+  silent: boolean;
 }
 
 export interface ChatServerEvents {

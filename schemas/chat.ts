@@ -10,10 +10,10 @@ export const CONVERSATION_OPENINGS_PER_HOUR = 60;
 /** A message's place in its conversation: 1 for the first, then one more for each. */
 export const position = z.int32().min(0);
 
-export const contextType = z.enum(['report', 'help']);
+const contextType = z.enum(['report', 'help']);
 export type ContextType = z.infer<typeof contextType>;
 
-export const message = z.object({
+const message = z.object({
   id: z.string(),
   conversationId: z.string(),
   senderId: z.string(),

@@ -8,10 +8,10 @@ const POINTS_PER_SPARE_GUESS = 100;
 const TIME_BONUS_SECONDS = 300;
 
 /** In the right place, elsewhere in the word, or not in it. */
-export const mark = z.enum(['correct', 'present', 'absent']);
+const mark = z.enum(['correct', 'present', 'absent']);
 export type Mark = z.infer<typeof mark>;
 
-export const guess = z.object({ word: z.string(), marks: z.array(mark) });
+const guess = z.object({ word: z.string(), marks: z.array(mark) });
 export type Guess = z.infer<typeof guess>;
 
 export const newGuess = z.object({
@@ -45,7 +45,7 @@ export type LeaderboardScope = z.infer<typeof leaderboardScope>;
 export const leaderboardQuery = z.object({ scope: leaderboardScope.default('today') });
 
 /** Equal scores share a rank. */
-export const standing = z.object({
+const standing = z.object({
   rank: z.number(),
   score: z.number(),
   player: person.nullable(),

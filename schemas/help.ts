@@ -14,7 +14,7 @@ export type HelpType = z.infer<typeof helpType>;
 export const helpCategory = z.enum(['groceries', 'tools', 'pets', 'transport', 'other']);
 export type HelpCategory = z.infer<typeof helpCategory>;
 
-export const helpStatus = z.enum(['open', 'fulfilled', 'closed', 'hidden']);
+const helpStatus = z.enum(['open', 'fulfilled', 'closed', 'hidden']);
 export type HelpStatus = z.infer<typeof helpStatus>;
 
 export const helpPost = z.object({

@@ -9,10 +9,10 @@ export const FLAG_REASON_LENGTH = { min: 1, max: 300 } as const;
 /** How long the copy of flagged content is kept after the decision on it. */
 export const EVIDENCE_DAYS = 90;
 
-export const targetType = z.enum(['report', 'help', 'event', 'message']);
+const targetType = z.enum(['report', 'help', 'event', 'message']);
 export type TargetType = z.infer<typeof targetType>;
 
-export const target = z.object({ targetType, targetId: id });
+const target = z.object({ targetType, targetId: id });
 export type Target = z.infer<typeof target>;
 
 export const newFlag = target.extend({ id: id.optional(), reason: paragraph(FLAG_REASON_LENGTH) });
@@ -30,7 +30,7 @@ export const flag = z.object({
 export type Flag = z.infer<typeof flag>;
 
 /** The content as it was when flagged, with the open flags on that version. */
-export const flaggedVersion = z.object({
+const flaggedVersion = z.object({
   id: z.string(),
   title: z.string().nullable(),
   text: z.string(),
@@ -41,7 +41,7 @@ export const flaggedVersion = z.object({
 });
 export type FlaggedVersion = z.infer<typeof flaggedVersion>;
 
-export const queueItem = z.object({
+const queueItem = z.object({
   targetType,
   targetId: z.string(),
   author: person.nullable(),
@@ -57,7 +57,7 @@ export type QueueItem = z.infer<typeof queueItem>;
 export const queue = list(queueItem);
 
 /** `suspend` hides the content and suspends its author. */
-export const moderationAction = z.enum(['hide', 'dismiss', 'suspend']);
+const moderationAction = z.enum(['hide', 'dismiss', 'suspend']);
 export type ModerationAction = z.infer<typeof moderationAction>;
 
 export const newDecision = target.extend({ id: id.optional(), action: moderationAction });
@@ -72,3 +72,23 @@ export const decision = z.object({
   createdAt: z.string(),
 });
 export type Decision = z.infer<typeof decision>;
+
+/** `restore` shows hidden content again; `lift` ends a suspension. Neither implies the other. */
+const undoAction = z.enum(['restore', 'lift']);
+export type UndoAction = z.infer<typeof undoAction>;
+
+export const undoRequest = z.object({ action: undoAction });
+
+/** A `hide` or `suspend`, with the version that was judged. */
+const pastDecision = decision.extend({
+  action: moderationAction.exclude(['dismiss']),
+  moderator: person.nullable(),
+  author: person.nullable(),
+  state: queueItem.shape.state,
+  version: flaggedVersion,
+  /** What can still be taken back. */
+  undoable: z.array(undoAction),
+});
+export type PastDecision = z.infer<typeof pastDecision>;
+
+export const pastDecisions = list(pastDecision);

@@ -21,7 +21,7 @@ export const newsQuery = pageQuery.extend({
 });
 export type NewsQuery = z.infer<typeof newsQuery>;
 
-export const newsItem = z.object({
+const newsItem = z.object({
   id: z.string(),
   kind: newsKind,
   province,

@@ -7,6 +7,10 @@ export interface ServerEvents extends ReportServerEvents, ChatServerEvents {
   'account:changed': () => void;
   /** An event was hidden, with all its dates. */
   'event:removed': (removal: { seriesId: string }) => void;
+  /** The user blocked or unblocked someone, perhaps on another device. */
+  'blocks:changed': (change: { isBlocked: boolean }) => void;
+  /** A help post nearby was hidden or restored. */
+  'help:moderated': (post: { id: string }) => void;
 }
 
 export type ClientEvents = ChatClientEvents;

@@ -1,8 +1,17 @@
-import { pageQuery } from '@buurtbaken/schemas/common';
-import { decision, flag, newDecision, newFlag, queue } from '@buurtbaken/schemas/moderation';
+import { idParams, pageQuery } from '@buurtbaken/schemas/common';
+import {
+  decision,
+  flag,
+  newDecision,
+  newFlag,
+  pastDecisions,
+  queue,
+  undoRequest,
+} from '@buurtbaken/schemas/moderation';
 import { decide } from '../services/moderation/decisions.ts';
 import { raiseFlag } from '../services/moderation/flags.ts';
 import { listQueue } from '../services/moderation/queue.ts';
+import { listPastDecisions, undoDecision } from '../services/moderation/undoing.ts';
 import type { Routes } from './route.ts';
 
 export const moderationRoutes: Routes = (api, ctx) => {
@@ -43,5 +52,32 @@ export const moderationRoutes: Routes = (api, ctx) => {
       },
     },
     async ({ resident, body }, reply) => reply.code(201).send(await decide(ctx, resident, body)),
+  );
+
+  api.get(
+    '/moderation/decisions',
+    {
+      config: { access: 'moderator' },
+      schema: {
+        summary: 'The hides and suspensions whose evidence is still kept, newest first',
+        querystring: pageQuery,
+        response: { 200: pastDecisions },
+      },
+    },
+    ({ resident, query }) => listPastDecisions(ctx, resident, query),
+  );
+
+  api.post(
+    '/moderation/decisions/:id/undo',
+    {
+      config: { access: 'moderator' },
+      schema: {
+        summary: 'Restore what a decision hid, or lift its suspension',
+        params: idParams,
+        body: undoRequest,
+      },
+    },
+    async ({ resident, params, body }, reply) =>
+      reply.code(204).send(await undoDecision(ctx, resident, params.id, body.action)),
   );
 };

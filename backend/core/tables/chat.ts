@@ -2,7 +2,7 @@ import type { ContextType } from '@buurtbaken/schemas/chat';
 import type { ModerationState } from '@buurtbaken/schemas/common';
 import type { Generated } from 'kysely';
 
-export interface ConversationsTable {
+interface ConversationsTable {
   id: Generated<string>;
   contextType: ContextType;
   contextId: string;
@@ -13,7 +13,7 @@ export interface ConversationsTable {
   lastMessageAt: Date;
 }
 
-export interface ParticipantsTable {
+interface ParticipantsTable {
   conversationId: string;
   userId: string;
   deliveredPosition: Generated<number>;

@@ -1,8 +1,8 @@
-import type { Flag, ModerationAction, Target } from '@buurtbaken/schemas/moderation';
+import type { Flag, ModerationAction, Target, UndoAction } from '@buurtbaken/schemas/moderation';
 import type { Generated } from 'kysely';
 
 /** A copy of one version of flagged content. It holds its photos as holder type `flag`. */
-export interface EvidenceTable extends Target {
+interface EvidenceTable extends Target {
   id: Generated<string>;
   /** Changes with each edit of the content. */
   revision: string;
@@ -12,7 +12,7 @@ export interface EvidenceTable extends Target {
   createdAt: Date;
 }
 
-export interface FlagsTable extends Target {
+interface FlagsTable extends Target {
   id: Generated<string>;
   evidenceId: string;
   reporterId: string | null;
@@ -22,11 +22,13 @@ export interface FlagsTable extends Target {
   decidedAt: Date | null;
 }
 
-export interface DecisionsTable extends Target {
+interface DecisionsTable extends Target {
   id: Generated<string>;
   /** The version that was judged. */
   revision: string;
-  action: ModerationAction;
+  action: ModerationAction | UndoAction;
+  /** The decision that a `restore` or `lift` takes back. */
+  undoes: string | null;
   moderatorId: string | null;
   authorId: string | null;
   createdAt: Date;

@@ -4,6 +4,7 @@ import type { Person } from '@buurtbaken/schemas/users';
 import { transaction } from '../../core/context.ts';
 import type { Context } from '../../core/context.ts';
 import { invalidField, notFound, Refusal } from '../../core/errors.ts';
+import { publish, room } from '../../core/realtime.ts';
 import { presentPerson, selectPerson } from '../accounts/people.ts';
 import { lockUser } from '../accounts/viewer.ts';
 import type { Viewer } from '../accounts/viewer.ts';
@@ -40,7 +41,9 @@ async function announceBlockChange(
   ctx: Context,
   blockerId: string,
   otherId: string,
+  change: { isBlocked: boolean },
 ): Promise<void> {
+  publish(ctx, { to: [room.user(blockerId)] }, 'blocks:changed', change);
   const shared = await ctx.db
     .selectFrom('participants as blocker')
     .innerJoin('participants as other', 'other.conversationId', 'blocker.conversationId')
@@ -81,7 +84,7 @@ export function block(ctx: Context, { id: blockerId }: Viewer, blockedId: string
       .onConflict((conflict) => conflict.doNothing())
       .execute();
     await leaveEventsOf(tx, blockerId, blockedId);
-    await announceBlockChange(tx, blockerId, blockedId);
+    await announceBlockChange(tx, blockerId, blockedId, { isBlocked: true });
   });
 }
 
@@ -91,5 +94,5 @@ export async function unblock(ctx: Context, viewer: Viewer, blockedId: string): 
     .where((eb) => eb.and({ blockerId: viewer.id, blockedId }))
     .returning('blockedId')
     .executeTakeFirst();
-  if (removed) await announceBlockChange(ctx, viewer.id, blockedId);
+  if (removed) await announceBlockChange(ctx, viewer.id, blockedId, { isBlocked: false });
 }

@@ -1,10 +1,13 @@
 import { randomUUID } from 'node:crypto';
+import { deliveryRule } from '@buurtbaken/schemas/alerts';
 import type { Message, NewMessage } from '@buurtbaken/schemas/chat';
+import type { LiveMessage } from '@buurtbaken/schemas/chat-live';
 import { transaction } from '../../core/context.ts';
 import type { Context } from '../../core/context.ts';
 import { idInUse, Refusal } from '../../core/errors.ts';
 import { publish, room } from '../../core/realtime.ts';
 import type { Resident } from '../accounts/viewer.ts';
+import { readSettings } from '../alerts/settings.ts';
 import { isBlockBetween } from '../blocks/blocks.ts';
 import { presentMessage } from './messages.ts';
 import type { MessageRow } from './messages.ts';
@@ -43,6 +46,17 @@ async function append(
     .executeTakeFirst();
 }
 
+async function isInQuietHours(ctx: Context, userId: string): Promise<boolean> {
+  const deliveryTo = deliveryRule({ type: 'message', category: null }, ctx.clock.now());
+  return deliveryTo(await readSettings(ctx, userId)) === 'silent';
+}
+
+/** To each participant apart, so that neither learns of the other's quiet hours. */
+function relay(tx: Context, userId: string, message: LiveMessage): void {
+  publish(tx, { to: [room.user(userId)] }, 'message:new', message);
+  announceConversation(tx, [userId], message.conversationId);
+}
+
 export function sendMessage(
   ctx: Context,
   sender: Resident,
@@ -66,13 +80,10 @@ export function sendMessage(
 
     // A resend is published too: the server that stored it may have died before it could.
     const message = presentMessage(row);
-    const userIds =
-      isReachable && row.visibility === 'visible' ? [sender.id, partnerId] : [sender.id];
-    publish(tx, { to: userIds.map(room.user) }, 'message:new', {
-      ...message,
-      senderName: sender.displayName,
-    });
-    announceConversation(tx, userIds, conversationId);
+    const live = { ...message, senderName: sender.displayName };
+    relay(tx, sender.id, { ...live, silent: true });
+    if (isReachable && row.visibility === 'visible')
+      relay(tx, partnerId, { ...live, silent: await isInQuietHours(tx, partnerId) });
     return message;
   });
 }

@@ -17,9 +17,13 @@ import { isListedFor, isOpenTo } from '../visibility.ts';
 type PostRow = Selectable<HelpPostsTable> & { author: PersonRow | null };
 type PostQuery = SelectQueryBuilder<Tables, 'helpPosts', PostRow>;
 
-function isInArea({ region }: Context, { neighborhood }: Resident): Expression<SqlBool> {
-  const ids = [neighborhood.id, ...region.adjacentIds(neighborhood.id)];
-  return sql`help_posts.neighborhood_id = any(${ids}::text[])`;
+/** The neighbourhoods that see this one's posts, and whose posts it sees. */
+export function areaAround({ region }: Context, neighborhoodId: string): string[] {
+  return [neighborhoodId, ...region.adjacentIds(neighborhoodId)];
+}
+
+function isInArea(ctx: Context, { neighborhood }: Resident): Expression<SqlBool> {
+  return sql`help_posts.neighborhood_id = any(${areaAround(ctx, neighborhood.id)}::text[])`;
 }
 
 function selectPosts(ctx: Context): PostQuery {

@@ -1,14 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import type { ModerationState } from '@buurtbaken/schemas/common';
-import { SUSPENSION_DAYS } from '@buurtbaken/schemas/limits';
 import type { Decision, ModerationAction, NewDecision } from '@buurtbaken/schemas/moderation';
-import { addMs, DAY_MS } from '@buurtbaken/schemas/time';
 import { transaction } from '../../core/context.ts';
 import type { Context } from '../../core/context.ts';
 import { idInUse, notFound, Refusal } from '../../core/errors.ts';
 import type { Visibility } from '../../core/tables/platform.ts';
-import { announceAccountChange } from '../accounts/profile.ts';
 import type { Resident } from '../accounts/viewer.ts';
+import { applySuspensions } from './suspension.ts';
 import { FLAGGABLE, readContent } from './targets.ts';
 
 /** Dismissing undoes what flags did, and nothing that a moderator did earlier. */
@@ -16,14 +14,9 @@ function visibilityAfter(action: ModerationAction, before: Visibility): Moderati
   return action === 'dismiss' && before !== 'hidden' ? 'visible' : 'hidden';
 }
 
-async function suspend(tx: Context, userId: string | null): Promise<void> {
-  if (userId === null) throw notFound('author');
-  await tx.db
-    .updateTable('users')
-    .set({ suspendedUntil: addMs(tx.clock.now(), SUSPENSION_DAYS * DAY_MS) })
-    .where('id', '=', userId)
-    .execute();
-  announceAccountChange(tx, userId);
+export function refuseOwnContent(moderator: Resident, authorId: string | null): void {
+  if (authorId === moderator.id)
+    throw new Refusal('forbidden', 'Another moderator has to judge what you wrote.');
 }
 
 async function findDecision(
@@ -35,6 +28,8 @@ async function findDecision(
     .selectFrom('decisions')
     .select(['id', 'targetType', 'targetId', 'action', 'moderatorId', 'createdAt'])
     .where((eb) => eb.and({ id, moderatorId: moderator.id }))
+    .where('undoes', 'is', null)
+    .$narrowType<{ action: ModerationAction }>()
     .executeTakeFirst();
   return row && { ...row, createdAt: row.createdAt.toISOString() };
 }
@@ -66,8 +61,7 @@ export function decide(
       .where((eb) => eb('id', '=', eb.fn.any(eb.val(settled.map((flag) => flag.evidenceId)))))
       .orderBy('createdAt', 'desc')
       .executeTakeFirstOrThrow();
-    if (judged.authorId === moderator.id)
-      throw new Refusal('forbidden', 'Another moderator has to judge what you wrote.');
+    refuseOwnContent(moderator, judged.authorId);
 
     const decision = { id, ...target, action, moderatorId: moderator.id };
     const isRecorded = await tx.db
@@ -83,7 +77,10 @@ export function decide(
       if (visibility !== content.visibility)
         await FLAGGABLE[target.targetType].setVisibility(tx, target.targetId, visibility);
     }
-    if (action === 'suspend') await suspend(tx, judged.authorId);
+    if (action === 'suspend') {
+      if (judged.authorId === null) throw notFound('author');
+      await applySuspensions(tx, judged.authorId);
+    }
     return { ...decision, createdAt: now.toISOString() };
   });
 }

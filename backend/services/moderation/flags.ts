@@ -43,7 +43,8 @@ async function hideIfDue(tx: Context, target: Target, content: Content): Promise
   const approval = await tx.db
     .selectFrom('decisions')
     .select('id')
-    .where((eb) => eb.and({ ...target, action: 'dismiss', revision: content.revision }))
+    .where((eb) => eb.and({ ...target, revision: content.revision }))
+    .where('action', 'in', ['dismiss', 'restore'])
     .executeTakeFirst();
   if (!approval)
     await FLAGGABLE[target.targetType].setVisibility(tx, target.targetId, 'under_review');

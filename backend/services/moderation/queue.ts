@@ -1,53 +1,32 @@
 import type { List, PageQuery } from '@buurtbaken/schemas/common';
-import type { FlaggedVersion, QueueItem, Target } from '@buurtbaken/schemas/moderation';
+import type { QueueItem, Target } from '@buurtbaken/schemas/moderation';
 import { sql } from 'kysely';
 import type { Context } from '../../core/context.ts';
 import { readCursor, timeCursor, toPage } from '../../core/paging.ts';
 import { presentPerson, selectPerson } from '../accounts/people.ts';
 import type { Resident } from '../accounts/viewer.ts';
-import { selectPhotos } from '../photos/attachments.ts';
-import { presentPhoto } from '../photos/links.ts';
 import { readContent } from './targets.ts';
+import { readVersion } from './versions.ts';
 
 async function describe(ctx: Context, target: Target, firstFlaggedAt: Date): Promise<QueueItem> {
-  const flags = await ctx.db
+  const stillFlagged = ctx.db
     .selectFrom('flags')
-    .select(['id', 'evidenceId', 'reason', 'createdAt'])
-    .select(selectPerson(ctx, 'flags.reporterId').as('reporter'))
-    .where((eb) => eb.and({ ...target, status: 'open' }))
-    .orderBy('createdAt')
-    .execute();
+    .select('evidenceId')
+    .where((eb) => eb.and({ ...target, status: 'open' }));
   const copies = await ctx.db
     .selectFrom('evidence')
-    .select(['id', 'title', 'text', 'revision'])
-    .select(selectPhotos('flag', 'evidence.id').as('photos'))
-    .select(selectPerson(ctx, 'evidence.authorId').as('author'))
-    .where(sql<boolean>`id = any(${flags.map(({ evidenceId }) => evidenceId)}::uuid[])`)
+    .select(['id', 'revision', selectPerson(ctx, 'evidence.authorId').as('author')])
+    .where('id', 'in', stillFlagged)
     .orderBy('createdAt')
     .execute();
   const current = await readContent(ctx, target);
-
-  const versions = copies.map(({ id, title, text, photos }): FlaggedVersion => ({
-    id,
-    title,
-    text,
-    photos: photos.map((photo) => presentPhoto(ctx, photo)),
-    flags: flags
-      .filter(({ evidenceId }) => evidenceId === id)
-      .map((flag) => ({
-        id: flag.id,
-        reason: flag.reason,
-        reporter: presentPerson(ctx, flag.reporter),
-        createdAt: flag.createdAt.toISOString(),
-      })),
-  }));
   return {
     ...target,
     author: presentPerson(ctx, copies[0]?.author ?? null),
     state: current?.visibility ?? 'deleted',
     editedSince:
       current !== undefined && copies.every(({ revision }) => revision !== current.revision),
-    versions,
+    versions: await Promise.all(copies.map(({ id }) => readVersion(ctx, id, 'open'))),
     firstFlaggedAt: firstFlaggedAt.toISOString(),
   };
 }

@@ -11,6 +11,7 @@ import { announceConversation, participantsOf } from '../chat/participants.ts';
 import { openEvent } from '../events/access.ts';
 import { setEventVisibility } from '../events/moderation.ts';
 import { openHelpPost } from '../help/posts.ts';
+import { setHelpVisibility } from '../help/visibility.ts';
 import { selectPhotos, withholdPhotos } from '../photos/attachments.ts';
 import type { PhotoRef } from '../photos/links.ts';
 import { openReport } from '../reports/access.ts';
@@ -36,7 +37,7 @@ interface Flaggable {
   photos: RawBuilder<PhotoRef[]>;
   /** The id that its flags are filed under, or a 404 if the resident cannot see it. */
   open(ctx: Context, resident: Resident, id: string): Promise<string>;
-  setVisibility(tx: Context, id: string, visibility: ModerationState): Promise<unknown>;
+  setVisibility(tx: Context, id: string, visibility: ModerationState): Promise<void>;
 }
 
 const POST = { title: sql<string>`title`, editedAt: sql<Date | null>`edited_at` };
@@ -63,8 +64,7 @@ export const FLAGGABLE: Record<TargetType, Flaggable> = {
     texts: sql`array[description]`,
     photos: NO_PHOTOS,
     open: async (ctx, resident, id) => (await openHelpPost(ctx, resident, id)).id,
-    setVisibility: (tx, id, visibility) =>
-      tx.db.updateTable('helpPosts').set({ visibility }).where('id', '=', id).execute(),
+    setVisibility: setHelpVisibility,
   },
   event: {
     ...POST,

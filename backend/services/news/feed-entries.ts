@@ -2,7 +2,7 @@ import { parseFeed } from 'feedsmith';
 import type { AtomFeed, MediaNs, RssFeed } from 'feedsmith';
 import { DomUtils, parseDocument } from 'htmlparser2';
 
-export const MAX_ITEMS_PER_FEED = 200;
+const MAX_ITEMS_PER_FEED = 200;
 
 /** An item as the feed gives it, in one shape for RSS and Atom. */
 export interface FeedEntry {

@@ -130,6 +130,8 @@ export const ROUTE_RULES = {
   'DELETE /blocks/{id}': RESIDENTS,
   'POST /flags': posting({ ...onPost('ok'), owner: 'forbidden' }),
   'GET /moderation/queue': { ...residents('forbidden'), moderator: 'shown' },
+  'GET /moderation/decisions': { ...residents('forbidden'), moderator: 'ok' },
+  'POST /moderation/decisions/{id}/undo': { ...residents('forbidden'), moderator: 'ok' },
   'POST /moderation/decisions': { ...residents('forbidden'), moderator: 'ok' },
 
   'GET /news': RESIDENTS,

@@ -3,7 +3,7 @@ import { writeFileSync } from 'node:fs';
 import { createServer } from 'node:http';
 import { afterAll, beforeAll, beforeEach } from 'vitest';
 
-export function rssItem({
+function rssItem({
   title = 'Brug dicht',
   link = `https://omroep.example/${encodeURIComponent(title)}`,
   date = 'Wed, 10 Mar 2027 09:00:00 +0100',

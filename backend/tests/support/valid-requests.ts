@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { eventInput } from '../events/factories.ts';
 import { helpDraft } from '../help/factories.ts';
+import { decide } from '../moderation/factories.ts';
 import { draft, MARKET } from '../reports/factories.ts';
 import { blankImage, uploadPhoto } from './images.ts';
 
@@ -149,6 +150,12 @@ export const VALID_REQUESTS = {
   'POST /moderation/decisions': ({ helpPost }) => ({
     body: { targetType: 'help', targetId: helpPost.id, action: 'hide' },
   }),
+  'GET /moderation/decisions': plain,
+  async 'POST /moderation/decisions/{id}/undo'(world) {
+    const { moderator } = world.callers;
+    world.decision ??= (await decide(moderator, 'hide')).body;
+    return { params: { id: world.decision.id }, body: { action: 'restore' } };
+  },
 
   'GET /news': withQuery({ province: 'Zeeland', kind: 'local' }),
   'GET /news/{id}/thumbnail': ({ newsId }) => ({ params: { id: newsId } }),
