@@ -13,16 +13,11 @@ import {
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
+import { hasCode } from '@/lib/api-error';
 import { api } from '@/services/api';
-import { queryClient } from '@/services/query-client';
+import { applyHelpPost, helpKeys, unlistHelpPost } from '@/services/help-cache';
 import { showError } from '@/store/toast';
 import { usePagedQuery, type PagedQuery } from './use-paged-query';
-
-const helpKeys = {
-  lists: ['help', 'list'] as const,
-  list: (name: HelpType | 'mine') => ['help', 'list', name] as const,
-  post: (id: string) => ['help', 'post', id] as const,
-};
 
 export function useHelpPosts(type: HelpType): PagedQuery<List<HelpPost>> {
   return usePagedQuery({
@@ -44,26 +39,27 @@ export function useMyHelpPosts(): PagedQuery<List<HelpPost>> {
 export function useHelpPost(id: string): UseQueryResult<HelpPost> {
   return useQuery({
     queryKey: helpKeys.post(id),
-    queryFn: ({ signal }) => api.get(`/help-posts/${encodeURIComponent(id)}`, helpPost, { signal }),
+    queryFn: ({ signal }) =>
+      api
+        .get(`/help-posts/${encodeURIComponent(id)}`, helpPost, { signal })
+        .catch((error: unknown) => {
+          if (hasCode(error, 'not_found')) void unlistHelpPost(id);
+          throw error;
+        }),
   });
-}
-
-function showSaved(post: HelpPost): void {
-  queryClient.setQueryData(helpKeys.post(post.id), post);
-  void queryClient.invalidateQueries({ queryKey: helpKeys.lists });
 }
 
 export function useCreateHelpPost(): UseMutationResult<HelpPost, Error, NewHelpPost> {
   return useMutation({
     mutationFn: (draft) => api.post('/help-posts', helpPost, draft),
-    onSuccess: showSaved,
+    onSuccess: applyHelpPost,
   });
 }
 
 export function useEndHelpPost(id: string): UseMutationResult<HelpPost, Error, HelpEnding> {
   return useMutation({
     mutationFn: (status) => api.patch(`/help-posts/${id}`, helpPost, { status }),
-    onSuccess: showSaved,
+    onSuccess: applyHelpPost,
     onError: showError,
   });
 }

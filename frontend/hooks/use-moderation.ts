@@ -2,21 +2,24 @@ import type { List } from '@buurtbaken/schemas/common';
 import {
   decision,
   flag,
+  pastDecisions,
   queue,
   type Decision,
   type Flag,
   type NewDecision,
   type NewFlag,
+  type PastDecision,
   type QueueItem,
+  type UndoAction,
 } from '@buurtbaken/schemas/moderation';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { translate } from '@/lib/i18n';
-import { api } from '@/services/api';
+import { api, noContent } from '@/services/api';
 import { queryClient } from '@/services/query-client';
 import { showError, showToast } from '@/store/toast';
 import { usePagedQuery, type PagedQuery } from './use-paged-query';
 
-const moderationKeys = { queue: ['moderation', 'queue'] as const };
+const moderationKeys = { queue: ['moderation', 'queue'], past: ['moderation', 'past'] } as const;
 
 /** A flag or a decision can hide or restore something in any list. */
 const refreshEverything = (): void => void queryClient.invalidateQueries();
@@ -42,6 +45,23 @@ export function useDecide(): UseMutationResult<Decision, Error, NewDecision> {
     onSuccess: ({ action }) => showToast(translate(`moderation.done.${action}`)),
     onError: showError,
     // After a refusal too: another moderator may have been first.
+    onSettled: refreshEverything,
+  });
+}
+
+export function usePastDecisions(): PagedQuery<List<PastDecision>> {
+  return usePagedQuery({
+    queryKey: moderationKeys.past,
+    path: '/moderation/decisions',
+    schema: pastDecisions,
+  });
+}
+
+export function useUndoDecision(id: string): UseMutationResult<void, Error, UndoAction> {
+  return useMutation({
+    mutationFn: (action) => api.post(`/moderation/decisions/${id}/undo`, noContent, { action }),
+    onSuccess: (_, action) => showToast(translate(`moderation.done.${action}`)),
+    onError: showError,
     onSettled: refreshEverything,
   });
 }

@@ -5,7 +5,7 @@ export const chat = defineTexts({
     chat: {
       title: 'Berichten',
       empty: 'Je hebt nog geen gesprekken.',
-      emptyHint: 'Open een melding of een oproep om de buur erachter een bericht te sturen.',
+      emptyHint: 'Open een melding of een oproep om die buur een bericht te sturen.',
       unread: '%{count} nieuw',
       fromMe: 'Jij: %{text}',
       about: { report: 'Melding', help: 'Hulpoproep' },
@@ -35,7 +35,7 @@ export const chat = defineTexts({
       blockName: '%{name} blokkeren',
       confirmTitle: '%{name} blokkeren?',
       confirmMessage:
-        'Je ziet geen berichten, meldingen, oproepen of evenementen meer van deze buur, en jullie kunnen elkaar niet meer schrijven. In je profiel maak je dit weer ongedaan.',
+        'Je ziet geen berichten, meldingen, oproepen of evenementen meer van deze buur, en jullie kunnen elkaar niet meer schrijven. Je aanmeldingen voor die evenementen vervallen. Deblokkeren kan in je profiel.',
       blocked: 'Je hebt %{name} geblokkeerd.',
       unblock: 'Deblokkeren',
       unblockName: '%{name} deblokkeren',
@@ -46,7 +46,7 @@ export const chat = defineTexts({
     chat: {
       title: 'Chats',
       empty: 'You have no chats yet.',
-      emptyHint: 'Open a report or a help post to message the neighbour behind it.',
+      emptyHint: 'Open a report or a help post to message the neighbour who posted it.',
       unread: '%{count} new',
       fromMe: 'You: %{text}',
       about: { report: 'Report', help: 'Help post' },
@@ -71,7 +71,7 @@ export const chat = defineTexts({
       blockName: 'Block %{name}',
       confirmTitle: 'Block %{name}?',
       confirmMessage:
-        "You'll no longer see their messages, reports, help posts or events, and you can't write to each other. You can undo this in your profile.",
+        "You'll no longer see their messages, reports, help posts or events, and you can't write to each other. You give up your places at their events. You can unblock them in your profile.",
       blocked: "You've blocked %{name}.",
       unblock: 'Unblock',
       unblockName: 'Unblock %{name}',

@@ -31,7 +31,7 @@ export const help = defineTexts({
           request: 'Bijv. Ladder te leen gezocht',
           offer: 'Bijv. Ik laat je hond uit',
         },
-        description: 'Omschrijving',
+        description: 'Beschrijving',
         category: 'Categorie',
         needByHint: 'Na deze dag sluit je oproep vanzelf.',
         audience: 'Alleen mensen in jouw buurt en de buurten eromheen zien je oproep.',

@@ -30,7 +30,11 @@ export const moderation = defineTexts({
         hidden: { title: 'Verborgen door een moderator', text: 'Buren kunnen dit niet meer zien.' },
       },
       title: 'Moderatie',
-      empty: 'Er ligt niets te wachten op een beoordeling.',
+      whichList: 'Welke lijst',
+      lists: { waiting: 'Te beoordelen', decided: 'Beoordeeld' },
+      empty: 'Er is niets te beoordelen.',
+      noDecisions: 'De afgelopen %{days} dagen is er niets verborgen en niemand geschorst.',
+      decidedBy: { hide: 'Verborgen door %{name}', suspend: 'Geschorst door %{name}' },
       targets: { report: 'Melding', help: 'Oproep', event: 'Evenement', message: 'Bericht' },
       state: {
         visible: 'Zichtbaar',
@@ -39,9 +43,14 @@ export const moderation = defineTexts({
         deleted: 'Verwijderd',
       },
       flagCount: { one: '1 klacht', other: '%{count} klachten' },
-      editedSince:
-        'De schrijver heeft dit daarna bewerkt. Je ziet hoe het was toen het werd gerapporteerd.',
-      actions: { dismiss: 'Afwijzen', hide: 'Verbergen', suspend: '%{days} dagen schorsen' },
+      editedSince: 'Dit is daarna bewerkt. Je ziet hoe het was toen het werd gerapporteerd.',
+      actions: {
+        dismiss: 'Afwijzen',
+        hide: 'Verbergen',
+        suspend: '%{days} dagen schorsen',
+        restore: 'Terugzetten',
+        lift: 'Schorsing opheffen',
+      },
       confirm: {
         dismiss: {
           title: 'Klachten afwijzen?',
@@ -49,17 +58,27 @@ export const moderation = defineTexts({
         },
         hide: {
           title: 'Dit verbergen?',
-          text: 'Buren zien het dan niet meer. De schrijver ziet dat het is verborgen.',
+          text: 'Buren zien het dan niet meer. Wie het plaatste, ziet dat het is verborgen.',
         },
         suspend: {
           title: '%{name} %{days} dagen schorsen?',
-          text: 'Deze buur kan dan meelezen, maar niets plaatsen of chatten. Wat is gerapporteerd, wordt verborgen.',
+          text: 'Deze buur kan dan meelezen, maar niets plaatsen en niet chatten. Wat is gerapporteerd, wordt verborgen.',
+        },
+        restore: {
+          title: 'Dit terugzetten?',
+          text: 'Buren zien het dan weer. Nieuwe klachten verbergen het alleen als het wordt bewerkt.',
+        },
+        lift: {
+          title: 'Schorsing van %{name} opheffen?',
+          text: 'Deze schorsing stopt meteen. Wat verborgen is, zet je apart terug.',
         },
       },
       done: {
         dismiss: 'De klachten zijn afgewezen.',
         hide: 'Het is verborgen.',
-        suspend: 'De schrijver is geschorst.',
+        suspend: 'Deze buur is geschorst.',
+        restore: 'Het is teruggezet.',
+        lift: 'De schorsing is opgeheven.',
       },
     },
     fields: { choose_one: 'Maak een keuze.' },
@@ -93,7 +112,11 @@ export const moderation = defineTexts({
         hidden: { title: 'Hidden by a moderator', text: 'Neighbours can no longer see this.' },
       },
       title: 'Moderation',
+      whichList: 'Which list',
+      lists: { waiting: 'To review', decided: 'Reviewed' },
       empty: 'Nothing is waiting for review.',
+      noDecisions: 'Nothing was hidden and nobody was suspended in the last %{days} days.',
+      decidedBy: { hide: 'Hidden by %{name}', suspend: 'Suspended by %{name}' },
       targets: { report: 'Report', help: 'Help post', event: 'Event', message: 'Message' },
       state: {
         visible: 'Visible',
@@ -103,7 +126,13 @@ export const moderation = defineTexts({
       },
       flagCount: { one: '1 flag', other: '%{count} flags' },
       editedSince: "The author has edited this since. You're seeing it as it was when flagged.",
-      actions: { dismiss: 'Dismiss', hide: 'Hide', suspend: 'Suspend for %{days} days' },
+      actions: {
+        dismiss: 'Dismiss',
+        hide: 'Hide',
+        suspend: 'Suspend for %{days} days',
+        restore: 'Restore',
+        lift: 'Lift suspension',
+      },
       confirm: {
         dismiss: {
           title: 'Dismiss the flags?',
@@ -117,11 +146,21 @@ export const moderation = defineTexts({
           title: 'Suspend %{name} for %{days} days?',
           text: "They'll be able to read, but not post or chat. The flagged item will be hidden.",
         },
+        restore: {
+          title: 'Restore this?',
+          text: "Neighbours will see it again. New flags won't hide it unless it's edited.",
+        },
+        lift: {
+          title: "Lift %{name}'s suspension?",
+          text: 'This suspension ends now. Anything hidden is restored separately.',
+        },
       },
       done: {
         dismiss: 'The flags were dismissed.',
         hide: "It's now hidden.",
         suspend: 'The author is suspended.',
+        restore: "It's been restored.",
+        lift: 'The suspension is lifted.',
       },
     },
     fields: { choose_one: 'Choose one.' },

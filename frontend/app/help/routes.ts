@@ -1,5 +1,6 @@
 import type { Feature } from '@/app/navigation/feature';
 import { lazyScreen } from '@/app/navigation/lazy-screen';
+import { HelpListener } from '@/components/help/help-listener';
 
 export const help: Feature = {
   tabs: { Help: lazyScreen(() => import('./help-screen').then((m) => m.HelpScreen)) },
@@ -13,4 +14,5 @@ export const help: Feature = {
       screen: lazyScreen(() => import('./help-detail-screen').then((m) => m.HelpDetailScreen)),
     },
   },
+  Listener: HelpListener,
 };

@@ -1,24 +1,25 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { Screen } from '@/components/frame/screen';
-import { QueueCard } from '@/components/moderation/queue-card';
-import { EmptyState } from '@/components/ui/empty-state';
-import { PagedList } from '@/components/ui/paged-list';
-import { useModerationQueue } from '@/hooks/use-moderation';
-import { itemsOf } from '@/hooks/use-paged-query';
+import { PastDecisions } from '@/components/moderation/past-decisions';
+import { Queue } from '@/components/moderation/queue';
+import { Segmented } from '@/components/ui/segmented';
 import { useT } from '@/hooks/use-t';
+
+const LISTS = ['waiting', 'decided'] as const;
 
 export function ModerationScreen(): ReactNode {
   const t = useT();
-  const query = useModerationQueue();
+  const [list, setList] = useState<(typeof LISTS)[number]>('waiting');
   return (
     <Screen title={t('moderation.title')} scroll={false}>
-      <PagedList
-        query={query}
-        items={itemsOf(query.data)}
-        keyOf={({ targetType, targetId }) => `${targetType}:${targetId}`}
-        renderItem={(item) => <QueueCard item={item} />}
-        empty={<EmptyState icon="shield" tone="success" text={t('moderation.empty')} />}
+      <Segmented
+        label={t('moderation.whichList')}
+        options={LISTS.map((value) => ({ value, label: t(`moderation.lists.${value}`) }))}
+        value={list}
+        onChange={setList}
+        className="mx-3 mt-2.5"
       />
+      {list === 'waiting' ? <Queue /> : <PastDecisions />}
     </Screen>
   );
 }

@@ -35,7 +35,13 @@ export function ChatActions({ conversationId, partner }: ChatActionsProps): Reac
       confirmLabel: t('blocks.block'),
       destructive: true,
     });
-    if (isConfirmed) block.mutate(partner, { onSuccess: () => navigation.popTo('Chats') });
+    if (!isConfirmed) return;
+    // Not a callback of `mutate`: the block empties the cache, which unmounts this component.
+    await block.mutateAsync(partner).then(
+      () => navigation.popTo('Chats'),
+      // The hook has shown the error.
+      () => undefined,
+    );
   }
 
   return (

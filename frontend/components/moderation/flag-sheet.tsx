@@ -11,6 +11,7 @@ import { SubmitButton } from '@/components/ui/form';
 import { RadioRow } from '@/components/ui/rows';
 import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
+import { askToDiscard } from '@/hooks/use-leave-guard';
 import { useRaiseFlag } from '@/hooks/use-moderation';
 import { useSchemaForm } from '@/hooks/use-schema-form';
 import { useT } from '@/hooks/use-t';
@@ -50,8 +51,12 @@ export function FlagSheet({ quote, onClose, ...target }: FlagSheetProps): ReactN
     },
   });
 
+  async function close(): Promise<void> {
+    if (form.getValues('note').trim() === '' || (await askToDiscard())) onClose();
+  }
+
   return (
-    <Sheet title={t(`moderation.flagTitle.${target.targetType}`)} onClose={onClose}>
+    <Sheet title={t(`moderation.flagTitle.${target.targetType}`)} onClose={() => void close()}>
       {quote ? (
         <View className="rounded-xl bg-subtle px-3.5 py-2.5">
           <Text tone="foreground" numberOfLines={4}>

@@ -45,12 +45,12 @@ export function runLiveChat(transport: ChatTransport, myId: string): () => void 
     }, REFRESH_DELAY_MS);
   }
 
-  function receive({ senderName, ...message }: LiveMessage): void {
+  function receive({ senderName, silent, ...message }: LiveMessage): void {
     const { id, conversationId, position } = message;
     addToHistory(message);
     if (message.senderId === myId) return;
     void transport.emit('message:delivered', { conversationId, position });
-    if (notified.has(id) || isBeingRead(conversationId)) return;
+    if (silent || notified.has(id) || isBeingRead(conversationId)) return;
     notified.add(id);
     void pushService.notify({
       id: conversationId,
@@ -66,7 +66,10 @@ export function runLiveChat(transport: ChatTransport, myId: string): () => void 
     transport.on('message:delivered', refreshSummariesSoon),
     transport.on('conversation:updated', ({ id, historyChanged }) => {
       refreshSummariesSoon();
-      if (historyChanged) forgetHistory(id);
+      if (!historyChanged) return;
+      forgetHistory(id);
+      // A notification may quote what has just been hidden.
+      void pushService.dismiss(id);
     }),
     transport.on('connect', () => {
       void refreshChat(chatKeys.all);

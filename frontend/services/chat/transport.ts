@@ -3,7 +3,7 @@ import type { Socket } from 'socket.io-client';
 
 const ANSWER_TIMEOUT_MS = 10_000;
 
-export interface TransportEvents extends ChatServerEvents {
+interface TransportEvents extends ChatServerEvents {
   connect(): void;
   disconnect(): void;
 }

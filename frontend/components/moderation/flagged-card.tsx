@@ -1,26 +1,15 @@
-import { SUSPENSION_DAYS } from '@buurtbaken/schemas/limits';
-import type {
-  FlaggedVersion,
-  ModerationAction,
-  QueueItem,
-  TargetType,
-} from '@buurtbaken/schemas/moderation';
+import type { FlaggedVersion, QueueItem, TargetType } from '@buurtbaken/schemas/moderation';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { CONTEXT_ICONS } from '@/components/chat/context-icons';
 import { PhotoGallery } from '@/components/photos/photo-gallery';
-import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Icon, type IconSource } from '@/components/ui/icon';
 import { IconTile } from '@/components/ui/icon-tile';
-import { Notice } from '@/components/ui/notice';
 import { PersonName } from '@/components/ui/person-name';
 import { Text } from '@/components/ui/text';
 import { useFormat } from '@/hooks/use-format';
-import { useDecide } from '@/hooks/use-moderation';
 import { useT } from '@/hooks/use-t';
-import { newId } from '@/lib/uuid';
-import { askConfirmation } from '@/store/confirmation';
 import { ModerationPill } from './moderation-pill';
 
 const TARGET_ICONS: Record<TargetType, IconSource> = {
@@ -68,39 +57,14 @@ function Version({
   );
 }
 
-function Decisions({ item: { targetType, targetId, author } }: { item: QueueItem }): ReactNode {
-  const t = useT();
-  const decide = useDecide();
-  const days = SUSPENSION_DAYS;
-
-  async function confirm(action: ModerationAction): Promise<void> {
-    const isConfirmed = await askConfirmation({
-      title: t(`moderation.confirm.${action}.title`, { name: author?.displayName ?? '', days }),
-      message: t(`moderation.confirm.${action}.text`),
-      confirmLabel: t(`moderation.actions.${action}`, { days }),
-      destructive: action !== 'dismiss',
-    });
-    if (isConfirmed) decide.mutate({ id: newId(), targetType, targetId, action });
-  }
-
-  const buttonFor = (action: ModerationAction) => ({
-    label: t(`moderation.actions.${action}`, { days }),
-    loading: decide.isPending && decide.variables.action === action,
-    size: 'small' as const,
-    className: 'grow',
-    onPress: () => void confirm(action),
-  });
-
-  return (
-    <View className="flex-row flex-wrap gap-2 border-t border-border pt-3">
-      <Button variant="outline" icon="check" {...buttonFor('dismiss')} />
-      <Button variant="secondary" icon="eye-off" {...buttonFor('hide')} />
-      {author && <Button variant="dangerSoft" icon="user-x" {...buttonFor('suspend')} />}
-    </View>
-  );
+interface FlaggedCardProps {
+  item: Pick<QueueItem, 'targetType' | 'author' | 'state' | 'versions'>;
+  /** What the moderator can do about it. */
+  children: ReactNode;
 }
 
-export function QueueCard({ item }: { item: QueueItem }): ReactNode {
+/** Content as it was flagged, with its author and its flags. */
+export function FlaggedCard({ item, children }: FlaggedCardProps): ReactNode {
   const t = useT();
   const count = item.versions.flatMap(({ flags }) => flags).length;
   return (
@@ -122,8 +86,7 @@ export function QueueCard({ item }: { item: QueueItem }): ReactNode {
       {item.versions.map((version) => (
         <Version key={version.id} version={version} />
       ))}
-      {item.editedSince && <Notice text={t('moderation.editedSince')} />}
-      <Decisions key={item.targetId} item={item} />
+      {children}
     </Card>
   );
 }

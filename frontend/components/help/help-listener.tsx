@@ -1,0 +1,7 @@
+import { useSocketEvent } from '@/hooks/use-socket';
+import { forgetHelpPost } from '@/services/help-cache';
+
+export function HelpListener(): null {
+  useSocketEvent('help:moderated', forgetHelpPost);
+  return null;
+}
