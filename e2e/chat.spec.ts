@@ -140,7 +140,7 @@ test('a send across a block shows as failed, and works again after unblocking', 
   await expect(exactly(brams, 'Failed')).toBeVisible();
 
   await annas.goto('/app/profile');
-  await annas.getByRole('button', { name: 'Blocked users' }).click();
+  await annas.getByRole('button', { name: 'Blocked neighbours' }).click();
   await button(annas, 'Unblock Bram').click();
   await expect(visibleText(annas, "You haven't blocked anyone.")).toBeVisible();
   await button(brams, 'Try again').click();

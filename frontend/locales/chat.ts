@@ -64,7 +64,7 @@ export const chat = defineTexts({
       partnerLeft: 'This neighbour no longer uses Buurtbaken.',
     },
     blocks: {
-      title: 'Blocked users',
+      title: 'Blocked neighbours',
       empty: "You haven't blocked anyone.",
       emptyHint: 'You can block someone from a chat.',
       block: 'Block',

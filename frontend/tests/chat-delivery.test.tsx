@@ -108,10 +108,11 @@ test('a message that comes twice is shown once, and notifies nobody who is readi
   expect(scheduleNotificationAsync).not.toHaveBeenCalled();
 });
 
-test('on another screen, a new message notifies once', async () => {
+test('on another screen, a new message notifies once, unless it comes in quiet hours', async () => {
   const { id, anna, messageFrom } = await openChat('chats');
   await screen.findByText('You have no chats yet.');
-  const message = messageFrom(anna, { text: 'Thanks!' });
+  await chatServer.emit('message:new', messageFrom(anna, { text: 'Awake?', silent: true }));
+  const message = messageFrom(anna, { text: 'Thanks!', position: 2 });
   await chatServer.emit('message:new', message);
   await chatServer.emit('message:new', message);
   await waitFor(() => expect(scheduleNotificationAsync).toHaveBeenCalledTimes(1));

@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { EmptyState } from '@/components/ui/empty-state';
+import { Card } from '@/components/ui/card';
 import { LoadMoreButton } from '@/components/ui/load-more-button';
-import { QueryView } from '@/components/ui/query-view';
+import { QueryView, Skeleton } from '@/components/ui/query-view';
+import { Text } from '@/components/ui/text';
 import { useMyHelpPosts } from '@/hooks/use-help-posts';
 import { itemsOf } from '@/hooks/use-paged-query';
 import { useT } from '@/hooks/use-t';
@@ -15,10 +16,12 @@ export function MyHelpPosts(): ReactNode {
   const posts = itemsOf(query.data);
   return (
     <View className="gap-2.5">
-      <QueryView query={query}>
+      <QueryView query={query} loading={<Skeleton cards={1} />}>
         {() =>
           posts.length === 0 ? (
-            <EmptyState icon="heart" text={t('help.noneOfMine')} className="py-6" />
+            <Card>
+              <Text>{t('help.noneOfMine')}</Text>
+            </Card>
           ) : (
             posts.map((post) => <HelpCard key={post.id} post={post} />)
           )
