@@ -38,7 +38,7 @@ export const ERROR_STATUS = {
 export type ErrorCode = keyof typeof ERROR_STATUS;
 
 /** What is wrong with one field: a code that the app translates, and the limit it broke. */
-export const fieldError = z.object({ code: z.string(), limit: z.number().optional() });
+const fieldError = z.object({ code: z.string(), limit: z.number().optional() });
 export type FieldError = z.infer<typeof fieldError>;
 
 export const errorBody = z.object({

@@ -5,7 +5,7 @@ import { latitude, longitude, point } from './geo.ts';
 import { neighborhood, neighborhoodId, postcode } from './neighborhoods.ts';
 import { line } from './text.ts';
 
-export const PLACE_SEARCH_LENGTH = { min: 2, max: 80 } as const;
+const PLACE_SEARCH_LENGTH = { min: 2, max: 80 } as const;
 
 const bounds = z.tuple([z.number(), z.number(), z.number(), z.number()]);
 

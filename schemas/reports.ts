@@ -83,7 +83,7 @@ const bounds = z
 
 /** Without `bbox`, the resident's whole area. `category` takes several, separated by commas. */
 export const pinQuery = z.object({
-  bbox: commaSeparated(bounds).optional(),
+  bbox: commaSeparated(bounds).optional().describe('west,south,east,north'),
   range: reportRange.default('24h'),
   category: commaSeparated(z.array(z.string()).pipe(z.array(reportCategory))).optional(),
 });

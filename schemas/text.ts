@@ -29,7 +29,8 @@ function limitedText({ min, max }: Length, tidy: (value: string) => string): z.Z
     .refine((value) => !UNSAFE.test(value), problem('bad_characters'))
     .refine((value) => min === 0 || READABLE.test(value), problem('required'))
     .refine((value) => characterCount(value) >= min, problem('too_short', min))
-    .refine((value) => characterCount(value) <= max, problem('too_long', max));
+    .refine((value) => characterCount(value) <= max, problem('too_long', max))
+    .meta({ minLength: min, maxLength: max });
 }
 
 /** One line of text, such as a title. Runs of white space become one space. */

@@ -40,7 +40,7 @@ export const codeVerification = z.object({
 export type CodeVerification = z.infer<typeof codeVerification>;
 
 /** A point, a postcode or a neighbourhood. With a postcode, a neighbourhood says which place. */
-export const homeChoice = z
+const homeChoice = z
   .object({ ...point.shape, postcode, neighborhoodId })
   .partial()
   .refine(

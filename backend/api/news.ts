@@ -22,7 +22,7 @@ export const newsRoutes: Routes = (api, ctx) => {
     '/news/:id/thumbnail',
     {
       config: { access: 'public' },
-      schema: { summary: "A news item's thumbnail", params: idParams },
+      schema: { summary: "A news item's thumbnail", params: idParams, produces: ['image/jpeg'] },
     },
     async ({ params }, reply) => {
       const bytes = await readThumbnail(ctx, params.id);

@@ -13,7 +13,9 @@ const UPLOAD_LIMITS = { fileSize: PHOTO_MAX_BYTES, files: 1, fields: 5, fieldSiz
 
 const upload = z.object({
   id: id.optional(),
-  file: z.instanceof(Buffer, { error: 'send one photo as the multipart field "file"' }),
+  file: z
+    .instanceof(Buffer, { error: 'send one photo as the multipart field "file"' })
+    .meta({ type: 'string', format: 'binary' }),
 });
 
 /** The form's fields by name. One that cannot be read has none. */
@@ -35,10 +37,9 @@ export const photoRoutes: Routes = (api, ctx) => {
     '/photos',
     {
       // Not `poster`: feedback takes a screenshot, and nobody sees a photo until it is attached.
-      config: { access: 'resident', rate: { max: 60, windowMs: HOUR_MS } },
+      config: { access: 'resident', rate: { max: 60, windowMs: HOUR_MS }, form: upload },
       schema: {
         summary: 'Upload a photo as the field "file", with an optional "id"',
-        consumes: ['multipart/form-data'],
         response: { 201: photo },
       },
     },
@@ -54,6 +55,7 @@ export const photoRoutes: Routes = (api, ctx) => {
       config: { access: 'public' },
       schema: {
         summary: 'A photo, by its signed link',
+        produces: ['image/jpeg'],
         params: z.object({ id, size: z.enum(['full', 'thumbnail']) }),
         querystring: z.object({
           expires: z.coerce.number().default(0),

@@ -18,6 +18,7 @@ import { publicUrl } from './route.ts';
 import type { Rate, Routes } from './route.ts';
 
 const TYPING_RATE: Rate = { max: 300, windowMs: MINUTE_MS };
+const TILE_TYPE = 'application/vnd.mapbox-vector-tile';
 const CACHE_FOR_GOOD = 'public, max-age=31536000, immutable';
 const CACHE_FOR_A_DAY = 'public, max-age=86400';
 
@@ -73,7 +74,10 @@ export const regionRoutes: Routes = (api, ctx) => {
 
   api.get(
     '/tiles/style.json',
-    { config: { access: 'public' }, schema: { summary: 'A MapLibre style for offline downloads' } },
+    {
+      config: { access: 'public' },
+      schema: { summary: 'A MapLibre style for offline downloads', produces: ['application/json'] },
+    },
     async (request, reply) =>
       reply
         .header('cache-control', 'no-cache')
@@ -87,6 +91,7 @@ export const regionRoutes: Routes = (api, ctx) => {
       schema: {
         summary: 'A gzipped vector tile in the Protomaps schema, or 204 where there is nothing',
         params: tileParams,
+        produces: [TILE_TYPE],
         querystring: z.object({ v: z.string().optional() }),
       },
     },
@@ -96,10 +101,7 @@ export const regionRoutes: Routes = (api, ctx) => {
       const versioned = query.v === ctx.region.basemap.version ? CACHE_FOR_GOOD : 'no-store';
       reply.header('cache-control', query.v === undefined ? CACHE_FOR_A_DAY : versioned);
       if (!tile) return reply.code(204).send();
-      return reply
-        .type('application/vnd.mapbox-vector-tile')
-        .header('content-encoding', 'gzip')
-        .send(tile);
+      return reply.type(TILE_TYPE).header('content-encoding', 'gzip').send(tile);
     },
   );
 };

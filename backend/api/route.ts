@@ -9,6 +9,7 @@ import type {
   RawServerDefault,
 } from 'fastify';
 import type { ZodTypeProvider } from 'fastify-type-provider-zod';
+import type * as z from 'zod';
 import type { Context } from '../core/context.ts';
 import type { RateLimit } from '../core/rate-limit.ts';
 import type { Access, Resident, Viewer } from '../services/accounts/viewer.ts';
@@ -24,6 +25,8 @@ declare module 'fastify' {
     access?: Access;
     /** Replaces the default rate of a write, or the rate that all reads share. */
     rate?: Rate | 'unlimited';
+    /** The multipart form that the handler reads, for the API's description. */
+    form?: z.ZodType;
   }
 
   interface FastifyRequest {

@@ -1,7 +1,7 @@
 import { serverInfo } from '@buurtbaken/schemas/server-info';
 import * as z from 'zod';
 import { VERSION } from '../core/installation.ts';
-import { DEMO_RESIDENT_EMAIL } from '../services/demo/residents.ts';
+import { DEMO_RESIDENT_EMAIL } from '../services/demo/addresses.ts';
 import { checkReady } from '../services/readiness.ts';
 import { publicUrl } from './route.ts';
 import type { Routes } from './route.ts';
@@ -31,6 +31,10 @@ export const statusRoutes: Routes = (api, ctx) => {
       await checkReady(ctx);
       return { status: 'ok' } as const;
     },
+  );
+
+  api.get('/openapi.json', { config: { access: 'public' }, schema: { hide: true } }, async () =>
+    api.swagger(),
   );
 
   api.get(

@@ -2,7 +2,7 @@ import { setFlagsFromString } from 'node:v8';
 import { Command } from 'commander';
 import { readSettings } from '../core/settings.ts';
 import type { Settings } from '../core/settings.ts';
-import { DEMO_MODERATOR_EMAIL, DEMO_RESIDENT_EMAIL } from '../services/demo/residents.ts';
+import { DEMO_MODERATOR_EMAIL, DEMO_RESIDENT_EMAIL } from '../services/demo/addresses.ts';
 
 /** Shorter than the 30 seconds that Kubernetes, and our Compose file, allow before they kill. */
 const DRAIN_LIMIT_MS = 25_000;

@@ -20,6 +20,7 @@ export function toRefusal(ctx: Context, error: unknown, where: string | undefine
 
 export function sendRefusal(ctx: Context, reply: FastifyReply, refusal: Refusal): void {
   const { retryAt } = refusal.details;
+  if (refusal.status === 401) reply.header('www-authenticate', 'Bearer');
   if (refusal.status === 503) reply.header('retry-after', OUTAGE_RETRY_SECONDS);
   if (refusal.status === 429 && retryAt) {
     reply.header('retry-after', Math.ceil((retryAt.getTime() - ctx.clock.now().getTime()) / 1000));

@@ -31,6 +31,14 @@ async function outcomesOf(world, ask) {
   return outcomes;
 }
 
+function expectAsDescribed(route, status, contentType) {
+  const [method, path] = route.split(' ');
+  const { responses } = app.api.swagger().paths[path][method.toLowerCase()];
+  const described = responses[status < 400 ? status : 'default'];
+  expect(described, `${status} in /openapi.json`).toBeDefined();
+  expect(Object.keys(described.content ?? {})[0]).toBe(contentType?.split(';')[0]);
+}
+
 /** Pins have no title, and the month view has only days. */
 function holdsAPost({ report, event }, text) {
   return [POST_TITLE, `"id":"${report.id}"`, `"id":"${event.id}"`, '"days":["'].some((mark) =>
@@ -52,7 +60,8 @@ test.each(Object.entries(ROUTE_RULES))('who may call %s', async (route, rule) =>
   const world = await createWorld(app);
   const outcomes = await outcomesOf(world, async (caller) => {
     const request = await VALID_REQUESTS[route](world, caller, route);
-    const { status, body, raw } = await sendRequest(caller, route, request);
+    const { status, body, raw, headers } = await sendRequest(caller, route, request);
+    expectAsDescribed(route, status, headers['content-type']);
     const text = raw.toString();
     const isShown = (route.startsWith('GET') || status >= 400) && holdsAPost(world, text);
     return { text, outcome: isShown ? 'shown' : status < 400 ? 'ok' : body.code };

@@ -2,7 +2,7 @@ import { DELETION_GRACE_DAYS } from '@buurtbaken/schemas/privacy';
 import { DAY_MS, HOUR_MS } from '@buurtbaken/schemas/time';
 import { expect, test } from 'vitest';
 import { prepareDemo } from '../../services/demo/jobs.ts';
-import { DEMO_RESIDENT_EMAIL as email } from '../../services/demo/residents.ts';
+import { DEMO_RESIDENT_EMAIL as email } from '../../services/demo/addresses.ts';
 import { eraseAccountsJob } from '../../services/privacy/jobs.ts';
 import { postReport } from '../reports/factories.ts';
 import { uploadPhoto } from '../support/images.ts';
