@@ -1,9 +1,17 @@
+import { existsSync } from 'node:fs';
 import type { Context } from '../core/context.ts';
-import { readSettings } from '../core/settings.ts';
+import { OperatorError } from '../core/errors.ts';
+import { embeddedDatabaseFolder, readSettings } from '../core/settings.ts';
 
 /** Gives an operator command the server's database and services, for as long as it runs. */
 export async function withContext(work: (ctx: Context) => Promise<void>): Promise<void> {
   const settings = readSettings(process.env);
+  // A new, empty database would answer as if all were well.
+  if (!settings.databaseUrl && !existsSync(embeddedDatabaseFolder(settings.dataDir))) {
+    throw new OperatorError(
+      `There is no database in ${settings.dataDir}. Set DATABASE_URL or DATA_DIR as the server has it.`,
+    );
+  }
   // Loaded here, so that --help answers at once.
   const [{ openDatabase }, { openContext }, { loadRegion }] = await Promise.all([
     import('../core/database.ts'),

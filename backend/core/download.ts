@@ -1,7 +1,7 @@
 import { VERSION } from './installation.ts';
 
 /** What a server said of its last answer, so that it need not send the same one again. */
-export interface Validators {
+interface Validators {
   etag: string | null;
   lastModified: string | null;
 }

@@ -1,8 +1,10 @@
-import { resolve } from 'node:path';
+import { join, resolve } from 'node:path';
 import * as z from 'zod';
 import { OperatorError } from './errors.ts';
 
 export const IN_MEMORY_DATABASE = 'memory:';
+
+export const embeddedDatabaseFolder = (dataDir: string): string => join(dataDir, 'database');
 
 const port = z
   .string()
@@ -38,7 +40,7 @@ const environment = z.object({
   SMTP_URL: z
     .url({ protocol: /^smtps?$/, error: 'must start with smtp:// or smtps://' })
     .optional(),
-  MAIL_FROM: z.string().optional(),
+  MAIL_FROM: z.string().includes('@', { error: 'must hold an e-mail address' }).optional(),
   S3_URL: webUrl.optional(),
   S3_REGION: z.string().default('us-east-1'),
   S3_ACCESS_KEY_ID: z.string().optional(),

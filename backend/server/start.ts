@@ -33,16 +33,20 @@ function checkProductionNeeds(settings: Settings, region: Region): void {
   if (missing.length > 0) throw new OperatorError(`Production mode needs ${missing.join(', ')}.`);
 }
 
+/** `prefix` starts the names of the settings that say where to listen. */
 function explainListenFailure(
-  error: NodeJS.ErrnoException & { address?: string; port?: number },
+  error: NodeJS.ErrnoException & { port?: number },
+  prefix = '',
 ): never {
   if (error.code === 'EADDRINUSE') {
     throw new OperatorError(
-      `Port ${error.port} is already in use. Stop what is using it, or set PORT to another.`,
+      `Port ${error.port} is already in use. Stop what is using it, or set ${prefix}PORT to another.`,
     );
   }
   if (error.syscall === 'listen' || error.syscall === 'getaddrinfo') {
-    throw new OperatorError(`Cannot listen on this HOST and PORT: ${error.message}.`);
+    throw new OperatorError(
+      `Cannot listen on this ${prefix}HOST and ${prefix}PORT: ${error.message}.`,
+    );
   }
   throw error;
 }
@@ -58,7 +62,7 @@ export async function startServer(settings: Settings): Promise<RunningServer> {
     await guardProductionData(ctx);
     await placeEverythingAgain(ctx);
     await prepareDemo(ctx);
-    const api = await buildApi(ctx).catch(explainListenFailure);
+    const api = await buildApi(ctx).catch((error) => explainListenFailure(error, 'METRICS_'));
     const address = await api
       .listen({ host: settings.host, port: settings.port })
       .catch(explainListenFailure);

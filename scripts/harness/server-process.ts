@@ -3,6 +3,7 @@ import { once } from 'node:events';
 import { resolve } from 'node:path';
 import { setTimeout as delay } from 'node:timers/promises';
 
+export const CLI: string = resolve(import.meta.dirname, '../../backend/cli/main.ts');
 const WAIT_LIMIT_MS = 120_000;
 
 export interface ServerProcess {
@@ -19,10 +20,7 @@ export interface ServerProcess {
 /** Runs the real server on a free port, with these settings and none of the caller's. */
 export async function spawnServer(
   settings: Record<string, string | undefined>,
-  [program, ...args]: [string, ...string[]] = [
-    process.execPath,
-    resolve(import.meta.dirname, '../../backend/cli/main.ts'),
-  ],
+  [program, ...args]: [string, ...string[]] = [process.execPath, CLI],
   cwd?: string,
 ): Promise<ServerProcess> {
   // Reads are counted, so that their cost is measured, but one caller may load the whole server.

@@ -3,7 +3,7 @@ import { CompiledQuery } from 'kysely';
 import type { ExpressionOrFactory, SqlBool } from 'kysely';
 import { batched } from '../../core/batch.ts';
 import type { Context } from '../../core/context.ts';
-import { Refusal } from '../../core/errors.ts';
+import { OperatorError, Refusal } from '../../core/errors.ts';
 import { disconnect, room } from '../../core/realtime.ts';
 import { hashToken, randomToken } from '../../core/secrets.ts';
 import type { Tables } from '../../core/tables/index.ts';
@@ -80,10 +80,12 @@ export async function signOutEverywhere(ctx: Context, userId: string): Promise<v
 }
 
 /** For the operator: ends the sessions of one address, or of everyone. Returns how many. */
-export function revokeSessions(ctx: Context, email?: string): Promise<number> {
-  const users = ctx.db
+export async function revokeSessions(ctx: Context, email?: string): Promise<number> {
+  if (email === undefined) return endSessions(ctx, (eb) => eb.lit(true));
+  const { id } = await ctx.db
     .selectFrom('users')
     .select('id')
-    .where((eb) => eb.and({ email }));
-  return endSessions(ctx, (eb) => eb('userId', 'in', users));
+    .where('email', '=', email)
+    .executeTakeFirstOrThrow(() => new OperatorError(`${email} has no account.`));
+  return endSessions(ctx, (eb) => eb('userId', '=', id));
 }

@@ -1,17 +1,14 @@
 import { spawnSync } from 'node:child_process';
-import { resolve } from 'node:path';
 import { expect, test } from 'vitest';
-import { spawnServer } from '../../../scripts/harness/server-process.ts';
+import { CLI, spawnServer } from '../../../scripts/harness/server-process.ts';
 import { temporaryFolder } from '../support/temporary-folder.ts';
-
-const MAIN = resolve(import.meta.dirname, '../../cli/main.ts');
 
 test('the operator grants and removes the moderator role', { timeout: 180_000 }, async () => {
   const env = { DATA_DIR: temporaryFolder() };
   // The first start makes the demo accounts.
   await (await spawnServer(env)).stop();
   const run = (...args) =>
-    spawnSync(process.execPath, [MAIN, 'moderator', ...args], { env, encoding: 'utf8' });
+    spawnSync(process.execPath, [CLI, 'moderator', ...args], { env, encoding: 'utf8' });
 
   expect(run('grant', ' Resident@Example.test ').status).toBe(0);
   expect(run('remove', 'moderator@example.test').status).toBe(0);

@@ -2,10 +2,10 @@ import { execFile } from 'node:child_process';
 import { readdirSync, writeFileSync } from 'node:fs';
 import { open } from 'node:fs/promises';
 import { join } from 'node:path';
-import { fileURLToPath } from 'node:url';
 import { promisify } from 'node:util';
 import { gunzipSync } from 'node:zlib';
 import { beforeAll, describe, expect, test } from 'vitest';
+import { CLI } from '../../../scripts/harness/server-process.ts';
 import { loadRegion } from '../../services/regions/load.ts';
 import { searchPlaces } from '../../services/regions/search.ts';
 import { realDataPath, realDataTest } from '../support/real-data.ts';
@@ -181,10 +181,9 @@ test('without an install there is the starter region, and a damaged one is named
 });
 
 describe('the command', () => {
-  const main = fileURLToPath(new URL('../../cli/main.ts', import.meta.url));
   const sources = writeSmallRegionSources(newFolder()).flags;
   const run = (...flags) =>
-    promisify(execFile)(process.execPath, [main, 'region', ...sources, ...flags], {
+    promisify(execFile)(process.execPath, [CLI, 'region', ...sources, ...flags], {
       env: { DATA_DIR: newFolder() },
     });
 

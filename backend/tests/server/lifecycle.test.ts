@@ -1,10 +1,13 @@
+import { spawnSync } from 'node:child_process';
 import { once } from 'node:events';
+import { readdirSync } from 'node:fs';
 import { request } from 'node:http';
 import { join } from 'node:path';
 import { expect, onTestFinished, test } from 'vitest';
-import { spawnServer } from '../../../scripts/harness/server-process.ts';
+import { CLI, spawnServer } from '../../../scripts/harness/server-process.ts';
 import { createPglite } from '../../core/embedded-database.ts';
 import { SAMPLE_TOWN_CENTER } from '../../services/regions/sample-town.ts';
+import { createPostgresDatabase, POSTGRES_URL } from '../support/databases.ts';
 import { blankImage } from '../support/images.ts';
 import { remoteClient, signIn } from '../support/remote-client.ts';
 import { temporaryFolder } from '../support/temporary-folder.ts';
@@ -26,6 +29,7 @@ test.each([
     { DATABASE_URL: 'mysql://localhost' },
     'Bad setting. DATABASE_URL: must start with postgres://.\n',
   ],
+  [{ MAIL_FROM: 'Buurtbaken' }, 'Bad setting. MAIL_FROM: must hold an e-mail address.\n'],
   [
     { S3_URL: 'http://127.0.0.1/photos' },
     'S3_URL needs S3_ACCESS_KEY_ID and S3_SECRET_ACCESS_KEY.\n',
@@ -37,6 +41,26 @@ test.each([
 ])('%o stops start-up with one line', async (settings, line) => {
   expect(await refusal(settings)).toBe(line);
 });
+
+test('a command refuses to make a database of its own', () => {
+  const env = { DATA_DIR: temporaryFolder() };
+  const { status, stderr } = spawnSync(process.execPath, [CLI, 'sign-out', '--all'], { env });
+  expect([status, readdirSync(env.DATA_DIR)]).toEqual([1, []]);
+  expect(String(stderr)).toContain('There is no database in');
+});
+
+test.runIf(POSTGRES_URL)(
+  'a PostgreSQL database that cannot hold every text is refused',
+  async () => {
+    const { url, drop } = await createPostgresDatabase(
+      "encoding 'LATIN1' locale 'C' template template0",
+    );
+    onTestFinished(drop);
+    expect(await refusal({ DATABASE_URL: url })).toBe(
+      'Cannot use the database at DATABASE_URL: its encoding must be UTF8.\n',
+    );
+  },
+);
 
 test(
   'an acknowledged report and its photo outlive kill -9, and the lock does not',

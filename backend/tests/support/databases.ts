@@ -10,9 +10,9 @@ async function administer(statement) {
   await client.query(statement).finally(() => client.end());
 }
 
-export async function createPostgresDatabase() {
+export async function createPostgresDatabase(options = '') {
   const name = `test_${randomUUID().replaceAll('-', '')}`;
-  await administer(`create database ${name}`);
+  await administer(`create database ${name} ${options}`);
   const url = new URL(POSTGRES_URL);
   url.pathname = name;
   return { url: url.href, drop: () => administer(`drop database ${name} with (force)`) };

@@ -1,10 +1,12 @@
+import { isUtf8 } from 'node:buffer';
 import { readFile, stat } from 'node:fs/promises';
+import { decodeBuffer } from 'encoding-sniffer';
 import { feature } from 'topojson-client';
 import type { Topology } from 'topojson-specification';
 import * as z from 'zod';
 import { OperatorError } from '../../../core/errors.ts';
 import { isUrl } from './retrying-download.ts';
-import { encodingOf, type SourceFile, sourceFiles } from './source-files.ts';
+import { type SourceFile, sourceFiles } from './source-files.ts';
 import { formatCount, reasonOf, type Workspace } from './workspace.ts';
 
 const AREA_FILE = /\.(geo|topo)?json$/i;
@@ -44,7 +46,8 @@ async function readCollection({ name, path }: SourceFile): Promise<Collection> {
     throw new OperatorError(`${name} is larger than 500 MB. Split it, for instance by province.`);
   }
   const bytes = await readFile(path);
-  const text = new TextDecoder(encodingOf(bytes, true)).decode(bytes).trim();
+  const defaultEncoding = isUtf8(bytes) ? 'utf-8' : 'windows-1252';
+  const text = decodeBuffer(bytes, { defaultEncoding }).trim();
   if (text === '') throw refusal('it is empty');
   if (text.startsWith('<')) throw refusal('it is a web page or XML');
   if (!/^[[{]/.test(text)) throw refusal('it is not JSON');

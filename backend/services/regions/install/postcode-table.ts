@@ -2,9 +2,12 @@ import { createReadStream } from 'node:fs';
 import { pipeline } from 'node:stream/promises';
 import { searchForm } from '@buurtbaken/schemas/text';
 import { CsvError, parse } from 'csv-parse';
+import { decodeBuffer, DecodeStream } from 'encoding-sniffer';
 import { OperatorError } from '../../../core/errors.ts';
-import { encodingOf, readBytes, type SourceFile } from './source-files.ts';
+import { readBytes, type SourceFile } from './source-files.ts';
 
+/** Unless a byte order mark says otherwise. Postcodes and numbers read the same in Windows-1252. */
+const DECODING = { defaultEncoding: 'utf-8' };
 const START_BYTES = 64 * 1024;
 /** A spreadsheet may have a title or a "sep=;" line above its headings. */
 const MAX_LINES_ABOVE_HEADINGS = 20;
@@ -86,16 +89,8 @@ export async function readPostcodeTable(
   onRow: (row: PostcodeRow) => void,
 ): Promise<void> {
   const start = await readBytes(path, 0, START_BYTES);
-  const encoding = encodingOf(start, false);
-  const { delimiter, quote, firstLine, columns } = findLayout(
-    name,
-    new TextDecoder(encoding).decode(start),
-  );
+  const { delimiter, quote, firstLine, columns } = findLayout(name, decodeBuffer(start, DECODING));
 
-  async function* decode(chunks: AsyncIterable<Buffer>): AsyncGenerator<string> {
-    const decoder = new TextDecoder(encoding);
-    for await (const chunk of chunks) yield decoder.decode(chunk, { stream: true });
-  }
   const parser = parse({
     delimiter,
     quote,
@@ -109,9 +104,11 @@ export async function readPostcodeTable(
     onRow({ postcode: cell(columns.postcode), lat: cell(columns.lat), lng: cell(columns.lng) });
   });
 
-  await pipeline(createReadStream(path), decode, parser).catch((error: unknown) => {
-    throw error instanceof CsvError
-      ? new OperatorError(`${name} is not a valid table: ${error.message}.`)
-      : error;
-  });
+  await pipeline(createReadStream(path), new DecodeStream(DECODING), parser).catch(
+    (error: unknown) => {
+      throw error instanceof CsvError
+        ? new OperatorError(`${name} is not a valid table: ${error.message}.`)
+        : error;
+    },
+  );
 }

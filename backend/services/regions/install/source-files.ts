@@ -26,18 +26,6 @@ export function readBytes(path: string, offset: number, length: number): Promise
   return buffer(createReadStream(path, { start: offset, end: offset + length - 1 }));
 }
 
-/** Reads UTF-8, UTF-16 with a byte order mark, and what Windows programs save by default. */
-export function encodingOf(start: Buffer, isWholeFile: boolean): string {
-  if (start[0] === 0xff && start[1] === 0xfe) return 'utf-16le';
-  if (start[0] === 0xfe && start[1] === 0xff) return 'utf-16be';
-  try {
-    new TextDecoder('utf-8', { fatal: true }).decode(start, { stream: !isWholeFile });
-    return 'utf-8';
-  } catch {
-    return 'windows-1252';
-  }
-}
-
 export async function refuseIfMissing(source: string): Promise<void> {
   if (isUrl(source)) return;
   await stat(source).catch((error: NodeJS.ErrnoException) => {
