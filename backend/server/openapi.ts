@@ -99,6 +99,12 @@ export async function describeApi(api: Api): Promise<void> {
       };
       return jsonSchemaTransform({ ...input, schema: described });
     },
-    transformObject: jsonSchemaTransformObject,
+    transformObject(input) {
+      const document = jsonSchemaTransformObject(input);
+      // The library adds each type as an input too, and no request takes one.
+      for (const id of Object.keys(NAMED_SCHEMAS))
+        delete document.components?.schemas?.[`${id}Input`];
+      return document;
+    },
   });
 }
