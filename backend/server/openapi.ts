@@ -101,9 +101,9 @@ export async function describeApi(api: Api): Promise<void> {
     },
     transformObject(input) {
       const document = jsonSchemaTransformObject(input);
+      const schemas = 'components' in document ? document.components?.schemas : undefined;
       // The library adds each type as an input too, and no request takes one.
-      for (const id of Object.keys(NAMED_SCHEMAS))
-        delete document.components?.schemas?.[`${id}Input`];
+      for (const id of Object.keys(NAMED_SCHEMAS)) delete schemas?.[`${id}Input`];
       return document;
     },
   });
