@@ -234,7 +234,7 @@ test('with 2,000 pins, chips and the range redraw while the server does not answ
   await expect.poll(clustered).toBeGreaterThan(inADay);
 
   await chip(page, 'Suspicious, 500').click();
-  await expect(page.getByText('500 reports')).toBeVisible();
+  await expect(page.getByText('500 of 2000 reports')).toBeVisible();
   await expect.poll(clustered).toBeLessThanOrEqual(500);
 });
 

@@ -1,7 +1,12 @@
 import { distanceMeters, type Point } from './geo.ts';
-import { REPORT_RANGE_HOURS, RESOLVED_ON_MAP_HOURS, VISIBLE_RADIUS_METERS } from './limits.ts';
+import {
+  ALERT_RADIUS_METERS,
+  REPORT_RANGE_HOURS,
+  RESOLVED_ON_MAP_HOURS,
+  VISIBLE_RADIUS_METERS,
+} from './limits.ts';
 import type { Neighborhood } from './neighborhoods.ts';
-import type { ReportCategory } from './report-categories.ts';
+import { isEmergencyCategory, type ReportCategory } from './report-categories.ts';
 import type { ReportPin, ReportRange } from './reports.ts';
 import { HOUR_MS } from './time.ts';
 
@@ -56,4 +61,16 @@ export function similarReports(
       distanceMeters(draft, pin) <= SIMILAR_REPORT.meters,
   );
   return nearestFirst(similar, draft);
+}
+
+/** Fresh reports of danger close to home: fires first, and otherwise in the given order. */
+export function urgentReports(pins: readonly ReportPin[], home: Point, now: Date): ReportPin[] {
+  return pins
+    .filter(
+      (pin) =>
+        isEmergencyCategory(pin.category) &&
+        isFresh(pin, now) &&
+        distanceMeters(home, pin) <= ALERT_RADIUS_METERS.free,
+    )
+    .sort((a, b) => Number(b.category === 'fire') - Number(a.category === 'fire'));
 }

@@ -1,36 +1,20 @@
 import { alertInbox, unreadAlerts, type AlertInbox } from '@buurtbaken/schemas/alerts';
-import { useQuery } from '@tanstack/react-query';
-import { alertPath } from '@/lib/alert-message';
+import { focusManager } from '@tanstack/react-query';
+import { useEffect, useSyncExternalStore } from 'react';
+import { alertPath, eventPath, reportPath } from '@/lib/alert-message';
+import { inboxKey, refreshAlerts } from '@/services/alert-cache';
 import { api } from '@/services/api';
-import { queryClient } from '@/services/query-client';
-import { usePagedQuery, type PagedQuery } from './use-paged-query';
+import { navigationRef } from '@/services/navigation';
+import { pushService } from '@/services/push';
+import { itemsOf, usePagedQuery, type PagedQuery } from './use-paged-query';
 
-const alertKeys = {
-  all: ['alerts'],
-  inbox: ['alerts', 'inbox'],
-  unread: ['alerts', 'unread'],
-};
-
+/** The bell reads it too, so it is always current, and at hand offline. */
 export function useAlertInbox(): PagedQuery<AlertInbox> {
-  return usePagedQuery({ queryKey: alertKeys.inbox, path: '/alerts', schema: alertInbox });
+  return usePagedQuery({ queryKey: inboxKey, path: '/alerts', schema: alertInbox });
 }
 
-export function useUnreadAlertCount(): number {
-  const { data } = useQuery({
-    queryKey: alertKeys.unread,
-    queryFn: ({ signal }) => api.get('/alerts/unread', unreadAlerts, { signal }),
-  });
-  return data?.unreadCount ?? 0;
-}
-
-export function refreshAlerts(): Promise<void> {
-  return queryClient.invalidateQueries({ queryKey: alertKeys.all });
-}
-
-/** Also empties an inbox that is not on screen, so that its cache cannot show the removed post. */
-export function refreshAlertsAfterRemoval(): Promise<void> {
-  queryClient.removeQueries({ queryKey: alertKeys.inbox, type: 'inactive' });
-  return refreshAlerts();
+export function unreadCountOf({ data }: PagedQuery<AlertInbox>): number {
+  return data?.pages[0]?.unreadCount ?? 0;
 }
 
 /** Without ids, every alert. */
@@ -39,11 +23,32 @@ export async function markAlertsRead(ids?: string[]): Promise<void> {
   await refreshAlerts();
 }
 
-/** For a post that was opened from its notification. */
-export async function markAlertsReadFor(path: string): Promise<void> {
-  const { items } = await api.get('/alerts', alertInbox);
-  const ids = items
+function pathOfOpenPost(): string | undefined {
+  const route = navigationRef.isReady() ? navigationRef.getCurrentRoute() : undefined;
+  if (!focusManager.isFocused()) return undefined;
+  if (route?.name === 'ReportDetail') return reportPath(route.params.id);
+  return route?.name === 'EventDetail' ? eventPath(route.params.id) : undefined;
+}
+
+function subscribeToOpenPost(onChange: () => void): () => void {
+  const stops = [navigationRef.addListener('state', onChange), focusManager.subscribe(onChange)];
+  return () => stops.forEach((stop) => stop());
+}
+
+/** Looking at a post reads its alerts, however it was reached. */
+export function useReadOnOpen(): void {
+  const path = useSyncExternalStore(subscribeToOpenPost, pathOfOpenPost);
+  const unreadIds = itemsOf(useAlertInbox().data)
     .filter((alert) => !alert.isRead && alertPath(alert) === path)
-    .map(({ id }) => id);
-  if (ids.length > 0) await markAlertsRead(ids);
+    .map(({ id }) => id)
+    .join();
+
+  useEffect(() => {
+    if (path) void pushService.dismiss(path);
+  }, [path]);
+
+  useEffect(() => {
+    // Offline, they simply stay unread.
+    if (unreadIds) markAlertsRead(unreadIds.split(',')).catch(() => undefined);
+  }, [unreadIds]);
 }

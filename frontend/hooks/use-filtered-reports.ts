@@ -5,7 +5,7 @@ import { useMemo } from 'react';
 import { useReportMap } from '@/store/report-map';
 import { useNow } from './use-now';
 
-export type CategoryCounts = Partial<Record<ReportCategory, number>>;
+type CategoryCounts = Partial<Record<ReportCategory, number>>;
 
 export interface FilteredReports {
   /** What the map and the list show. */

@@ -3,15 +3,24 @@ import {
   report,
   reportPins,
   reportSummaries,
+  SUMMARIES_PER_REQUEST,
   type Report,
+  type ReportPin,
   type ReportPins,
   type ReportSummaries,
 } from '@buurtbaken/schemas/reports';
 import { MINUTE_MS } from '@buurtbaken/schemas/time';
 import { skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useCallback } from 'react';
+import { hasCode } from '@/lib/api-error';
 import { api } from '@/services/api';
-import { reportKeys, storeRows, type ReportRows } from '@/services/report-cache';
+import {
+  keepOnlyReportsOf,
+  reportKeys,
+  storeRows,
+  unlistReport,
+  type ReportRows,
+} from '@/services/report-cache';
 import { useNow } from './use-now';
 import { usePagedQuery, type PagedQuery } from './use-paged-query';
 
@@ -27,18 +36,26 @@ export function useReportPins(): UseQueryResult<ReportPins> {
   const now = useNow();
   return useQuery({
     queryKey: reportKeys.pins,
-    queryFn: ({ signal }) => api.get('/reports', reportPins, { query: { range: '7d' }, signal }),
+    async queryFn({ signal }) {
+      const pins = await api.get('/reports', reportPins, { query: { range: '7d' }, signal });
+      keepOnlyReportsOf(pins);
+      return pins;
+    },
     staleTime: LIVE_STALE_MS,
     select: useCallback(
       (pins: ReportPins) => ({
         ...pins,
-        items: pins.items
-          .filter((pin) => isOnMap(pin, '7d', now))
-          .sort((a, b) => Date.parse(b.createdAt) - Date.parse(a.createdAt)),
+        items: pins.items.filter((pin) => isOnMap(pin, '7d', now)),
       }),
       [now],
     ),
   });
+}
+
+/** The ids that are fetched together with the pin at `index`. */
+export function batchAround(pins: readonly ReportPin[], index: number): string[] {
+  const start = index - (index % SUMMARIES_PER_REQUEST);
+  return pins.slice(start, start + SUMMARIES_PER_REQUEST).map(({ id }) => id);
 }
 
 /** Fetches the rows of `ids`, at most `SUMMARIES_PER_REQUEST`, and gives all rows known so far. */
@@ -56,13 +73,21 @@ export function useReportRows(ids: readonly string[]): ReportRows {
     gcTime: LIVE_STALE_MS,
     meta: { persist: false },
   });
+  return useKnownRows();
+}
+
+export function useKnownRows(): ReportRows {
   return useQuery<ReportRows>({ queryKey: reportKeys.rows, queryFn: skipToken }).data ?? NO_ROWS;
 }
 
 export function useReport(id: string): UseQueryResult<Report> {
   return useQuery({
     queryKey: reportKeys.detail(id),
-    queryFn: ({ signal }) => api.get(`/reports/${encodeURIComponent(id)}`, report, { signal }),
+    queryFn: ({ signal }) =>
+      api.get(`/reports/${encodeURIComponent(id)}`, report, { signal }).catch((error: unknown) => {
+        if (hasCode(error, 'not_found')) unlistReport(id);
+        throw error;
+      }),
   });
 }
 

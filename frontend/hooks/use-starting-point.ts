@@ -10,8 +10,14 @@ async function positionIfAllowed(): Promise<Point | null> {
   return result.status === 'found' ? result.point : null;
 }
 
+export interface StartingPoint {
+  point: Point;
+  /** True where the device's position is unknown, or outside the resident's area. */
+  isGuess: boolean;
+}
+
 /** Where a new pin starts: at the device once that is found, without asking for permission. */
-export function useStartingPoint(): Point {
+export function useStartingPoint(): StartingPoint {
   const { home, postcode, neighborhood } = useMe();
   const { data: position } = useQuery({
     queryKey: ['starting-point'],
@@ -20,7 +26,9 @@ export function useStartingPoint(): Point {
     gcTime: 0,
     meta: { persist: false },
   });
-  if (position && isInArea(neighborhood, { ...position, neighborhoodId: null })) return position;
+  if (position && isInArea(neighborhood, { ...position, neighborhoodId: null })) {
+    return { point: position, isGuess: false };
+  }
   // A home that came from the device is private, so it is never offered as a pin.
-  return postcode ? home : neighborhood.center;
+  return { point: postcode ? home : neighborhood.center, isGuess: true };
 }

@@ -3,10 +3,11 @@ import type { PushMessage } from '@/services/push-service';
 import type { Translate } from './i18n';
 
 export const reportPath = (id: string): string => `reports/${id}`;
+export const eventPath = (id: string): string => `events/${id}`;
 
 export function alertPath({ reportId, eventId, isRemoved }: Alert): string {
-  if (isRemoved) return 'alerts';
-  return reportId ? reportPath(reportId) : `events/${eventId}`;
+  if (reportId) return reportPath(reportId);
+  return eventId && !isRemoved ? eventPath(eventId) : 'alerts';
 }
 
 /** What kind of news it is: a new report's category, or what happened to the post. */
@@ -28,6 +29,7 @@ export function alertMessage(alert: Alert, t: Translate): PushMessage {
     id: path,
     path,
     title,
+    category: alert.type === 'report_new' ? alert.category : null,
     body: [alertTitle(alert, t), alert.text].filter(Boolean).join(': '),
   };
 }

@@ -34,7 +34,7 @@ export const reportCategories = defineTexts({
         example: 'Fietspad spekglad bij de brug',
       },
       lost_found: {
-        name: 'Verloren of gevonden',
+        name: 'Kwijt of gevonden',
         short: 'Kwijt of gevonden',
         hint: 'Spullen en huisdieren',
         example: 'Sleutelbos gevonden bij de bushalte',
@@ -71,7 +71,7 @@ export const reportCategories = defineTexts({
       parking: 'Parkeren',
       obstruction: 'Blokkade',
       slippery: 'Gladheid',
-      lost: 'Verloren',
+      lost: 'Kwijt',
       found: 'Gevonden',
       lost_pet: 'Huisdier vermist',
       found_pet: 'Huisdier gevonden',
@@ -104,7 +104,7 @@ export const reportCategories = defineTexts({
       burglary: {
         name: 'Burglary',
         short: 'Burglary',
-        hint: 'Of a home, shed or car',
+        hint: 'At a home, shed or car',
         example: 'Shed broken into in the alley',
       },
       traffic: {

@@ -1,6 +1,6 @@
 import { alertInbox, type Alert } from '@buurtbaken/schemas/alerts';
 import { DAY_MS } from '@buurtbaken/schemas/time';
-import { alertMessage } from '@/lib/alert-message';
+import { alertMessage, alertPath } from '@/lib/alert-message';
 import { translate } from '@/lib/i18n';
 import { createUserStore } from '@/store/create-user-store';
 import { api } from './api';
@@ -9,19 +9,39 @@ import { pushService } from './push';
 /** More than a page of the inbox, which is as far back as a check looks. */
 const REMEMBERED = 100;
 
-const notified = createUserStore('notified-alerts', { ids: [] as string[] });
+const notified = createUserStore('notified-alerts', {
+  ids: [] as string[],
+  /** The notifications that may still be in the device's tray. */
+  paths: [] as string[],
+});
 
 /** Raises a notification once for each alert, whether it came live or from the inbox. */
 export async function notifyOfAlert(alert: Alert): Promise<void> {
-  const { ids } = notified.getState();
-  if (alert.silent || alert.isRead || ids.includes(alert.id)) return;
-  notified.setState({ ids: [alert.id, ...ids].slice(0, REMEMBERED) });
-  await pushService.notify(alertMessage(alert, translate));
+  const { ids, paths } = notified.getState();
+  const isOver = alert.type === 'report_new' && alert.isResolved;
+  if (alert.silent || alert.isRead || isOver || ids.includes(alert.id)) return;
+  const message = alertMessage(alert, translate);
+  notified.setState({
+    ids: [alert.id, ...ids].slice(0, REMEMBERED),
+    paths: [...new Set([message.path, ...paths])],
+  });
+  await pushService.notify(message);
 }
 
-/** For alerts of the last day that came while the app was not connected. */
-export async function notifyOfMissedAlerts(): Promise<void> {
-  const { items } = await api.get('/alerts', alertInbox);
-  const recent = items.filter(({ createdAt }) => Date.now() - Date.parse(createdAt) < DAY_MS);
-  for (const alert of recent.reverse()) await notifyOfAlert(alert);
+/**
+ * Makes up for a time without a connection. It takes back notifications that have been read or
+ * whose post is gone, and raises those missed in the last day and after `since`.
+ */
+export async function catchUpOnNotifications(since = 0): Promise<void> {
+  // Taken first, since the reply knows nothing of an alert that comes while it is under way.
+  const raised = notified.getState().paths;
+  const unread = (await api.get('/alerts', alertInbox)).items.filter(({ isRead }) => !isRead);
+
+  const outdated = raised.filter((path) => !unread.some((alert) => alertPath(alert) === path));
+  notified.setState(({ paths }) => ({ paths: paths.filter((path) => !outdated.includes(path)) }));
+  for (const path of outdated) await pushService.dismiss(path);
+
+  const oldest = Math.max(since, Date.now() - DAY_MS);
+  const missed = unread.filter(({ createdAt }) => Date.parse(createdAt) > oldest);
+  for (const alert of missed.reverse()) await notifyOfAlert(alert);
 }

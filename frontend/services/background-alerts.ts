@@ -1,7 +1,7 @@
 import { BackgroundTaskResult, registerTaskAsync } from 'expo-background-task';
 import { defineTask } from 'expo-task-manager';
 import { isResident, useSession } from '@/store/session';
-import { notifyOfMissedAlerts } from './alert-notifications';
+import { catchUpOnNotifications } from './alert-notifications';
 import { restoreSession } from './session';
 
 const TASK = 'check-alerts';
@@ -12,7 +12,7 @@ const INTERVAL_MINUTES = 15;
 defineTask(TASK, async () => {
   try {
     if (!useSession.getState().token) await restoreSession();
-    if (isResident(useSession.getState().user)) await notifyOfMissedAlerts();
+    if (isResident(useSession.getState().user)) await catchUpOnNotifications();
     return BackgroundTaskResult.Success;
   } catch {
     return BackgroundTaskResult.Failed;

@@ -1,3 +1,5 @@
+import type { ReportCategory } from '@buurtbaken/schemas/report-categories';
+
 export interface PushMessage {
   /** A message replaces an earlier one with the same id. */
   id: string;
@@ -5,6 +7,8 @@ export interface PushMessage {
   body: string;
   /** The screen that it opens, such as `reports/123`. */
   path: string;
+  /** Of a new report. It gives the banner its colour and icon. */
+  category?: ReportCategory | null;
 }
 
 export type PushPermission = 'granted' | 'denied' | 'undetermined';

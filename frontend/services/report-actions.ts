@@ -7,6 +7,7 @@ import {
   type ReportResolution,
   type ReportSummary,
 } from '@buurtbaken/schemas/reports';
+import { discardDraft, useReportDraft } from '@/store/report-draft';
 import { api, noContent } from './api';
 import { applyNewReport, applyReport, forgetReport, patchReport } from './report-cache';
 
@@ -31,6 +32,8 @@ export async function resolveReport(id: string, resolution: ReportResolution): P
 export async function deleteReport(id: string): Promise<void> {
   await api.delete(`/reports/${id}`, noContent);
   forgetReport(id);
+  // After a lost reply its draft is still there, and the server would refuse that id for good.
+  if (useReportDraft.getState().values?.id === id) discardDraft();
 }
 
 /** Shows "Seen too" at once, and takes it back when the server refuses. */

@@ -1,5 +1,6 @@
 import type { Point } from '@buurtbaken/schemas/geo';
 import type { ReportCategory } from '@buurtbaken/schemas/report-categories';
+import { isOnMap } from '@buurtbaken/schemas/report-rules';
 import type { ReportPin, ReportRange } from '@buurtbaken/schemas/reports';
 import { createUserStore } from './create-user-store';
 
@@ -29,10 +30,12 @@ export function toggleCategory(category: ReportCategory): void {
   }));
 }
 
-/** Makes sure that the resident sees the report that they have just posted. */
-export function revealReport({ category, lat, lng }: ReportPin): void {
-  useReportMap.setState(({ categories }) => ({
+/** Sends the map to a report, and widens whichever filter would hide it. */
+export function revealReport(pin: ReportPin): void {
+  const { category, lat, lng } = pin;
+  useReportMap.setState(({ categories, range }) => ({
     categories: categories.length === 0 ? [] : [...new Set([...categories, category])],
+    range: isOnMap(pin, range, new Date()) ? range : '7d',
     spotlight: { lat, lng },
   }));
 }

@@ -6,6 +6,7 @@ import { tasks } from 'expo-task-manager';
 import { socket } from '@/services/socket';
 import { useSession } from '@/store/session';
 import { emptyTown, press, renderApp, resident, restartApp, setOffline } from './support/app';
+import { north, postReport } from './support/reports';
 
 async function neighbours() {
   const home = await emptyTown();
@@ -44,6 +45,36 @@ test('a live alert becomes a notification that opens the report, and goes with i
   await waitFor(() =>
     expect(Notifications.dismissNotificationAsync).toHaveBeenCalledWith(request.identifier),
   );
+});
+
+test('an alert missed in a gap of the connection is raised, unless its report is over', async () => {
+  const { anna, bo, alertAnna } = await neighbours();
+  await renderApp(anna);
+  await untilLive();
+  await setOffline(true);
+  await bo.post(`/reports/${(await alertAnna('Smoke from a barbecue')).id}/resolve`);
+  await alertAnna('Smoke from a garage');
+
+  await setOffline(false);
+
+  await waitFor(() =>
+    expect(notified().map(({ content }) => content.body)).toEqual(['Smoke from a garage']),
+  );
+  await press('Alerts, 2 unread');
+  expect(await screen.findByRole('button', { name: /barbecue.*Resolved/ })).toBeOnTheScreen();
+});
+
+test('opening a report from the map reads its alert, and no other', async () => {
+  const { anna, bo, alertAnna } = await neighbours();
+  await postReport(bo, north(bo.home, 500));
+  await alertAnna('Smoke from a boat');
+  await renderApp(anna);
+  await screen.findByRole('button', { name: 'Alerts, 2 unread' });
+
+  await press(/^Nuisance, new/);
+  await press('Back');
+
+  expect(await screen.findByRole('button', { name: 'Alerts, 1 unread' })).toBeOnTheScreen();
 });
 
 test('the notification that started the app opens its report', async () => {

@@ -3,7 +3,8 @@ import { waitFor } from '@testing-library/react-native';
 import { queryClient } from '@/services/query-client';
 import { applyPin, forgetReport, reportKeys } from '@/services/report-cache';
 
-const pin = (id) => ({ id, category: 'fire', status: 'active', lat: 52, lng: 5 });
+const CREATED = { old: '2027-03-10T10:00:00.000Z', new: '2027-03-10T11:00:00.000Z' };
+const pin = (id) => ({ id, category: 'fire', status: 'active', createdAt: CREATED[id] });
 const pinsOf = (...ids) => ({ items: ids.map(pin), nextCursor: null, capped: false });
 
 afterEach(() => queryClient.clear());
@@ -32,4 +33,15 @@ test.each([
     }),
   );
   unsubscribe();
+});
+
+test.each([
+  [['new', 'old'], 'old'],
+  [['new', 'old'], 'new'],
+  [['new'], 'old'],
+  [['old'], 'new'],
+])('the pins %j stay newest first after news of "%s"', (ids, changed) => {
+  queryClient.setQueryData(reportKeys.pins, pinsOf(...ids));
+  applyPin(pin(changed));
+  expect(queryClient.getQueryData(reportKeys.pins)).toEqual(pinsOf('new', 'old'));
 });

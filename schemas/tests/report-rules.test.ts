@@ -2,7 +2,7 @@ import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { DEFAULT_NOTIFICATION_SETTINGS, deliveryRule } from '../alerts.ts';
 import { distanceMeters, METERS_PER_DEGREE } from '../geo.ts';
-import { isFresh, isOnMap, nearestFirst, similarReports } from '../report-rules.ts';
+import { isFresh, isOnMap, nearestFirst, similarReports, urgentReports } from '../report-rules.ts';
 import { pinQuery } from '../reports.ts';
 import { addMs, HOUR_MS, instantAt } from '../time.ts';
 
@@ -40,6 +40,18 @@ test('what is fresh is on the map of the day, and that is on the map of the week
     }),
     SEEDED,
   );
+});
+
+test('urgent is fresh danger within a kilometre, with fires first', () => {
+  const pins = [
+    pin({ id: 'burglary', category: 'burglary' }),
+    pin({ id: 'fire', ...north(990) }),
+    pin({ ...north(1010) }),
+    pin({ category: 'nuisance' }),
+    pin({ createdAt: hoursAgo(1) }),
+    pin({ status: 'resolved' }),
+  ];
+  expect(urgentReports(pins, north(0), NOW).map(({ id }) => id)).toEqual(['fire', 'burglary']);
 });
 
 test('a fire 40 m from a ten-minute-old one is offered, unlike far, old, resolved or other ones', () => {

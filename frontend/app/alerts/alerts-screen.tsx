@@ -10,7 +10,7 @@ import { IconButton } from '@/components/ui/icon-button';
 import { PagedList } from '@/components/ui/paged-list';
 import { Text } from '@/components/ui/text';
 import { useAlertRadiusKm } from '@/hooks/use-alert-radius';
-import { markAlertsRead, useAlertInbox } from '@/hooks/use-alerts';
+import { markAlertsRead, unreadCountOf, useAlertInbox } from '@/hooks/use-alerts';
 import { itemsOf } from '@/hooks/use-paged-query';
 import { useT } from '@/hooks/use-t';
 import type { ScreenProps } from '@/lib/routes';
@@ -20,18 +20,17 @@ export function AlertsScreen({ navigation }: ScreenProps<'Alerts'>): ReactNode {
   const t = useT();
   const km = useAlertRadiusKm();
   const inbox = useAlertInbox();
-  const unreadCount = inbox.data?.pages[0]?.unreadCount ?? 0;
-  const readOne = useMutation({ mutationFn: (id: string) => markAlertsRead([id]) });
-  const readAll = useMutation({ mutationFn: () => markAlertsRead(), onError: showError });
+  const unreadCount = unreadCountOf(inbox);
+  const read = useMutation({ mutationFn: markAlertsRead, onError: showError });
   const settings = {
     label: t('notifications.title'),
     onPress: () => navigation.navigate('NotificationSettings'),
   };
 
   function open({ id, isRead, isRemoved, reportId, eventId }: Alert): void {
-    if (!isRead) readOne.mutate(id);
     if (reportId) navigation.navigate('ReportDetail', { id: reportId });
     else if (eventId && !isRemoved) navigation.navigate('EventDetail', { id: eventId });
+    else if (!isRead) read.mutate([id]);
   }
 
   return (
@@ -54,8 +53,8 @@ export function AlertsScreen({ navigation }: ScreenProps<'Alerts'>): ReactNode {
                 size="small"
                 icon="check"
                 label={t('alerts.readAll')}
-                loading={readAll.isPending}
-                onPress={() => readAll.mutate()}
+                loading={read.isPending}
+                onPress={() => read.mutate(undefined)}
               />
             </View>
           )

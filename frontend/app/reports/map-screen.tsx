@@ -1,12 +1,12 @@
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { lazyScreen } from '@/app/navigation/lazy-screen';
 import { TabHeader } from '@/components/frame/tab-header';
 import { FLOATING } from '@/components/map/map-button';
 import { RangeToggle } from '@/components/reports/report-filters';
-import { ReportsList } from '@/components/reports/reports-list';
 import { ReportsMap } from '@/components/reports/reports-map';
-import { ViewToggle } from '@/components/reports/view-toggle';
 import { Fab } from '@/components/ui/fab';
+import { ViewSwitch } from '@/components/ui/view-switch';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useFilteredReports } from '@/hooks/use-filtered-reports';
 import { useReportPins } from '@/hooks/use-reports';
@@ -15,21 +15,34 @@ import { useWideLayout } from '@/hooks/use-wide-layout';
 import { cn } from '@/lib/cn';
 import { useReportMap } from '@/store/report-map';
 
+const ReportsList = lazyScreen(() =>
+  import('@/components/reports/reports-list').then((file) => file.ReportsList),
+);
+
 export function MapScreen(): ReactNode {
   const t = useT();
   const navigation = useAppNavigation();
   const isWide = useWideLayout();
   const showsList = useReportMap((state) => state.view === 'list') || isWide;
+  const otherView = showsList ? 'map' : 'list';
   const query = useReportPins();
   const reports = useFilteredReports(query.data?.items);
+  const hasPins = query.data !== undefined;
+  const total = t('reports.count', { count: reports.inRange });
+  const count =
+    reports.shown.length < reports.inRange
+      ? t('reports.countOf', { shown: reports.shown.length, total })
+      : total;
+
+  useEffect(() => {
+    // Fetched ahead for offline use. After a failure, opening the list tries again.
+    if (hasPins) ReportsList.preload?.().catch(() => undefined);
+  }, [hasPins]);
 
   return (
     <View className={cn('flex-1 bg-background', isWide && 'flex-row')}>
       <View className={isWide ? 'w-[420px]' : showsList ? 'flex-1' : 'pb-2'}>
-        <TabHeader
-          title={t('reports.title')}
-          count={query.data && t('reports.count', { count: reports.shown.length })}
-        />
+        <TabHeader title={t('reports.title')} count={hasPins ? count : undefined} />
         {showsList && (
           <View className="w-full max-w-readable flex-1 self-center">
             <ReportsList query={query} reports={reports} />
@@ -51,7 +64,7 @@ export function MapScreen(): ReactNode {
           pointerEvents="box-none"
           className="absolute bottom-6 left-3 right-20 flex-row flex-wrap gap-2"
         >
-          <ViewToggle />
+          <ViewSwitch to={otherView} onPress={() => useReportMap.setState({ view: otherView })} />
           {!showsList && <RangeToggle className={FLOATING} />}
         </View>
       )}

@@ -7,6 +7,7 @@ import { EmergencyStrip } from '@/components/reports/emergency';
 import { NewReportForm } from '@/components/reports/new-report-form';
 import { Notice } from '@/components/ui/notice';
 import { Text } from '@/components/ui/text';
+import { useReportPins } from '@/hooks/use-reports';
 import { useStartingPoint } from '@/hooks/use-starting-point';
 import { useT } from '@/hooks/use-t';
 import { blankReport } from '@/lib/report-form';
@@ -23,6 +24,8 @@ export function NewReportScreen({ route }: ScreenProps<'NewReport'>): ReactNode 
     return values && { ...values, ...pressedPoint };
   });
   const [initial, setInitial] = useState(draft);
+  // The reply to an earlier attempt may have been lost.
+  const isPosted = useReportPins().data?.items.some(({ id }) => id === draft?.id);
 
   function startOver(): void {
     discardDraft();
@@ -32,16 +35,16 @@ export function NewReportScreen({ route }: ScreenProps<'NewReport'>): ReactNode 
   if (!initial) {
     return (
       <Screen title={t('reports.add')}>
+        <EmergencyStrip title={t('report.inDoubt')} />
         <View className="gap-1">
           <Text variant="heading">{t('reportForm.what')}</Text>
           <Text className="text-sm">{t('reportForm.whatHint')}</Text>
         </View>
         <CategoryGrid
           onChoose={(category) =>
-            setInitial(blankReport(newId(), category, pressedPoint ?? startingPoint))
+            setInitial(blankReport(newId(), category, pressedPoint ?? startingPoint.point))
           }
         />
-        <EmergencyStrip title={t('report.inDoubt')} />
       </Screen>
     );
   }
@@ -50,12 +53,13 @@ export function NewReportScreen({ route }: ScreenProps<'NewReport'>): ReactNode 
   return (
     <NewReportForm
       initial={initial}
-      follow={isRestored || pressedPoint ? undefined : startingPoint}
+      start={startingPoint}
+      isPlaced={isRestored || pressedPoint !== undefined}
       notice={
         isRestored && (
           <Notice
             icon="edit-3"
-            text={t('reportForm.restored')}
+            text={t(isPosted ? 'reportForm.postedAfterAll' : 'reportForm.restored')}
             action={{ label: t('reportForm.startOver'), onPress: startOver }}
           />
         )

@@ -1,5 +1,6 @@
 import { isEmergencyCategory } from '@buurtbaken/schemas/report-categories';
-import type { Report } from '@buurtbaken/schemas/reports';
+import type { Photo } from '@buurtbaken/schemas/photos';
+import type { Report, ReportSummary } from '@buurtbaken/schemas/reports';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { MessageButton } from '@/components/chat/message-button';
@@ -14,25 +15,38 @@ import { ReportStory } from '@/components/reports/report-story';
 import { ReportTimeline } from '@/components/reports/report-timeline';
 import { SeenTooButton } from '@/components/reports/seen-too-button';
 import { IconButton } from '@/components/ui/icon-button';
-import { QueryView } from '@/components/ui/query-view';
-import { useReport } from '@/hooks/use-reports';
+import { ErrorState, Skeleton, StaleNotice } from '@/components/ui/query-view';
+import { useKnownRows, useReport } from '@/hooks/use-reports';
 import { useT } from '@/hooks/use-t';
+import { reportPath } from '@/lib/alert-message';
 import type { ScreenProps } from '@/lib/routes';
 import { shareLink } from '@/services/share';
 
-function ReportContent({ report }: { report: Report }): ReactNode {
+function coverOf({ id, thumbnailUrl }: ReportSummary): Photo[] {
+  return thumbnailUrl ? [{ id, url: thumbnailUrl, thumbnailUrl }] : [];
+}
+
+/** Needs only the report's list row, so it shows at once, and offline too. */
+function ReportHead({ report }: { report: ReportSummary & Partial<Report> }): ReactNode {
   const t = useT();
   return (
     <>
       <ModerationNotice state={report.moderation} />
-      <PhotoGallery photos={report.photos} label={report.title} />
+      <PhotoGallery photos={report.photos ?? coverOf(report)} label={report.title} />
       <ReportStory report={report} />
-      {isEmergencyCategory(report.category) && (
+      {report.status === 'active' && isEmergencyCategory(report.category) && (
         <EmergencyStrip
           title={t('report.inDoubt')}
           text={report.emergencyCalled ? t('report.called') : undefined}
         />
       )}
+    </>
+  );
+}
+
+function ReportBody({ report }: { report: Report }): ReactNode {
+  return (
+    <>
       {report.isMine && <AuthorActions report={report} />}
       <ReportPlace report={report} />
       <ReportTimeline entries={report.timeline} />
@@ -62,6 +76,8 @@ export function ReportDetailScreen({ route }: ScreenProps<'ReportDetail'>): Reac
   const t = useT();
   const query = useReport(route.params.id);
   const report = query.data;
+  const row = useKnownRows()[route.params.id];
+  const known = report ?? row;
   return (
     <Screen
       title={t('report.title')}
@@ -70,13 +86,21 @@ export function ReportDetailScreen({ route }: ScreenProps<'ReportDetail'>): Reac
           <IconButton
             icon="share-2"
             label={t('common.share')}
-            onPress={() => shareLink(`reports/${report.id}`, report.title)}
+            onPress={() => shareLink(reportPath(report.id), report.title)}
           />
         )
       }
-      footer={report && <ReportFooter key={report.id} report={report} />}
+      footer={report && <ReportFooter report={report} />}
     >
-      <QueryView query={query}>{(loaded) => <ReportContent report={loaded} />}</QueryView>
+      <StaleNotice query={query} />
+      {known && <ReportHead report={known} />}
+      {report ? (
+        <ReportBody report={report} />
+      ) : query.error ? (
+        <ErrorState error={query.error} onRetry={query.refetch} />
+      ) : (
+        <Skeleton cards={known ? 1 : 3} />
+      )}
     </Screen>
   );
 }

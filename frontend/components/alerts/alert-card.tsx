@@ -27,7 +27,9 @@ export function AlertCard({ alert, onPress }: { alert: Alert; onPress(): void })
   const format = useFormat();
   const { home } = useMe();
   const { type, category, isRead, startsAt, point } = alert;
-  const look = type === 'report_new' && category ? categoryLook(category) : TYPE_LOOKS[type];
+  const isOver = alert.isResolved && type !== 'report_resolved';
+  const ownLook = type === 'report_new' && category ? categoryLook(category) : TYPE_LOOKS[type];
+  const look = isOver ? { ...ownLook, tone: 'neutral' as const } : ownLook;
   const whereAndWhen = [
     startsAt && format.dateTime(startsAt),
     alert.place,
@@ -38,7 +40,12 @@ export function AlertCard({ alert, onPress }: { alert: Alert; onPress(): void })
       title={alertTitle(alert, t)}
       leading={<IconTile {...look} solid={!isRead} />}
       text={alert.text ?? whereAndWhen.filter(Boolean).join(' · ')}
-      pills={<Pill tone={look.tone} label={alertKind(alert, t)} />}
+      pills={
+        <>
+          <Pill tone={look.tone} label={alertKind(alert, t)} />
+          {isOver && <Pill {...TYPE_LOOKS.report_resolved} label={t('reports.status.resolved')} />}
+        </>
+      }
       meta={format.relative(alert.createdAt)}
       trailing={
         !isRead && (

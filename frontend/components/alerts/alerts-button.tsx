@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 import { IconButton } from '@/components/ui/icon-button';
-import { useUnreadAlertCount } from '@/hooks/use-alerts';
+import { unreadCountOf, useAlertInbox } from '@/hooks/use-alerts';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useT } from '@/hooks/use-t';
 
 export function AlertsButton(): ReactNode {
   const t = useT();
   const navigation = useAppNavigation();
-  const unread = useUnreadAlertCount();
+  const unread = unreadCountOf(useAlertInbox());
   return (
     <IconButton
       icon="bell"

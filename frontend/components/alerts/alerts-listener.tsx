@@ -1,9 +1,10 @@
 import { useLinkTo } from '@react-navigation/native';
-import { useEffect, useEffectEvent, type ReactNode } from 'react';
-import { markAlertsReadFor, refreshAlerts, refreshAlertsAfterRemoval } from '@/hooks/use-alerts';
+import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
+import { useReadOnOpen } from '@/hooks/use-alerts';
 import { useCatchUp, useSocketEvent } from '@/hooks/use-socket';
 import { reportPath } from '@/lib/alert-message';
-import { notifyOfAlert } from '@/services/alert-notifications';
+import { refreshAlerts } from '@/services/alert-cache';
+import { catchUpOnNotifications, notifyOfAlert } from '@/services/alert-notifications';
 import { scheduleAlertChecks } from '@/services/background-alerts';
 import { pushService } from '@/services/push';
 import type { PushMessage } from '@/services/push-service';
@@ -14,20 +15,17 @@ import { PushBanner } from './push-banner';
 /** Turns live alerts into notifications, and opens the screen of any notification that is tapped. */
 export function AlertsListener(): ReactNode {
   const linkTo = useLinkTo();
-
-  function open({ path }: PushMessage): void {
-    linkTo(`/${APP_PATH}/${path}`);
-    // Offline, the alert simply stays unread.
-    markAlertsReadFor(path).catch(() => undefined);
-  }
+  const [openedAt] = useState(Date.now);
+  const open = ({ path }: PushMessage): void => linkTo(`/${APP_PATH}/${path}`);
   const onOpen = useEffectEvent(open);
 
+  useReadOnOpen();
   useSocketEvent('alert:new', (alert) => Promise.all([notifyOfAlert(alert), refreshAlerts()]));
-  useSocketEvent('report:removed', ({ id }) =>
-    Promise.all([pushService.dismiss(reportPath(id)), refreshAlertsAfterRemoval()]),
-  );
-  useSocketEvent('event:removed', refreshAlertsAfterRemoval);
+  useSocketEvent('report:removed', ({ id }) => pushService.dismiss(reportPath(id)));
+  useSocketEvent('event:removed', refreshAlerts);
   useCatchUp(refreshAlerts);
+  // After a failure, the next catch-up tries again.
+  useCatchUp(() => catchUpOnNotifications(openedAt).catch(() => undefined));
 
   useEffect(() => pushService.onOpen((message) => onOpen(message)), []);
   useEffect(() => {

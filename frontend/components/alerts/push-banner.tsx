@@ -6,6 +6,7 @@ import { IconTile } from '@/components/ui/icon-tile';
 import { Tap } from '@/components/ui/tap';
 import { Text } from '@/components/ui/text';
 import { useT } from '@/hooks/use-t';
+import { categoryLook } from '@/lib/report-looks';
 import type { PushMessage } from '@/services/push-service';
 import { usePushBanner } from '@/store/push-banner';
 
@@ -37,7 +38,7 @@ export function PushBanner({ onOpen }: { onOpen(message: PushMessage): void }): 
             onOpen(message);
           }}
         >
-          <IconTile solid icon="bell" />
+          <IconTile solid icon="bell" {...(message.category && categoryLook(message.category))} />
           <View className="flex-1">
             <Text variant="subheading" numberOfLines={1}>
               {message.title}

@@ -28,17 +28,15 @@ export function CategoryCard({
 }: CategoryCardProps): ReactNode {
   const t = useT();
   const look = categoryLook(category);
-  const name = t(`categories.${category}.name`);
   return (
     <Card className="gap-0 overflow-hidden p-0 pb-2">
       <Tap
-        aria-label={t('reportForm.changeCategory', { category: name })}
-        className="flex-row items-center gap-3 p-3 pb-1.5 pr-4"
+        className="flex-row flex-wrap items-center gap-x-3 p-3 pb-1.5 pr-4"
         onPress={onChangeCategory}
       >
         <IconTile solid {...look} size={42} />
-        <Text variant="subheading" className="flex-1">
-          {name}
+        <Text variant="subheading" className="shrink grow">
+          {t(`categories.${category}.name`)}
         </Text>
         <Text tone="primary" className="font-bold text-sm">
           {t('reportForm.change')}

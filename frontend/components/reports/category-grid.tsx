@@ -40,7 +40,7 @@ export function CategoryGrid({
           >
             <IconTile solid {...categoryLook(category)} size={42} />
             <View className="shrink">
-              <Text variant="label" className="font-bold">
+              <Text variant="label" className="font-bold leading-5">
                 {t(`categories.${category}.name`)}
               </Text>
               <Text variant="caption" className="text-xs">

@@ -4,9 +4,12 @@ import { reportChange } from '@buurtbaken/schemas/reports';
 import { useEffect, useRef, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
+import { useKeepDraft } from '@/hooks/use-keep-draft';
+import { askToDiscard } from '@/hooks/use-leave-guard';
 import { useNow } from '@/hooks/use-now';
 import { useReportPins } from '@/hooks/use-reports';
 import { useSchemaForm } from '@/hooks/use-schema-form';
+import type { StartingPoint } from '@/hooks/use-starting-point';
 import { useT } from '@/hooks/use-t';
 import { isWorthKeeping, reportForm, requestOf, type ReportFormValues } from '@/lib/report-form';
 import { editReport, postReport } from '@/services/report-actions';
@@ -18,12 +21,15 @@ import { SimilarReports } from './similar-reports';
 
 interface NewReportFormProps {
   initial: ReportFormValues;
-  /** The pin goes along with this point until the resident has placed it. */
-  follow?: Point;
+  start: StartingPoint;
+  /** Until the resident has placed it, the pin goes along with `start`. */
+  isPlaced: boolean;
   notice?: ReactNode;
 }
 
-export function NewReportForm({ initial, follow, notice }: NewReportFormProps): ReactNode {
+const isSameSpot = (a: Point, b: Point): boolean => a.lat === b.lat && a.lng === b.lng;
+
+export function NewReportForm({ initial, start, isPlaced, notice }: NewReportFormProps): ReactNode {
   const t = useT();
   const now = useNow();
   const navigation = useAppNavigation();
@@ -44,7 +50,7 @@ export function NewReportForm({ initial, follow, notice }: NewReportFormProps): 
       leaveFor(report.id);
     },
   });
-  const { control, subscribe, getValues, setValue } = form;
+  const { control, getValues, setValue } = form;
   const [id, category, lat, lng] = useWatch({ control, name: ['id', 'category', 'lat', 'lng'] });
 
   function leaveFor(reportId: string): void {
@@ -52,25 +58,21 @@ export function NewReportForm({ initial, follow, notice }: NewReportFormProps): 
     navigation.replace('ReportDetail', { id: reportId });
   }
 
-  useEffect(
-    () =>
-      subscribe({
-        formState: { values: true },
-        callback: ({ values }) =>
-          useReportDraft.setState({ values: isWorthKeeping(values) ? values : null }),
-      }),
-    [subscribe],
+  async function leaveForSimilar(reportId: string): Promise<void> {
+    if (!isWorthKeeping(getValues()) || (await askToDiscard())) leaveFor(reportId);
+  }
+
+  useKeepDraft(form, (values) =>
+    useReportDraft.setState({ values: isWorthKeeping(values) ? values : null }),
   );
 
   const followed = useRef<Point>(initial);
   useEffect(() => {
-    const isPlaced =
-      getValues('lat') !== followed.current.lat || getValues('lng') !== followed.current.lng;
-    if (!follow || isPlaced) return;
-    followed.current = follow;
-    setValue('lat', follow.lat);
-    setValue('lng', follow.lng);
-  }, [follow, getValues, setValue]);
+    if (isPlaced || !isSameSpot(getValues(), followed.current)) return;
+    followed.current = start.point;
+    setValue('lat', start.point.lat);
+    setValue('lng', start.point.lng);
+  }, [isPlaced, start.point, getValues, setValue]);
 
   const similar = similarReports(pins, { category, lat, lng }, now).filter((pin) => pin.id !== id);
   return (
@@ -79,7 +81,8 @@ export function NewReportForm({ initial, follow, notice }: NewReportFormProps): 
       title={t('reports.add')}
       submitLabel={t('reportForm.post')}
       notice={notice}
-      offer={<SimilarReports pins={similar} from={{ lat, lng }} onConfirmed={leaveFor} />}
+      isSpotGuessed={start.isGuess && isSameSpot({ lat, lng }, start.point)}
+      offer={<SimilarReports pins={similar} from={{ lat, lng }} onConfirmed={leaveForSimilar} />}
     />
   );
 }

@@ -1,9 +1,5 @@
 import { distanceMeters, type Point } from '@buurtbaken/schemas/geo';
-import {
-  SUMMARIES_PER_REQUEST,
-  type ReportPin,
-  type ReportSummary,
-} from '@buurtbaken/schemas/reports';
+import type { ReportPin, ReportSummary } from '@buurtbaken/schemas/reports';
 import type { ReactNode } from 'react';
 import { ModerationPill } from '@/components/moderation/moderation-pill';
 import { ListCard } from '@/components/ui/list-card';
@@ -48,19 +44,13 @@ export function ReportCard({ pin, row, from, onOpen }: ReportCardProps): ReactNo
         </>
       }
       meta={[
-        row && t(`categories.${pin.category}.short`),
-        format.relative(pin.createdAt),
         format.distance(distanceMeters(from ?? home, pin)),
+        format.relative(pin.createdAt),
+        row && t(`categories.${pin.category}.short`),
       ]}
       onPress={() => onOpen(pin.id)}
     />
   );
-}
-
-/** The ids that are fetched together with the pin at `index`. */
-export function batchAround(pins: readonly ReportPin[], index: number): string[] {
-  const start = index - (index % SUMMARIES_PER_REQUEST);
-  return pins.slice(start, start + SUMMARIES_PER_REQUEST).map(({ id }) => id);
 }
 
 interface PinCardProps extends Pick<ReportCardProps, 'pin' | 'onOpen'> {

@@ -33,6 +33,8 @@ interface ReportEditorProps {
   notice?: ReactNode;
   /** Ahead of the title, so that it is seen before anything is typed. */
   offer?: ReactNode;
+  /** The pin is where the app put it, for want of a position. */
+  isSpotGuessed?: boolean;
 }
 
 /** The screen on which a report is written, whether new or already posted. */
@@ -42,6 +44,7 @@ export function ReportEditor({
   form,
   notice,
   offer,
+  isSpotGuessed,
 }: ReportEditorProps): ReactNode {
   const t = useT();
   const { control } = form;
@@ -105,6 +108,7 @@ export function ReportEditor({
       />
       {category === 'fire' && <EmergencyStrip title={t('reportForm.fireTitle')} />}
       {offer}
+      {category === 'suspicious' && <Notice text={t('reportForm.behaviorFirst')} />}
       <Field
         control={control}
         name="title"
@@ -117,11 +121,20 @@ export function ReportEditor({
         category={category}
         point={{ lat: values.lat, lng: values.lng }}
         approximate={values.approximate ?? false}
+        isGuessed={isSpotGuessed}
         error={errors.lat?.message}
         onMove={move}
         onApproximate={(approximate) => set('approximate', approximate)}
       />
-      {category === 'suspicious' && <Notice text={t('reportForm.behaviorFirst')} />}
+      {isEmergencyCategory(category) && (
+        <SwitchRow
+          label={t('reportForm.called')}
+          hint={t('reportForm.calledHint')}
+          value={values.emergencyCalled ?? false}
+          onChange={(called) => set('emergencyCalled', called)}
+          className="py-1"
+        />
+      )}
       <Field
         control={control}
         name="description"
@@ -144,14 +157,6 @@ export function ReportEditor({
         error={errors.happenedAt?.message}
         onChange={(happenedAt) => set('happenedAt', happenedAt)}
       />
-      {isEmergencyCategory(category) && (
-        <SwitchRow
-          label={t('reportForm.called')}
-          hint={t('reportForm.calledHint')}
-          value={values.emergencyCalled ?? false}
-          onChange={(called) => set('emergencyCalled', called)}
-        />
-      )}
       {isChoosing && (
         <Sheet title={t('reportForm.what')} onClose={() => setIsChoosing(false)}>
           <CategoryGrid onChoose={changeCategory} />

@@ -8,11 +8,12 @@ import { Segmented } from '@/components/ui/segmented';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import type { FilteredReports } from '@/hooks/use-filtered-reports';
 import { useMe } from '@/hooks/use-me';
+import { batchAround } from '@/hooks/use-reports';
 import { useT } from '@/hooks/use-t';
 import { useReportMap } from '@/store/report-map';
 import { CappedNotice } from './capped-notice';
 import { NoReports } from './no-reports';
-import { batchAround, PinCard } from './report-card';
+import { PinCard } from './report-card';
 import { CategoryFilter, RangeToggle } from './report-filters';
 
 interface ReportsListProps {

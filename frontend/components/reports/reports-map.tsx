@@ -10,7 +10,7 @@ import { Sheet } from '@/components/ui/sheet';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import type { FilteredReports } from '@/hooks/use-filtered-reports';
 import { useNow } from '@/hooks/use-now';
-import { useReportRows } from '@/hooks/use-reports';
+import { batchAround, useReportRows } from '@/hooks/use-reports';
 import { useT } from '@/hooks/use-t';
 import { useWriteGuard } from '@/hooks/use-write-guard';
 import { errorText } from '@/lib/error-text';
@@ -21,8 +21,9 @@ import type { ReportRows } from '@/services/report-cache';
 import { useReportMap } from '@/store/report-map';
 import { CappedNotice } from './capped-notice';
 import { NoReports } from './no-reports';
-import { batchAround, PinCard } from './report-card';
+import { PinCard } from './report-card';
 import { CategoryFilter } from './report-filters';
+import { UrgentReport } from './urgent-report';
 
 const EMPHASES = {
   fresh: 'strong',
@@ -87,6 +88,7 @@ export function ReportsMap({ query, reports, isBesideList }: ReportsMapProps): R
 
   const notices = (
     <>
+      <UrgentReport pins={query.data?.items ?? []} />
       <StaleNotice query={query} className="w-full" />
       <CappedNotice pins={query.data} />
       {query.data && places.length === 0 && <NoReports floating reports={reports} />}

@@ -5,6 +5,7 @@ import { isInArea, isOnMap } from '@buurtbaken/schemas/report-rules';
 import type { ReactNode } from 'react';
 import { LocationPicker } from '@/components/map/location-picker';
 import { FieldFrame } from '@/components/ui/field-frame';
+import { Notice } from '@/components/ui/notice';
 import { SwitchRow } from '@/components/ui/rows';
 import { useMe } from '@/hooks/use-me';
 import { useNow } from '@/hooks/use-now';
@@ -20,6 +21,7 @@ interface WhereFieldProps {
   category: ReportCategory;
   point: Point;
   approximate: boolean;
+  isGuessed?: boolean;
   error?: string;
   onMove(point: Point): void;
   onApproximate(approximate: boolean): void;
@@ -29,6 +31,7 @@ export function WhereField({
   category,
   point,
   approximate,
+  isGuessed,
   error,
   onMove,
   onApproximate,
@@ -47,6 +50,7 @@ export function WhereField({
 
   return (
     <FieldFrame label={t('reportForm.where')}>
+      {isGuessed && <Notice tone="warning" icon="map-pin" text={t('reportForm.guessed')} />}
       <LocationPicker
         value={point}
         onChange={onMove}
