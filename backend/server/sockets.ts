@@ -15,6 +15,7 @@ import type { ReadLimit } from './read-limit.ts';
 import { toRefusal } from './refusals.ts';
 
 const MAX_WAITING_EVENTS = 500;
+export const MAX_SOCKETS_PER_ACCOUNT = 50;
 
 function viewerOf(ctx: Context, { handshake }: Socket): Promise<Viewer> {
   return authenticate(ctx, handshake.auth.token);
@@ -63,6 +64,9 @@ function roomsOf({ id, sessionId, neighborhoodId }: Viewer): string[] {
 async function admit(ctx: Context, socket: Socket, readLimit: ReadLimit): Promise<void> {
   const viewer = await viewerOf(ctx, socket);
   readLimit.byAccount(viewer.id);
+  const open = socket.nsp.adapter.rooms.get(room.user(viewer.id))?.size ?? 0;
+  if (open >= MAX_SOCKETS_PER_ACCOUNT)
+    throw new Refusal('rate_limit', 'This account has too many open connections.');
   await socket.join(roomsOf(viewer));
 }
 

@@ -1,6 +1,7 @@
 import { DAY_MS } from '@buurtbaken/schemas/time';
 import { expect, test } from 'vitest';
 import { room } from '../../core/realtime.ts';
+import { MAX_SOCKETS_PER_ACCOUNT } from '../../server/sockets.ts';
 import { sweepExpiredJob } from '../../services/accounts/jobs.ts';
 import { revokeSessions, SESSION_DAYS, startSession } from '../../services/accounts/sessions.ts';
 import { UTRECHT } from '../reports/factories.ts';
@@ -39,6 +40,16 @@ test('use keeps a session going, up to its longest life', async () => {
   }
   app.clock.advance(30 * DAY_MS);
   expect(await statusOf(phone)).toBe(401);
+});
+
+test('an account has only so many sockets open at once', async () => {
+  const anna = await app.resident();
+  const [first] = await Promise.all(
+    Array.from({ length: MAX_SOCKETS_PER_ACCOUNT }, () => anna.connect()),
+  );
+  await expect(anna.connect()).rejects.toThrow('rate_limit');
+  first.disconnect();
+  await expect.poll(() => anna.connect().then(({ connected }) => connected)).toBe(true);
 });
 
 test('the operator ends the sessions of one address, or of everyone', async () => {
