@@ -61,8 +61,8 @@ test('acceptance check 11: three flags hide a help post and put it in the queue'
   await expect(item.getByText('Spam or advertising')).toHaveCount(3);
   await expectAccessible(moderators);
 
-  await button(item, 'Dismiss').click();
-  await button(moderators.getByRole('dialog'), 'Dismiss').click();
+  await button(item, 'Dismiss flags').click();
+  await button(moderators.getByRole('dialog'), 'Dismiss flags').click();
   await expect(item).toBeHidden();
   await neighbors.reload();
   await expect(card(neighbors)).toBeVisible();

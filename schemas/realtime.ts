@@ -9,8 +9,8 @@ export interface ServerEvents extends ReportServerEvents, ChatServerEvents {
   'event:removed': (removal: { seriesId: string }) => void;
   /** The user blocked or unblocked someone, perhaps on another device. */
   'blocks:changed': (change: { isBlocked: boolean }) => void;
-  /** A help post nearby was hidden or restored. */
-  'help:moderated': (post: { id: string }) => void;
+  /** A help post nearby was hidden, restored or deleted. */
+  'help:changed': (post: { id: string }) => void;
 }
 
 export type ClientEvents = ChatClientEvents;

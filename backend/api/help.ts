@@ -2,6 +2,7 @@ import { idParams, pageQuery } from '@buurtbaken/schemas/common';
 import { helpEnding, helpPost, helpPosts, helpQuery, newHelpPost } from '@buurtbaken/schemas/help';
 import { createHelpPost, endHelpPost } from '../services/help/posting.ts';
 import { listHelpPosts, listOwnHelpPosts, openHelpPost } from '../services/help/posts.ts';
+import { deleteHelpPost } from '../services/help/withdrawal.ts';
 import type { Routes } from './route.ts';
 
 export const helpRoutes: Routes = (api, ctx) => {
@@ -58,5 +59,15 @@ export const helpRoutes: Routes = (api, ctx) => {
       },
     },
     ({ resident, params, body }) => endHelpPost(ctx, resident, params.id, body.status),
+  );
+
+  api.delete(
+    '/help-posts/:id',
+    {
+      config: { access: 'resident' },
+      schema: { summary: 'Delete my help post; its conversations go on', params: idParams },
+    },
+    async ({ resident, params }, reply) =>
+      reply.code(204).send(await deleteHelpPost(ctx, resident, params.id)),
   );
 };

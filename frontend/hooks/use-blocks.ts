@@ -21,10 +21,12 @@ export function useBlockedPeople(): UseQueryResult<List<Person>> {
   });
 }
 
-export function useBlock(): UseMutationResult<void, Error, Person> {
+/** `onBlocked` is no callback of `mutate`, since emptying the cache unmounts its caller. */
+export function useBlock(onBlocked: () => void): UseMutationResult<void, Error, Person> {
   return useMutation({
     mutationFn: ({ id }) => api.put(`/blocks/${id}`, noContent),
     onSuccess(_, { displayName: name }) {
+      onBlocked();
       showToast(translate('blocks.blocked', { name }));
       void applyBlockChange({ isBlocked: true });
     },

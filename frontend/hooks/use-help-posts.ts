@@ -14,9 +14,10 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { hasCode } from '@/lib/api-error';
-import { api } from '@/services/api';
-import { applyHelpPost, helpKeys, unlistHelpPost } from '@/services/help-cache';
-import { showError } from '@/store/toast';
+import { translate } from '@/lib/i18n';
+import { api, noContent } from '@/services/api';
+import { applyHelpPost, forgetHelpPost, helpKeys, unlistHelpPost } from '@/services/help-cache';
+import { showError, showToast } from '@/store/toast';
 import { usePagedQuery, type PagedQuery } from './use-paged-query';
 
 export function useHelpPosts(type: HelpType): PagedQuery<List<HelpPost>> {
@@ -60,6 +61,22 @@ export function useEndHelpPost(id: string): UseMutationResult<HelpPost, Error, H
   return useMutation({
     mutationFn: (status) => api.patch(`/help-posts/${id}`, helpPost, { status }),
     onSuccess: applyHelpPost,
+    onError: showError,
+  });
+}
+
+/** `onDeleted` is no callback of `mutate`, since the post's controls unmount as it goes. */
+export function useDeleteHelpPost(
+  id: string,
+  onDeleted: () => void,
+): UseMutationResult<void, Error, void> {
+  return useMutation({
+    mutationFn: () => api.delete(`/help-posts/${id}`, noContent),
+    onSuccess() {
+      onDeleted();
+      forgetHelpPost({ id });
+      showToast(translate('help.deleted'));
+    },
     onError: showError,
   });
 }

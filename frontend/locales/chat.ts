@@ -14,7 +14,7 @@ export const chat = defineTexts({
       noMessagesHint: 'Andere buren kunnen dit gesprek niet lezen.',
       earlier: 'Eerdere berichten',
       field: 'Bericht',
-      placeholder: 'Schrijf een bericht',
+      placeholder: 'Bericht…',
       send: 'Versturen',
       delivery: {
         sending: 'Versturen…',
@@ -55,7 +55,7 @@ export const chat = defineTexts({
       noMessagesHint: "Other neighbours can't read this chat.",
       earlier: 'Earlier messages',
       field: 'Message',
-      placeholder: 'Write a message',
+      placeholder: 'Message…',
       send: 'Send',
       delivery: { sending: 'Sending', sent: 'Sent', delivered: 'Delivered', failed: 'Failed' },
       reconnecting: 'Reconnecting',

@@ -49,6 +49,12 @@ export const help = defineTexts({
         closed: 'Oproep sluiten?',
         text: 'Buren kunnen er daarna niet meer op reageren. Lopende gesprekken blijven bestaan.',
       },
+      delete: 'Oproep verwijderen',
+      confirmDelete: {
+        title: 'Oproep verwijderen?',
+        text: 'De oproep verdwijnt voor iedereen. Lopende gesprekken blijven bestaan.',
+      },
+      deleted: 'Je oproep is verwijderd.',
     },
   },
   en: {
@@ -99,6 +105,12 @@ export const help = defineTexts({
         closed: 'Close this post?',
         text: "Neighbours won't be able to respond to it any more. Your existing chats stay.",
       },
+      delete: 'Delete post',
+      confirmDelete: {
+        title: 'Delete this post?',
+        text: 'It will be gone for everyone. Your existing chats stay.',
+      },
+      deleted: 'Your post has been deleted.',
     },
   },
 });

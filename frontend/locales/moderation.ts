@@ -45,7 +45,7 @@ export const moderation = defineTexts({
       flagCount: { one: '1 klacht', other: '%{count} klachten' },
       editedSince: 'Dit is daarna bewerkt. Je ziet hoe het was toen het werd gerapporteerd.',
       actions: {
-        dismiss: 'Afwijzen',
+        dismiss: 'Laten staan',
         hide: 'Verbergen',
         suspend: '%{days} dagen schorsen',
         restore: 'Terugzetten',
@@ -53,8 +53,8 @@ export const moderation = defineTexts({
       },
       confirm: {
         dismiss: {
-          title: 'Klachten afwijzen?',
-          text: 'Buren zien dit dan gewoon. Nieuwe klachten verbergen het alleen als het wordt bewerkt.',
+          title: 'Dit laten staan?',
+          text: 'Je wijst de klachten af en buren zien dit gewoon. Nieuwe klachten verbergen het alleen als het wordt bewerkt.',
         },
         hide: {
           title: 'Dit verbergen?',
@@ -127,7 +127,7 @@ export const moderation = defineTexts({
       flagCount: { one: '1 flag', other: '%{count} flags' },
       editedSince: "The author has edited this since. You're seeing it as it was when flagged.",
       actions: {
-        dismiss: 'Dismiss',
+        dismiss: 'Dismiss flags',
         hide: 'Hide',
         suspend: 'Suspend for %{days} days',
         restore: 'Restore',

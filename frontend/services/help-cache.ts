@@ -35,7 +35,7 @@ export async function unlistHelpPost(id: string): Promise<void> {
   refreshLists();
 }
 
-/** For when a post was hidden or restored: the server says anew who may see it. */
+/** For when a post was hidden, restored or deleted: the server says anew who may see it. */
 export function forgetHelpPost({ id }: { id: string }): void {
   void queryClient.resetQueries({ queryKey: helpKeys.post(id) });
   void unlistHelpPost(id);

@@ -3,7 +3,7 @@ import { emptyTown, fill, press, renderApp, resident } from './support/app';
 
 const ladder = { type: 'request', category: 'tools', title: 'Ladder wanted' };
 
-test('a post needs a title and a category, and then shows in its own segment', async () => {
+test('a post needs a title and a category, shows in its own segment, and can be deleted', async () => {
   await renderApp(await resident({ home: await emptyTown() }), 'help');
   await screen.findByText('Nobody nearby is asking for help right now.');
   await press('New help post');
@@ -20,6 +20,11 @@ test('a post needs a title and a category, and then shows in its own segment', a
   await press('Back');
   await screen.findByRole('button', { name: /Happy to walk your dog/ });
   expect(screen.getByRole('radio', { name: 'Offers' })).toBeChecked();
+
+  await press(/Happy to walk your dog/);
+  await press('Delete post');
+  await press('Delete');
+  await screen.findByText('Nobody nearby is offering help right now.');
 });
 
 test('"I can help" opens a chat under the post, with a first line ready to send', async () => {

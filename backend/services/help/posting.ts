@@ -8,7 +8,7 @@ import { idInUse, invalidField, Refusal } from '../../core/errors.ts';
 import { spend } from '../../core/rate-limit.ts';
 import type { RateLimit } from '../../core/rate-limit.ts';
 import type { Resident } from '../accounts/viewer.ts';
-import { openHelpPost } from './posts.ts';
+import { openHelpPost, openOwnHelpPost } from './posts.ts';
 
 const NEW_POSTS: RateLimit = { name: 'help-post', max: HELP_POSTS_PER_HOUR, windowMs: HOUR_MS };
 
@@ -51,8 +51,7 @@ export function endHelpPost(
   status: HelpEnding,
 ): Promise<HelpPost> {
   return transaction(ctx, async (tx) => {
-    const post = await openHelpPost(tx, resident, id);
-    if (!post.isMine) throw new Refusal('forbidden', 'Only the owner of a post can do this.');
+    const post = await openOwnHelpPost(tx, resident, id);
     if (post.status === status) return post;
     if (post.status !== 'open') throw new Refusal('help_closed', 'This post is no longer open.');
     await tx.db.updateTable('helpPosts').set({ status }).where('id', '=', id).execute();

@@ -4,7 +4,7 @@ import type { HelpPost, HelpQuery, HelpStatus } from '@buurtbaken/schemas/help';
 import { sql } from 'kysely';
 import type { Expression, Selectable, SelectQueryBuilder, SqlBool } from 'kysely';
 import type { Context } from '../../core/context.ts';
-import { notFound } from '../../core/errors.ts';
+import { notFound, Refusal } from '../../core/errors.ts';
 import { newestFirst } from '../../core/paging.ts';
 import type { HelpPostsTable } from '../../core/tables/help.ts';
 import type { Tables } from '../../core/tables/index.ts';
@@ -92,4 +92,14 @@ export async function openHelpPost(
     .executeTakeFirst();
   if (!row) throw notFound('help post');
   return presentPost(ctx, resident, row);
+}
+
+export async function openOwnHelpPost(
+  tx: Context,
+  resident: Resident,
+  id: string,
+): Promise<HelpPost> {
+  const post = await openHelpPost(tx, resident, id);
+  if (!post.isMine) throw new Refusal('forbidden', 'Only the owner of a post can do this.');
+  return post;
 }

@@ -11,7 +11,7 @@ import { announceConversation, participantsOf } from '../chat/participants.ts';
 import { openEvent } from '../events/access.ts';
 import { setEventVisibility } from '../events/moderation.ts';
 import { openHelpPost } from '../help/posts.ts';
-import { setHelpVisibility } from '../help/visibility.ts';
+import { setHelpVisibility } from '../help/withdrawal.ts';
 import { selectPhotos, withholdPhotos } from '../photos/attachments.ts';
 import type { PhotoRef } from '../photos/links.ts';
 import { openReport } from '../reports/access.ts';

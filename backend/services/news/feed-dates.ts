@@ -9,6 +9,8 @@ function asRfc2822(text: string): string {
     text
       // The weekday adds nothing, and feeds get it wrong.
       .replace(/^[a-z]+,?\s+/i, '')
+      .replace(/ (\d:\d\d)/, ' 0$1')
+      .replace(/(GMT|UTC)(?=[+-])/, '')
       .replace(/[A-Z]+$/, (zone) => OFFSETS[zone] ?? zone)
       .replace(/([+-]\d\d):(\d\d)$/, '$1$2')
   );
@@ -18,7 +20,7 @@ function asRfc2822(text: string): string {
 export function readFeedDate(text: string): Date | undefined {
   if (text.length > 60) return undefined;
   const date = /^\d{4}-/.test(text)
-    ? DateTime.fromISO(text.replace(' ', 'T'), { zone: TIME_ZONE })
+    ? DateTime.fromISO(text.replace(' ', 'T').replace(' ', ''), { zone: TIME_ZONE })
     : DateTime.fromRFC2822(asRfc2822(text));
   return date.isValid ? date.toJSDate() : undefined;
 }

@@ -54,8 +54,19 @@ function fromAtom(entry: AtomFeed.Entry<string>): FeedEntry {
   };
 }
 
+function parse(xml: string) {
+  if (xml.trim() === '') throw new Error('It is empty.');
+  try {
+    return parseFeed(xml, { maxItems: MAX_ITEMS_PER_FEED });
+  } catch (cause) {
+    throw new Error('It is not a whole RSS or Atom feed: perhaps a web page, or cut off.', {
+      cause,
+    });
+  }
+}
+
 export function feedEntries(xml: string): FeedEntry[] {
-  const parsed = parseFeed(xml, { maxItems: MAX_ITEMS_PER_FEED });
+  const parsed = parse(xml);
   if (parsed.format === 'rss') return parsed.feed.items?.map(fromRss) ?? [];
   if (parsed.format === 'atom') return parsed.feed.entries?.map(fromAtom) ?? [];
   throw new Error(`This is a feed of type ${parsed.format}. Only RSS 2.0 and Atom are read.`);

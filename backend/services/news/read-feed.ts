@@ -41,6 +41,8 @@ function toArticle(entry: FeedEntry, feedUrl: string): Article | string {
   const link = webAddress(entry.link, feedUrl);
   const publishedAt = readFeedDate(entry.date ?? '');
   if (!title) return 'no readable title';
+  // The decoder puts this character in place of bytes that are not in the declared encoding.
+  if (title.includes('\ufffd')) return 'the title is not in the declared encoding';
   if (!link) return 'no web link';
   if (!publishedAt) return `no readable date: "${entry.date?.slice(0, 60) ?? ''}"`;
   const url = withoutTracking(link);

@@ -116,6 +116,7 @@ export const ROUTE_RULES = {
   'GET /help-posts/mine': MY_OWN_POSTS,
   'POST /help-posts': posting(RESIDENTS),
   'GET /help-posts/{id}': onPost('shown'),
+  'DELETE /help-posts/{id}': OWNER_ONLY,
   'PATCH /help-posts/{id}': posting(OWNER_ONLY),
 
   'GET /conversations': { ...RESIDENTS, ...CHAT_HEADER },

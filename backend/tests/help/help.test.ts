@@ -2,6 +2,8 @@ import { randomUUID } from 'node:crypto';
 import { HELP_POSTS_PER_HOUR } from '@buurtbaken/schemas/help';
 import { HOUR_MS } from '@buurtbaken/schemas/time';
 import { expect, test } from 'vitest';
+import { chatList, startChat } from '../chat/factories.ts';
+import { flag, queueOf } from '../moderation/factories.ts';
 import { useTestApp } from '../support/test-app.ts';
 import { helpDraft, helpIds, postHelp } from './factories.ts';
 
@@ -104,4 +106,25 @@ test('past the hourly limit a new post is refused, and a retry is not', async ()
   app.clock.advance(HOUR_MS);
   await postHelp(anna);
   expect(await helpIds(anna)).toHaveLength(HELP_POSTS_PER_HOUR + 1);
+});
+
+test('a deleted post is gone with its text, while its chats and its evidence stay', async () => {
+  const [anna, bram] = [await app.resident(), await app.resident()];
+  const post = await postHelp(anna);
+  await startChat(bram, 'help', post);
+  await flag(bram, 'help', post);
+  const socket = await bram.connect();
+  expect((await anna.delete(`/help-posts/${post.id}`)).status).toBe(204);
+
+  await expect.poll(() => socket.received('help:changed')).toEqual([{ id: post.id }]);
+  expect((await anna.post('/help-posts', helpDraft({ id: post.id }))).status).toBe(404);
+  expect((await anna.get('/help-posts/mine')).body.items).toEqual([]);
+  expect(await helpIds(bram)).toEqual([]);
+  expect(await app.ctx.db.selectFrom('helpPosts').selectAll().execute()).toMatchObject([
+    { title: '', description: '', lat: 0 },
+  ]);
+  expect(await chatList(bram)).toMatchObject([{ contextTitle: null }]);
+  expect(await queueOf(await app.resident({ role: 'moderator' }))).toMatchObject([
+    { state: 'deleted', versions: [{ title: post.title }] },
+  ]);
 });

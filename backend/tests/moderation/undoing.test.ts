@@ -50,10 +50,10 @@ test('open apps nearby hear that a post was hidden and restored, and no others',
   const { id } = await postHelp(anna);
   await undo(joost, await judge(joost, 'hide', { id }), 'restore');
 
-  await expect.poll(() => near.received('help:moderated')).toEqual([{ id }, { id }]);
+  await expect.poll(() => near.received('help:changed')).toEqual([{ id }, { id }]);
   for (const [resident, socket] of others) {
     await settle(resident, socket);
-    expect(socket.received('help:moderated')).toEqual([]);
+    expect(socket.received('help:changed')).toEqual([]);
   }
 });
 

@@ -19,6 +19,8 @@ test.each([
   '14 Jul 2026 10:00:00 +02:00',
   '2026-07-14T08:00:00Z',
   '2026-07-14 10:00:00',
+  '2026-07-14 09:00:00 +0100',
+  'Tuesday, 14 Jul 2026 9:00:00 GMT+0100',
 ])('the date "%s" is 08:00 UTC on 14 July 2026', (date) => {
   expect(readOne({ date }).publishedAt).toEqual(new Date('2026-07-14T08:00:00Z'));
 });
@@ -52,6 +54,23 @@ test('the encoding comes from the declaration, the header or the byte order mark
     read(rss(items).replace(/<\?xml.*/, '')),
   ];
   for (const { articles } of feeds) expect(articles[0].title).toBe('Fryslân');
+});
+
+test('a title that is not in the declared encoding is left out, and never shown garbled', () => {
+  expect(read(Buffer.from(rss([{ title: 'Fryslân' }, { title: 'Goed' }]), 'latin1'))).toMatchObject(
+    {
+      articles: [{ title: 'Goed' }],
+      leftOut: ['the title is not in the declared encoding'],
+    },
+  );
+});
+
+test.each([
+  ['', 'It is empty.'],
+  ['<!doctype html><p>Cookies?</p>', 'perhaps a web page'],
+  [rss([{ title: '<![CDATA[Brand' }]), 'or cut off'],
+])('an answer that is no feed is refused with its cause %#', (answer, cause) => {
+  expect(() => read(answer)).toThrow(cause);
 });
 
 test.each([

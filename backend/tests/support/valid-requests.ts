@@ -129,6 +129,7 @@ export const VALID_REQUESTS = {
   'GET /help-posts/mine': plain,
   'POST /help-posts': withBody(helpDraft({ needBy: '2027-03-20' })),
   'GET /help-posts/{id}': on('helpPost'),
+  'DELETE /help-posts/{id}': on('helpPost'),
   'PATCH /help-posts/{id}': on('helpPost', { status: 'fulfilled' }),
 
   'GET /conversations': plain,

@@ -2,6 +2,7 @@ import type { HelpPost } from '@buurtbaken/schemas/help';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Screen } from '@/components/frame/screen';
+import { DeleteHelpButton } from '@/components/help/delete-help-button';
 import { HelpActions } from '@/components/help/help-actions';
 import { HELP_CATEGORY_LOOKS } from '@/components/help/help-looks';
 import { HelpStatusPill } from '@/components/help/help-status-pill';
@@ -70,6 +71,8 @@ export function HelpDetailScreen({ route }: ScreenProps<'HelpDetail'>): ReactNod
   return (
     <Screen
       title={t(post ? `help.heading.${post.type}` : 'tabs.Help')}
+      actions={post?.isMine && <DeleteHelpButton id={post.id} />}
+      onRefresh={query.refetch}
       footer={post?.status === 'open' && post.author && <HelpActions post={post} />}
     >
       <QueryView query={query}>{(loaded) => <HelpDetail post={loaded} />}</QueryView>

@@ -19,7 +19,7 @@ interface ChatActionsProps {
 export function ChatActions({ conversationId, partner }: ChatActionsProps): ReactNode {
   const t = useT();
   const navigation = useAppNavigation();
-  const block = useBlock();
+  const block = useBlock(() => navigation.popTo('Chats'));
   const { attempt } = useWriteGuard();
   const last = itemsOf(useMessages(conversationId).data).find(
     ({ senderId }) => senderId === partner.id,
@@ -35,13 +35,7 @@ export function ChatActions({ conversationId, partner }: ChatActionsProps): Reac
       confirmLabel: t('blocks.block'),
       destructive: true,
     });
-    if (!isConfirmed) return;
-    // Not a callback of `mutate`: the block empties the cache, which unmounts this component.
-    await block.mutateAsync(partner).then(
-      () => navigation.popTo('Chats'),
-      // The hook has shown the error.
-      () => undefined,
-    );
+    if (isConfirmed) block.mutate(partner);
   }
 
   return (

@@ -10,7 +10,7 @@ export function ChatListener(): null {
   const { id } = useMe();
   useEffect(() => runLiveChat(chatTransport, id), [id]);
   useSocketEvent('report:removed', forgetContext);
-  useSocketEvent('help:moderated', forgetContext);
+  useSocketEvent('help:changed', forgetContext);
   useSocketEvent('blocks:changed', applyBlockChange);
   return null;
 }

@@ -14,18 +14,6 @@ import { post } from '@/services/chat/outbox';
 import { useChatDrafts, useOutbox } from '@/store/chat';
 
 const IS_WEB = process.env.EXPO_OS === 'web';
-const CHARACTERS_PER_ROW = 32;
-const MAX_ROWS = 5;
-
-/** A phone grows the field by itself; a browser has to be told how many rows it needs. */
-function rowsFor(text: string): number | undefined {
-  if (!IS_WEB) return undefined;
-  const rows = text.split('\n').map((line) => Math.floor(line.length / CHARACTERS_PER_ROW) + 1);
-  return Math.min(
-    MAX_ROWS,
-    rows.reduce((sum, count) => sum + count),
-  );
-}
 
 export function Composer({ conversationId }: { conversationId: string }): ReactNode {
   const t = useT();
@@ -59,7 +47,8 @@ export function Composer({ conversationId }: { conversationId: string }): ReactN
       <View className="flex-row items-end gap-2">
         <TextInput
           multiline
-          numberOfLines={rowsFor(draft)}
+          // A phone grows the field by itself, and a browser through `field-sizing`.
+          numberOfLines={IS_WEB ? 1 : undefined}
           value={draft}
           onChangeText={setDraft}
           onKeyPress={IS_WEB ? sendOnEnter : undefined}
@@ -67,7 +56,7 @@ export function Composer({ conversationId }: { conversationId: string }): ReactN
           placeholder={t('chat.placeholder')}
           placeholderTextColor={colors.muted}
           maxFontSizeMultiplier={2}
-          className={cn(INPUT_CLASSES, 'max-h-36 flex-1')}
+          className={cn(INPUT_CLASSES, 'max-h-36 min-w-0 flex-1 web:[field-sizing:content]')}
         />
         <IconButton
           icon="send"

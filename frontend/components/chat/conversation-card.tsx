@@ -27,8 +27,8 @@ export function ConversationCard({ conversation }: { conversation: Conversation 
     >
       <Avatar person={partner} />
       <View className="flex-1 gap-1">
-        <View className="flex-row items-center justify-between gap-2">
-          <PersonName person={partner} variant="subheading" numberOfLines={1} />
+        <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+          <PersonName person={partner} variant="subheading" numberOfLines={2} />
           <Text variant="meta">{format.relative(conversation.lastMessageAt)}</Text>
         </View>
         <View className="flex-row items-center gap-1.5">
@@ -37,10 +37,13 @@ export function ConversationCard({ conversation }: { conversation: Conversation 
             {contextTitle ?? t(`chat.gone.${contextType}`)}
           </Text>
         </View>
-        <View className="flex-row items-center gap-2">
+        <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
           <Text
             numberOfLines={2}
-            className={cn('flex-1 text-sm', unreadCount > 0 && 'font-semibold text-foreground')}
+            className={cn(
+              'grow basis-32 text-sm',
+              unreadCount > 0 && 'font-semibold text-foreground',
+            )}
           >
             {lastMessage?.senderId === partner?.id ? text : t('chat.fromMe', { text })}
           </Text>

@@ -1,4 +1,5 @@
 import type { Game } from '@buurtbaken/schemas/game';
+import { Duration } from 'luxon';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Card } from '@/components/ui/card';
@@ -6,8 +7,9 @@ import { CountTile } from '@/components/ui/count-tile';
 import { Text } from '@/components/ui/text';
 import { useT } from '@/hooks/use-t';
 
+/** A game can be left open for most of the day, so it may need hours. */
 function asClock(seconds: number): string {
-  return `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
+  return Duration.fromObject({ seconds }).toFormat(seconds < 3600 ? 'm:ss' : 'h:mm:ss');
 }
 
 export function GameResult({ game }: { game: Game }): ReactNode {

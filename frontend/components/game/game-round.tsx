@@ -2,9 +2,9 @@ import { letterMarks, type Game } from '@buurtbaken/schemas/game';
 import { GAME_MAX_GUESSES, GAME_WORD_LENGTH } from '@buurtbaken/schemas/limits';
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState, type ReactNode } from 'react';
-import { AccessibilityInfo } from 'react-native';
 import { AdSlot } from '@/components/ads/ad-slot';
 import { Text } from '@/components/ui/text';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { useGuessInput } from '@/hooks/use-guess-input';
 import { useRealKeyboard } from '@/hooks/use-real-keyboard';
 import { useT } from '@/hooks/use-t';
@@ -36,11 +36,7 @@ export function GameRound({ game }: { game: Game }): ReactNode {
     return () => clearTimeout(timer);
   }, [ad, isFocused]);
 
-  useEffect(() => {
-    // iOS has no live regions.
-    if (problem && process.env.EXPO_OS === 'ios')
-      AccessibilityInfo.announceForAccessibility(problem);
-  }, [problem]);
+  useAnnouncement(problem);
 
   return (
     <>

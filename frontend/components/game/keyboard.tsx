@@ -7,7 +7,8 @@ import { useT } from '@/hooks/use-t';
 import { cn } from '@/lib/cn';
 import { LetterFace } from './letter-face';
 
-// Ten keys share a phone's width, so the gaps between them count towards each target.
+// Ten keys share a phone's width, so every row runs from edge to edge, and the gaps between the
+// keys count towards each target.
 const KEY = 'h-[52px] min-w-0 flex-1 rounded-lg p-0.5';
 const EDGE = 'border border-input/40';
 
@@ -20,7 +21,7 @@ interface WideKeyProps {
 
 function WideKey({ label, icon, isMain, onPress }: WideKeyProps): ReactNode {
   return (
-    <Tap aria-label={label} onPress={onPress} className={cn(KEY, 'flex-[1.5]')}>
+    <Tap aria-label={label} onPress={onPress} className={cn(KEY, 'min-w-11 flex-[1.15]')}>
       <View
         className={cn(
           'flex-1 items-center justify-center rounded-lg',
@@ -58,9 +59,9 @@ export function Keyboard({ marks, onKey }: KeyboardProps): ReactNode {
     });
 
   return (
-    <View role="group" aria-label={t('game.keyboard')} className="-mx-2">
+    <View role="group" aria-label={t('game.keyboard')} className="-mx-3">
       <View className="flex-row">{keysOf('qwertyuiop')}</View>
-      <View className="mx-[5%] flex-row">{keysOf('asdfghjkl')}</View>
+      <View className="flex-row">{keysOf('asdfghjkl')}</View>
       <View className="flex-row">
         <WideKey label={t('game.erase')} icon="delete" onPress={() => onKey('Backspace')} />
         {keysOf('zxcvbnm')}

@@ -2,6 +2,6 @@ import { useSocketEvent } from '@/hooks/use-socket';
 import { forgetHelpPost } from '@/services/help-cache';
 
 export function HelpListener(): null {
-  useSocketEvent('help:moderated', forgetHelpPost);
+  useSocketEvent('help:changed', forgetHelpPost);
   return null;
 }

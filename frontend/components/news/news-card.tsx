@@ -24,8 +24,9 @@ export function NewsCard({ item }: { item: NewsItem }): ReactNode {
       leading={
         item.imageUrl ? <Picture url={item.imageUrl} className="h-20 w-20 rounded-xl" /> : undefined
       }
+      text={item.source}
       pills={item.isSample && <Pill label={t('news.sample')} />}
-      meta={[item.source, format.relative(item.publishedAt)]}
+      meta={format.relative(item.publishedAt)}
       onPress={() => openInAppBrowser(item.url).catch(showError)}
     />
   );
