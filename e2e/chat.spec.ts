@@ -1,5 +1,6 @@
 import { button, expectAccessible, visibleText } from './support/actions.ts';
 import { expect, test } from './support/fixtures.ts';
+import { enlargeText } from './support/large-text.ts';
 
 const TITLE = 'Glass on the cycle path';
 const field = (page) => page.getByRole('textbox', { name: 'Message' });
@@ -121,6 +122,20 @@ test('a long conversation opens at its end, follows new messages and pages back'
   await scrollUpTo(button(annas, 'Earlier messages'));
   await button(annas, 'Earlier messages').click();
   await scrollUpTo(exactly(annas, 'Number 1'));
+});
+
+test('a long title leaves room for the messages on the smallest phone', async ({
+  resident,
+  open,
+}) => {
+  const [anna, bram] = [await resident(), await resident({ displayName: 'Bram' })];
+  const title = 'Who can help me carry a sofa up three flights of stairs on Saturday morning?';
+  const post = await anna.post('/help-posts', { type: 'request', category: 'other', title });
+  const page = await open(bram, `help/${post.id}`, { viewport: { width: 320, height: 568 } });
+  await button(page, 'Message').click();
+  await enlargeText(page);
+  await say(page, 'Me');
+  await expect(exactly(page, 'Me')).toBeInViewport({ ratio: 1 });
 });
 
 test('a send across a block shows as failed, and works again after unblocking', async ({

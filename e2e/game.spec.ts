@@ -71,6 +71,19 @@ test('acceptance check 8: a word that is not on the list shakes the row and cost
   expect((await anna.get('/game/today')).guesses).toEqual([]);
 });
 
+test('on the smallest phone, every guess and every key is in view', async ({ open, resident }) => {
+  const page = await open(await resident(), 'game', { viewport: { width: 320, height: 568 } });
+  await button(page, 'Start').click();
+  for (const [index, word] of NEVER_ANSWERS.slice(0, 5).entries())
+    await guess(page, word, index + 1);
+  for (const part of [row(page, 1), row(page, 6), button(page, 'Submit guess')])
+    await expect(part).toBeInViewport({ ratio: 1 });
+  expect(await page.getByRole('button', { name: /^Q(,|$)/ }).boundingBox()).toMatchObject({
+    x: 0,
+    width: 32,
+  });
+});
+
 test('the real keyboard types into the game only while its tab is open', async ({
   open,
   resident,

@@ -88,7 +88,7 @@ test('failing sources harm no other, keep their earlier items and show in the lo
   expect((await titles()).sort()).toEqual(['Eerder', 'Goed']);
   expect(logged('news source failed').map(({ source, cause }) => `${source} ${cause}`)).toEqual([
     expect.stringMatching(/^s0 .*403/),
-    expect.stringMatching(/^s1 .*feed format/),
+    expect.stringMatching(/^s1 .*not a whole RSS or Atom feed/),
     expect.stringMatching(/^s2 .*larger/),
     expect.stringMatching(/^s3 .*cannot be reached/),
   ]);

@@ -19,9 +19,9 @@ export function BlockedUsersScreen(): ReactNode {
         items={query.data?.items ?? []}
         keyOf={({ id }) => id}
         renderItem={(person) => (
-          <Card className="flex-row items-center p-3.5">
-            <Avatar person={person} />
-            <View className="flex-1">
+          <Card className="flex-row flex-wrap items-center justify-end p-3.5">
+            <View className="shrink grow basis-44 flex-row items-center gap-3">
+              <Avatar person={person} />
               <PersonName person={person} />
             </View>
             <UnblockButton key={person.id} person={person} />

@@ -58,7 +58,7 @@ export function ChatScreen({ route }: ScreenProps<'Chat'>): ReactNode {
       actions={partner && !blockedByMe && <ChatActions conversationId={id} partner={partner} />}
       footer={<Footer conversation={conversation} />}
     >
-      <View className="gap-2 px-3 pt-2">
+      <View className="gap-2 px-3 pb-1 pt-2">
         <ContextHeader conversation={conversation} />
         <ReconnectingNotice />
       </View>

@@ -33,7 +33,7 @@ export function GameScreen(): ReactNode {
       {view === 'leaderboard' ? (
         <Leaderboard onPlay={() => setView('play')} />
       ) : (
-        <ScrollView contentContainerClassName="grow gap-2 px-3 py-2">
+        <ScrollView contentContainerClassName="grow gap-1.5 px-3 py-1.5">
           <QueryView query={today}>
             {(game) =>
               game.status === 'ready' ? (

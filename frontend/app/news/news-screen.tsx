@@ -25,7 +25,7 @@ export function NewsScreen(): ReactNode {
 
   return (
     <TabScreen title={t('tabs.News')} place={province}>
-      <View className="flex-row flex-wrap items-center gap-x-2 px-3 pt-2">
+      <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1 px-3 pt-2">
         <Segmented
           label={t('news.kind')}
           options={[

@@ -11,8 +11,8 @@ import Animated, {
 import { useT } from '@/hooks/use-t';
 import { Tile } from './tile';
 
-const GAP = 6;
-const TILE_SIZE = { min: 32, max: 64 };
+const GAP = 5;
+const TILE_SIZE = { min: 20, legible: 32, max: 64 };
 const SHAKE_OFFSETS = [-10, 10, -8, 8, -4, 0];
 
 interface RowProps {
@@ -57,22 +57,27 @@ interface BoardProps {
   refusals: number;
 }
 
-const heightOf = (tileSize: number): number => (tileSize + GAP) * GAME_MAX_GUESSES - GAP;
+const heightOf = (rows: number, tileSize: number): number => rows * (tileSize + GAP) - GAP;
 
-/** Takes the height that is left, and sizes its tiles to fit. */
+/**
+ * Takes the height that is left, and sizes its tiles to fit. On a short screen the empty rows give
+ * way first, so that the guesses and the keyboard stay in view together.
+ */
 export function Board({ guesses, draft, refusals }: BoardProps): ReactNode {
-  const [height, setHeight] = useState(heightOf(TILE_SIZE.min));
-  const fitting = Math.floor((height + GAP) / GAME_MAX_GUESSES) - GAP;
-  const size = Math.min(TILE_SIZE.max, fitting);
+  const [height, setHeight] = useState(heightOf(GAME_MAX_GUESSES, TILE_SIZE.legible));
+  const rowsInUse = Math.min(GAME_MAX_GUESSES, guesses.length + 1);
+  const rowsThatFit = Math.floor((height + GAP) / (TILE_SIZE.legible + GAP));
+  const rows = Math.min(GAME_MAX_GUESSES, Math.max(rowsInUse, rowsThatFit));
+  const size = Math.min(TILE_SIZE.max, Math.floor((height + GAP) / rows) - GAP);
 
   return (
     <View
       className="flex-1"
-      style={{ minHeight: heightOf(TILE_SIZE.min) }}
+      style={{ minHeight: heightOf(rowsInUse, TILE_SIZE.min) }}
       onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
     >
       <View className="absolute inset-0 items-center justify-center" style={{ gap: GAP }}>
-        {Array.from({ length: GAME_MAX_GUESSES }, (_, index) => {
+        {Array.from({ length: rows }, (_, index) => {
           const isCurrent = index === guesses.length;
           return (
             <Row

@@ -3,7 +3,7 @@ import { GAME_MAX_GUESSES, GAME_WORD_LENGTH } from '@buurtbaken/schemas/limits';
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState, type ReactNode } from 'react';
 import { AdSlot } from '@/components/ads/ad-slot';
-import { Text } from '@/components/ui/text';
+import { BAR_TEXT_SCALE, Text } from '@/components/ui/text';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import { useGuessInput } from '@/hooks/use-guess-input';
 import { useRealKeyboard } from '@/hooks/use-real-keyboard';
@@ -45,7 +45,8 @@ export function GameRound({ game }: { game: Game }): ReactNode {
         <>
           <Text
             variant="meta"
-            aria-live="polite"
+            role="status"
+            maxFontSizeMultiplier={BAR_TEXT_SCALE}
             tone={problem ? 'danger' : 'muted'}
             className="text-center text-sm"
           >

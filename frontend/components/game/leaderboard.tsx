@@ -31,8 +31,10 @@ function StandingRow({ standing, isMine }: { standing: Standing; isMine?: boolea
       </Text>
       <Avatar person={player} size={36} />
       <View className="flex-1">
-        <PersonName person={player} numberOfLines={2} />
-        <Text variant="meta">{isMine ? name : player?.neighborhoodName}</Text>
+        <PersonName person={player} numberOfLines={isMine ? 1 : 2} />
+        <Text variant="meta" numberOfLines={1}>
+          {isMine ? name : player?.neighborhoodName}
+        </Text>
       </View>
       <Text variant="subheading">{score}</Text>
     </Card>
