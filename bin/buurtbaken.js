@@ -7,6 +7,18 @@ import { constants } from 'node:os';
 import { dirname, join } from 'node:path';
 
 const NEEDED_MAJOR = 24;
+const YOUNG_HEAP_FLAG = '--max-semi-space-size';
+
+/**
+ * Settings that save about 160 MB, and that only count when a process starts. Without the first,
+ * Node sizes its young heap to the machine; without the second, glibc keeps what photos have used.
+ * The operator's own values win.
+ */
+const leanEnvironment = {
+  MALLOC_MMAP_THRESHOLD_: '131072',
+  ...process.env,
+  NODE_OPTIONS: `${YOUNG_HEAP_FLAG}=8 ${process.env.NODE_OPTIONS ?? ''}`,
+};
 
 function handOver() {
   const require = createRequire(import.meta.url);
@@ -18,13 +30,25 @@ function handOver() {
     );
     process.exit(1);
   }
-  const child = fork(import.meta.filename, process.argv.slice(2), { execPath });
+  const child = fork(import.meta.filename, process.argv.slice(2), {
+    execPath,
+    env: leanEnvironment,
+  });
   for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => child.kill(signal));
   child.on('exit', (code, signal) => process.exit(code ?? 128 + constants.signals[signal]));
 }
 
+/** A restart in place keeps the process id, but would cut a process manager's channel. */
+function needsRestart() {
+  const isLean = process.env.NODE_OPTIONS?.includes(YOUNG_HEAP_FLAG);
+  return process.platform === 'linux' && !process.channel && !isLean;
+}
+
 if (parseInt(process.versions.node) < NEEDED_MAJOR) {
   handOver();
+} else if (needsRestart()) {
+  const args = [process.execPath, ...process.execArgv, ...process.argv.slice(1)];
+  process.execve(process.execPath, args, leanEnvironment);
 } else {
   // Should the launcher be killed outright, the server must not live on unseen.
   process.on('disconnect', () => process.kill(process.pid, 'SIGTERM'));

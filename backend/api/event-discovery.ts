@@ -8,8 +8,10 @@ import {
   myEventsQuery,
   popularEvents,
 } from '@buurtbaken/schemas/events';
-import { listEventDays, listEventPins, listEvents } from '../services/events/discovery.ts';
+import { listEventDays } from '../services/events/days.ts';
+import { listEvents } from '../services/events/lists.ts';
 import { listMyEvents } from '../services/events/mine.ts';
+import { listEventPins } from '../services/events/pins.ts';
 import { listPopularEvents } from '../services/events/popular.ts';
 import { sendJson } from './route.ts';
 import type { Routes } from './route.ts';

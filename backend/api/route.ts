@@ -49,7 +49,8 @@ export type Routes = (api: Api, ctx: Context) => void;
 
 /** Sends JSON that is already text, as when the database has built it. */
 export function sendJson(reply: FastifyReply, json: string): FastifyReply {
-  return reply.type('application/json; charset=utf-8').send(json);
+  // As a string, Node would copy it twice more on the way out.
+  return reply.type('application/json; charset=utf-8').send(Buffer.from(json));
 }
 
 /** The start of links that leave the app. Production always has a public address. */

@@ -1,5 +1,10 @@
 import DataLoader from 'dataloader';
+import { CompiledQuery, sql } from 'kysely';
+import type { RawBuilder } from 'kysely';
 import type { Context } from './context.ts';
+
+/** Few enough that a busy server still spreads its work over several connections. */
+const ASKS_PER_QUERY = 8;
 
 /**
  * Lets requests that arrive together share one query, since the trip to the database costs more
@@ -19,4 +24,30 @@ export function batched<Key, Value>(
       loaders.set(ctx, (loader = new DataLoader((keys) => readMany(ctx, keys), options)));
     return loader.load(key);
   };
+}
+
+/**
+ * A batched query that is built once. `select` reads what one request asks for from the row `ask`,
+ * and `types` gives the SQL type of each of that row's columns. One failing ask fails all that
+ * share its trip, so check the values first.
+ */
+export function sharedQuery<Ask, Row>(
+  types: Record<keyof Ask, string>,
+  select: RawBuilder<Row>,
+): (ctx: Context, ask: Ask) => Promise<Row[]> {
+  const columns = Object.entries<string>(types).map(([name, type]) => `"${name}" ${type}`);
+  const query = sql`
+    select ask.ordinality, answer.*
+    from rows from (json_to_recordset(${'[]'}) as (${sql.raw(columns.join())})) with ordinality ask,
+      lateral (${select}) answer`;
+  let compiled: CompiledQuery | undefined;
+
+  return batched(async ({ db }, asks: readonly Ask[]) => {
+    compiled ??= query.compile(db);
+    const { rows } = await db.executeQuery<Row & { ordinality: number }>(
+      CompiledQuery.raw(compiled.sql, compiled.parameters.with(0, JSON.stringify(asks))),
+    );
+    const answers = Map.groupBy(rows, ({ ordinality }) => ordinality);
+    return asks.map((_, at) => answers.get(at + 1) ?? []);
+  }, ASKS_PER_QUERY);
 }

@@ -10,6 +10,7 @@ import { news } from './0009-news.ts';
 import { game } from './0010-game.ts';
 import { feedback } from './0011-feedback.ts';
 import { sessionRenewal } from './0012-session-renewal.ts';
+import { eventLists } from './0013-event-lists.ts';
 import { undoingDecisions } from './0014-undoing-decisions.ts';
 import { backupCodes } from './0020-backup-codes.ts';
 
@@ -27,6 +28,7 @@ export const migrations: Record<string, readonly string[]> = {
   '0010-game': game,
   '0011-feedback': feedback,
   '0012-session-renewal': sessionRenewal,
+  '0013-event-lists': eventLists,
   '0014-undoing-decisions': undoingDecisions,
   '0020-backup-codes': backupCodes,
 };

@@ -10,15 +10,11 @@ export function listJson(
   return `{"items":[${rows.map(({ json }) => json).join()}],${JSON.stringify(rest).slice(1)}`;
 }
 
-/** The cursor holds the last event's start and id, and then whatever `rest` adds. */
-export function pageByDate<Extra>(
-  rows: readonly SummaryRow<Extra>[],
-  limit: number,
-  rest: (extra: Extra) => number[] = () => [],
-): string {
-  const sortKey = (row: SummaryRow<Extra>): unknown[] => {
+/** The cursor holds the last event's start and id, and then its `extra`. */
+export function pageByDate(rows: readonly SummaryRow<number[] | null>[], limit: number): string {
+  const sortKey = (row: SummaryRow<number[] | null>): unknown[] => {
     const last = summaryOf(row);
-    return [last.startsAt, last.id, ...rest(row.extra)];
+    return [last.startsAt, last.id, ...(row.extra ?? [])];
   };
   const { items, nextCursor } = toPage(rows, limit, sortKey, (row) => row);
   return listJson(items, { nextCursor });

@@ -3,35 +3,51 @@ import type { PopularEvents } from '@buurtbaken/schemas/events';
 import { sql } from 'kysely';
 import type { Context } from '../../core/context.ts';
 import type { Resident } from '../accounts/viewer.ts';
-import { isListedFor } from '../visibility.ts';
-import { isInAreaOf, whereUpcoming } from './access.ts';
-import { BY_START, withSeries } from './dates-on-offer.ts';
-import { readSummaries, summaryOf } from './summaries.ts';
+import { ASKED_WINDOW, ASKER, discoveryQuery } from './asking.ts';
+import { BY_START, LAZILY, offerIn, runningIn, withSeries } from './dates-on-offer.ts';
+import { completeSummary, selectSummaries, summaryOf } from './summaries.ts';
+import type { StoredSummary } from './summaries.ts';
+
+const BY_NEIGHBORS = sql`e.neighbors desc, ${BY_START}`;
+
+const readPopular = discoveryQuery<{ nearby: string[]; region: string }, StoredSummary<number>>(
+  { nearby: 'text[]', region: 'text' },
+  ({ offer, matches }) => {
+    const inScope = sql<boolean>`(${offer.inScope} or ${offerIn('regional', sql`ask.region`).inScope})`;
+    const onOffer = runningIn({ inScope }, ASKED_WINDOW);
+    // The dates are looked up from the highest count down, until the list is full.
+    const dates = sql`(select * from (
+      select e.*, neighbors from (select * from going order by neighbors desc ${LAZILY}) going,
+        lateral (select * from ${onOffer} and id = going.event_id offset 0) e) e
+      order by ${BY_NEIGHBORS} ${LAZILY})`;
+    const isBestOfSeries = sql`e.id = (
+      select e.id from (select * from events where series_id = s.id offset 0) e
+        join going on going.event_id = e.id
+      where state = 'scheduled' and ends_at > ${ASKER.now}
+      order by going.neighbors desc, ${BY_START} limit 1)`;
+    return sql`
+      with going as materialized (
+        select event_id, count(*) as neighbors from event_attendances
+        where neighborhood_id = any(ask.nearby) and user_id <> ${ASKER.id} group by event_id)
+      ${selectSummaries(ASKER, {
+        from: withSeries(dates, sql`${matches} and ${isBestOfSeries}`),
+        orderBy: BY_NEIGHBORS,
+        limit: POPULAR_EVENTS,
+        extra: sql`e.neighbors`,
+      })}`;
+  },
+);
 
 /** What people in the resident's own and the adjacent neighbourhoods go to: one date per series. */
 export async function listPopularEvents(ctx: Context, resident: Resident): Promise<PopularEvents> {
-  const { id } = resident.neighborhood;
-  const nearby = [id, ...ctx.region.adjacentIds(id)];
-  const dates = sql`(
-    select distinct on (e.series_id) e.*, going.neighbors
-    from (
-      select event_id, count(*) as neighbors from event_attendances
-      where neighborhood_id = any(${nearby}::text[]) and user_id <> ${resident.id}
-      group by event_id) going,
-      lateral (select * from events where id = going.event_id offset 0) e
-    where ${whereUpcoming(ctx)}
-    order by e.series_id, going.neighbors desc, e.starts_at)`;
-  const rows = await readSummaries<number>(ctx, resident, {
-    from: withSeries(
-      sql`(select * from ${dates} e order by e.neighbors desc, ${BY_START})`,
-      sql`${isListedFor(resident, 's')} and ${isInAreaOf(resident)}`,
-    ),
-    orderBy: sql`e.neighbors desc, ${BY_START}`,
-    limit: POPULAR_EVENTS,
-    extra: sql`e.neighbors`,
-  });
+  const { id, province } = resident.neighborhood;
+  const around = { nearby: [id, ...ctx.region.adjacentIds(id)], region: province };
+  const rows = await readPopular(ctx, resident, { scope: 'local' }, around);
   return {
-    items: rows.map((row) => ({ ...summaryOf(row), neighborCount: row.extra })),
+    items: rows.map((row) => ({
+      ...summaryOf(completeSummary(ctx, row)),
+      neighborCount: row.extra,
+    })),
     nextCursor: null,
   };
 }

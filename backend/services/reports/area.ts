@@ -1,27 +1,17 @@
-import { boundsAround, METERS_PER_DEGREE } from '@buurtbaken/schemas/geo';
+import { boundsAround } from '@buurtbaken/schemas/geo';
 import type { Bounds, Point } from '@buurtbaken/schemas/geo';
 import { VISIBLE_RADIUS_METERS } from '@buurtbaken/schemas/limits';
 import type { Neighborhood } from '@buurtbaken/schemas/neighborhoods';
 import { isInArea } from '@buurtbaken/schemas/report-rules';
 import { sql } from 'kysely';
-import type { Expression, RawBuilder, SqlBool } from 'kysely';
+import type { RawBuilder, SqlBool } from 'kysely';
 import type { Context } from '../../core/context.ts';
+import { isWithinMeters } from '../distance.ts';
+import type { Given, GivenPoint } from '../distance.ts';
 import { OFFSHORE_METERS } from '../regions/locator.ts';
-
-/** A number or text, or the SQL that gives it. */
-type Given<Value> = Value | Expression<Value>;
-type GivenPoint = Record<keyof Point, Given<number>>;
 
 export interface Spot extends Point {
   neighborhoodId: string | null;
-}
-
-/** `distanceMeters(a, b) <= meters` in SQL. */
-export function isWithinMeters(a: GivenPoint, b: GivenPoint, meters: number): RawBuilder<SqlBool> {
-  const haversine = Math.sin(((meters / METERS_PER_DEGREE / 2) * Math.PI) / 180) ** 2;
-  return sql`(sin(radians(${a.lat} - ${b.lat}) / 2) ^ 2
-    + cos(radians(${a.lat})) * cos(radians(${b.lat})) * sin(radians(${a.lng} - ${b.lng}) / 2) ^ 2
-    <= ${sql.lit(haversine)}::float8)`;
 }
 
 /** `isInArea` in SQL, for a row of `reports`. */

@@ -7,7 +7,8 @@ import type { Context } from '../../core/context.ts';
 import type { AnyJob, Job } from '../../core/jobs.ts';
 import { deliverAlerts } from '../alerts/delivery.ts';
 import type { ReportNotice } from '../alerts/delivery.ts';
-import { isWithinMeters, neighborhoodsSeeing } from './area.ts';
+import { isWithinMeters } from '../distance.ts';
+import { neighborhoodsSeeing } from './area.ts';
 import type { Spot } from './area.ts';
 
 /** Alerts the users for whom `isConcerned` holds, if they may see the report and did not write it. */
