@@ -163,6 +163,14 @@ test('popular counts own and adjacent neighbourhoods, and names nobody', async (
   expect(String(raw)).not.toMatch(new RegExp(`Bram|${bram.id}`));
 });
 
+test('popular has a series once, at the date that most neighbours go to', async () => {
+  const [series] = await createEvents(app, [{ repeat: { every: 'week', until: '2027-04-03' } }]);
+  const [second, third] = series.otherDates;
+  for (const date of [series, second, second, third, third]) await attendee(app, date);
+  const { body } = await (await app.resident()).get('/events/popular');
+  expect(body.items).toMatchObject([{ id: second.id, neighborCount: 2 }]);
+});
+
 test('my events: going, organising and past', async () => {
   const anna = await app.resident();
   const weekly = await createEvent(anna, { repeat: { every: 'week', until: '2027-03-27' } });

@@ -1,9 +1,10 @@
 import { daysOfEvent } from '@buurtbaken/schemas/event-rules';
+import { boundsAround } from '@buurtbaken/schemas/geo';
 import { addDays, HOUR_MS } from '@buurtbaken/schemas/time';
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { START, useTestApp } from '../support/test-app.ts';
-import { attendee, createEvents, listed, pinAt } from './factories.ts';
+import { ALMERE, attendee, createEvents, listed, pinAt } from './factories.ts';
 
 const app = useTestApp();
 const ids = (events) => events.map(({ id }) => id);
@@ -81,3 +82,42 @@ test('by popularity, people joining and leaving between pages cause no repeats o
   });
   expect(ids(paged)).toEqual(ids(before));
 });
+
+test('by distance, near and far events come nearest first at any page size', async () => {
+  const home = pinAt('market');
+  const pins = [0, 199, 200, 201, 399, 400, 800, 1700].flatMap((meters) => {
+    const [west, , , north] = boundsAround(home, meters);
+    return [
+      { ...home, lat: north },
+      { ...home, lng: west },
+    ];
+  });
+  const places = [{}, ALMERE, ...pins.toReversed()];
+  await createEvents(
+    app,
+    places.map((pin) => ({ scope: 'regional', ...pin })),
+  );
+  for (const resident of [await app.resident({ home }), await app.resident({ home: ALMERE })]) {
+    const far = ({ distanceMeters }) => distanceMeters ?? Number.MAX_VALUE;
+    const expected = (await listed(resident, { scope: 'regional' })).sort(
+      (a, b) => far(a) - far(b),
+    );
+    expect(expected).toHaveLength(places.length);
+    for (const limit of [1, 5, 30]) {
+      const paged = await scroll(resident, { scope: 'regional', sort: 'distance', limit });
+      expect(ids(paged)).toEqual(ids(expected));
+    }
+  }
+});
+
+test.each([-(2 ** 31), 450_000, 2 ** 31 - 1])(
+  'a cursor with the rank %i is answered',
+  async (rank) => {
+    const [{ id, startsAt }] = await createEvents(app, [pinAt('mill')]);
+    const cursor = Buffer.from(JSON.stringify([startsAt, id, rank, -1])).toString('base64url');
+    const anna = await app.resident();
+    for (const sort of ['distance', 'popular']) {
+      expect(await listed(anna, { sort, cursor })).toHaveLength(rank < 0 ? 1 : 0);
+    }
+  },
+);
