@@ -1,6 +1,7 @@
 FROM node:24-bookworm-slim AS build
 WORKDIR /source
 COPY . .
+ARG EXPO_PUBLIC_SENTRY_DSN
 RUN npm pack --pack-destination /tmp
 
 FROM node:24-bookworm-slim

@@ -1,7 +1,9 @@
-# Put POSTGRES_PASSWORD, SMTP_URL and PUBLIC_URL in .env. See docs/running.md.
+# Put POSTGRES_PASSWORD, SMTP_URL, PUBLIC_URL and TRUSTED_PROXIES in .env. See docs/running.md.
 services:
   server:
-    build: .
+    build:
+      context: .
+      args: [EXPO_PUBLIC_SENTRY_DSN]
     init: true
     restart: unless-stopped
     stop_grace_period: 30s
