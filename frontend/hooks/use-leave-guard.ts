@@ -1,5 +1,5 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useRef } from 'react';
+import { useEffect, useRef } from 'react';
 import { translate } from '@/lib/i18n';
 import { askConfirmation } from '@/store/confirmation';
 
@@ -23,6 +23,14 @@ export function useLeaveGuard(hasUnsavedInput: boolean): () => void {
     const mayLeave = isSaved.current || (await askToDiscard());
     if (mayLeave) navigation.dispatch(data.action);
   });
+
+  useEffect(() => {
+    if (!hasUnsavedInput || process.env.EXPO_OS !== 'web') return undefined;
+    // A reload or a closed tab passes by the navigator, so the browser has to ask.
+    const ask = (event: Event): void => event.preventDefault();
+    window.addEventListener('beforeunload', ask);
+    return () => window.removeEventListener('beforeunload', ask);
+  }, [hasUnsavedInput]);
 
   return () => {
     isSaved.current = true;

@@ -5,8 +5,8 @@ export const account = defineTexts({
     profile: {
       title: 'Profiel',
       account: 'Account',
-      myPosts: 'Door mij geplaatst',
-      myHelpPosts: 'Mijn hulpvragen en aanbod',
+      myPosts: 'Geplaatst',
+      myHelpPosts: 'Mijn hulpoproepen',
       editName: 'Naam wijzigen',
       badge: 'Je badge',
       badges: {
@@ -22,10 +22,10 @@ export const account = defineTexts({
       changeHome: 'Buurt wijzigen',
       moved: 'Je buurt is nu %{place}.',
       language: 'Taal',
-      deviceLanguage: 'Zoals op dit apparaat',
-      feedback: 'Feedback op de app',
+      deviceLanguage: 'Taal van dit apparaat',
+      feedback: 'Feedback over de app',
       myData: 'Mijn gegevens',
-      deletion: 'Gegevens laten wissen',
+      deletion: 'Gegevens laten verwijderen',
       signOut: 'Uitloggen',
       signOutEverywhere: 'Uitloggen op alle apparaten',
       signOutEverywhereTitle: 'Overal uitloggen?',
@@ -35,8 +35,8 @@ export const account = defineTexts({
     about: {
       title: 'Over Buurtbaken',
       version: 'Versie %{version}',
-      emergency:
-        'Politie en brandweer lezen niet mee. Bel bij spoed 112. Geen spoed, wel politie: 0900-8844.',
+      emergencyTitle: 'Politie en brandweer lezen niet mee',
+      emergency: 'Bel bij spoed 112. Geen spoed, wel politie? Bel 0900\u00a08844.',
       credits: 'Met dank aan',
       uses: {
         places: 'Plaatsen en kaartgegevens',
@@ -75,18 +75,18 @@ export const account = defineTexts({
       signOut: 'Sign out',
       signOutEverywhere: 'Sign out on all devices',
       signOutEverywhereTitle: 'Sign out everywhere?',
-      signOutEverywhereText: "Useful if you've lost a phone. You then sign in again with a code.",
+      signOutEverywhereText: "Useful if you've lost a phone. You can sign back in with a new code.",
     },
     about: {
       title: 'About Buurtbaken',
       version: 'Version %{version}',
-      emergency:
-        "Reports don't reach the police or fire service. In an emergency, call 112; otherwise call the police on 0900-8844.",
+      emergencyTitle: "Reports don't reach the police or fire brigade",
+      emergency: 'In an emergency, call 112. For other police matters, call 0900\u00a08844.',
       credits: 'With thanks to',
       uses: {
         places: 'Places and map data',
         words: "The game's word list",
-        map: 'Map drawing',
+        map: 'Map display',
         font: 'Typeface',
         icons: 'Icons',
       },

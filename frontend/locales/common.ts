@@ -36,8 +36,8 @@ export const common = defineTexts({
       keepEditing: 'Verder bewerken',
     },
     location: {
-      denied: 'Buurtbaken mag je locatie niet gebruiken.',
-      unavailable: 'Je locatie is nu niet te bepalen.',
+      denied: 'Buurtbaken heeft geen toegang tot je locatie.',
+      unavailable: 'We kunnen je locatie nu niet bepalen.',
     },
     tabs: { Map: 'Kaart', Events: 'Agenda', Help: 'Hulp', News: 'Nieuws', Game: 'Spel' },
     time: {

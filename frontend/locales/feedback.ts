@@ -9,6 +9,7 @@ export const feedback = defineTexts({
       text: 'Je feedback',
       screenshot: 'Schermafbeelding',
       screenshotHint: 'Alleen de beheerder kan deze zien.',
+      screenshotBusy: 'Wacht tot de schermafbeelding is verstuurd, of haal die weg.',
       send: 'Versturen',
       thanks: 'Bedankt voor je feedback',
       received: 'Je bericht is goed aangekomen.',
@@ -23,10 +24,11 @@ export const feedback = defineTexts({
     feedback: {
       title: 'App Feedback',
       intro:
-        'Is something not working, or do you have an idea? The people who run the app will see your message with your name and e-mail address.',
+        'Found a problem, or have an idea? The people who run the app will see your message with your name and e-mail address.',
       text: 'Your feedback',
       screenshot: 'Screenshot',
       screenshotHint: 'Only the people who run the app can see it.',
+      screenshotBusy: 'Wait until the screenshot has uploaded, or remove it.',
       send: 'Send',
       thanks: 'Thanks for your feedback',
       received: "We've received your message.",

@@ -6,12 +6,13 @@ export const onboarding = defineTexts({
       title: 'Inloggen',
       tagline: 'Weet wat er speelt in je buurt. Meldingen, evenementen en hulp van je buren.',
       email: 'E-mailadres',
-      emailHint: 'Je krijgt een code per e-mail. Een wachtwoord is niet nodig.',
+      emailHint: 'We mailen je een code. Geen wachtwoord nodig.',
       sendCode: 'Stuur mij een code',
       useDemo: 'Probeer het demo-account',
       codeTitle: 'Vul je code in',
       codeSent: 'De code voor %{email} heeft 6 cijfers en is %{minutes} minuten geldig.',
-      printed: 'Deze server verstuurt geen e-mail. De code staat in de terminal waarin hij draait.',
+      whereToLook: 'Kijk in je inbox, of bij je ongewenste e-mail.',
+      printed: 'Deze server verstuurt geen e-mail. Je vindt de code in de terminal van de server.',
       code: 'Code',
       haveCode: 'Ik heb al een code',
       locked:
@@ -22,12 +23,12 @@ export const onboarding = defineTexts({
     onboarding: {
       step: 'Stap %{step} van %{steps}',
       nameTitle: 'Hoe heet je?',
-      nameText: 'Je buren zien deze naam bij wat je plaatst. Je e-mailadres zien ze nooit.',
+      nameText: 'Je buren zien deze naam bij wat je plaatst. Je mailadres zien ze nooit.',
       name: 'Naam',
       nameHint: 'Je voornaam is genoeg.',
       otherAccount: 'Een ander account gebruiken',
       notifyTitle: 'Blijf op de hoogte',
-      notifyText: 'Je kiest later zelf waarover je iets hoort, en wanneer het stil moet zijn.',
+      notifyText: 'Onderwerpen en stille uren kies je later in je profiel.',
       reasons: {
         reports: 'Meldingen binnen %{km} km van je huis',
         messages: 'Berichten van je buren',
@@ -40,13 +41,13 @@ export const onboarding = defineTexts({
       steps: {
         options: {
           title: 'Waar woon je?',
-          text: 'Zo zie je wat er om je heen gebeurt. We ronden je plek af op zo’n 100 meter, en niemand anders ziet hem.',
+          text: 'Zo zie je wat er om je heen gebeurt. We ronden je locatie af op zo’n 100 meter en laten die aan niemand zien.',
         },
         postcode: { title: 'Wat is je postcode?', text: 'Een huisnummer is niet nodig.' },
         search: { title: 'Zoek je buurt', text: 'Typ de naam van je buurt, wijk of woonplaats.' },
         whichPlace: {
           title: 'Welke plaats?',
-          text: 'Deze plaatsen liggen rond je postcode. Kies de jouwe, of zoek hem op.',
+          text: 'Deze plaatsen liggen rond je postcode. Kies je woonplaats of zoek die op.',
         },
         confirm: { title: 'Is dit je buurt?', text: 'Je kunt dit later wijzigen in je profiel.' },
       },
@@ -78,7 +79,8 @@ export const onboarding = defineTexts({
       useDemo: 'Try the demo account',
       codeTitle: 'Enter your code',
       codeSent: 'The code for %{email} has 6 digits and is valid for %{minutes} minutes.',
-      printed: "This server doesn't send e-mail. The code is in the terminal where it runs.",
+      whereToLook: 'Look in your inbox, or in your spam folder.',
+      printed: "This server doesn't send e-mail. You'll find the code in its terminal.",
       code: 'Code',
       haveCode: 'I already have a code',
       locked:
@@ -95,11 +97,11 @@ export const onboarding = defineTexts({
       nameHint: 'Your first name will do.',
       otherAccount: 'Use another account',
       notifyTitle: 'Stay informed',
-      notifyText: 'You can choose later what to hear about, and when to keep quiet.',
+      notifyText: 'You can choose topics and quiet hours later in your profile.',
       reasons: {
         reports: 'Reports within %{km} km of your home',
         messages: 'Messages from your neighbours',
-        events: "Events that you're going to",
+        events: "Events you're going to",
       },
       allow: 'Turn on notifications',
       notNow: 'Not now',
@@ -117,7 +119,7 @@ export const onboarding = defineTexts({
         },
         whichPlace: {
           title: 'Which place?',
-          text: 'These places are around your postcode. Choose yours, or search for it.',
+          text: 'These places are around your postcode. Choose yours or search for it.',
         },
         confirm: {
           title: 'Is this your neighbourhood?',

@@ -12,8 +12,8 @@ export const privacy = defineTexts({
       deletion: {
         title: 'Je account verwijderen',
         erased:
-          'Na %{days} dagen wissen we je e-mailadres, naam, woonplek, chatberichten, foto’s, feedback, aanmeldingen en scores. Je komende evenementen worden dan afgelast.',
-        kept: 'De tekst van je meldingen, hulpberichten en evenementen blijft staan, zonder je naam. Staat er iets persoonlijks in? Pas dat dan eerst zelf aan.',
+          'Na %{days} dagen wissen we je e-mailadres, naam, woonlocatie, chatberichten, foto’s, feedback, aanmeldingen en scores. Je komende evenementen worden dan afgelast.',
+        kept: 'De tekst van je meldingen, oproepen en evenementen blijft staan, zonder je naam. Staat er iets persoonlijks in een melding of evenement? Pas dat dan eerst zelf aan.',
         subscription: 'Je abonnement stopt niet vanzelf. Zeg het eerst op.',
         action: 'Verwijdering aanvragen',
         confirmTitle: 'Je gegevens verwijderen?',
@@ -42,8 +42,8 @@ export const privacy = defineTexts({
       deletion: {
         title: 'Delete your account',
         erased:
-          'After %{days} days we erase your e-mail address, name, home, chat messages, photos, feedback, attendance and scores. Your upcoming events are then cancelled.',
-        kept: 'The text of your reports, help posts and events stays, without your name. If any of it is personal, edit it first.',
+          'After %{days} days we erase your e-mail address, name, home location, chat messages, photos, feedback, attendance and scores. Your upcoming events are then cancelled.',
+        kept: 'The text of your reports, help posts and events stays, without your name. If a report or event has anything personal in it, edit it first.',
         subscription: "Your subscription won't end by itself. Cancel it first.",
         action: 'Request data deletion',
         confirmTitle: 'Delete your data?',
@@ -57,7 +57,7 @@ export const privacy = defineTexts({
         text: "You asked us to delete it. If you'd like to stay after all, everything is still here.",
         keep: 'Keep my account',
         leave: 'Delete anyway and sign out',
-        cancelled: 'Your account stays. Welcome back!',
+        cancelled: 'Your account is still here. Welcome back!',
       },
     },
   },

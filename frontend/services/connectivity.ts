@@ -10,21 +10,27 @@ export function setOnline(isOnline: boolean): void {
   if (useConnectivity.getState().isOnline !== isOnline) useConnectivity.setState({ isOnline });
 }
 
+/** A bare request, outside any session. Undefined when no answer comes in time. */
+export async function reachServer(
+  path: string,
+  request?: RequestInit,
+): Promise<Response | undefined> {
+  const controller = new AbortController();
+  const timer = setTimeout(() => controller.abort(), REACHABLE_WITHIN_MS);
+  return fetch(serverUrl(path), { ...request, signal: controller.signal })
+    .catch(() => undefined)
+    .finally(() => clearTimeout(timer));
+}
+
 const probes = { started: 0, settled: 0 };
 
 export async function checkConnection(): Promise<void> {
   const probe = ++probes.started;
-  const controller = new AbortController();
-  const timer = setTimeout(() => controller.abort(), REACHABLE_WITHIN_MS);
-  const isReachable = await fetch(serverUrl('/health'), { signal: controller.signal }).then(
-    (response) => response.ok,
-    () => false,
-  );
-  clearTimeout(timer);
+  const response = await reachServer('/health');
   // A probe that hung on the network just left says nothing about the present one.
   if (probe < probes.settled) return;
   probes.settled = probe;
-  setOnline(isReachable);
+  setOnline(response?.ok ?? false);
 }
 
 /** Checks whenever the device changes network, and keeps checking while offline. */

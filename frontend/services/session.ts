@@ -1,4 +1,5 @@
 import { user as userSchema, type Session } from '@buurtbaken/schemas/users';
+import { useConfirmation } from '@/store/confirmation';
 import { reloadUserStores } from '@/store/create-user-store';
 import { useLanguageChoice } from '@/store/language';
 import { useSession } from '@/store/session';
@@ -38,6 +39,7 @@ export async function startSession({ token, user }: Session): Promise<void> {
 /** Forgets the user on this device, with every cached list and draft. */
 export async function endSession({ hasExpired = false } = {}): Promise<void> {
   useSession.setState({ token: null, user: null, hasExpired });
+  useConfirmation.getState().question?.answer(false);
   await Promise.all([tokenStore.clear(), userStorage.wipe()]);
   queryClient.clear();
   reloadUserStores();

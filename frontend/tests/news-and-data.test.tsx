@@ -39,6 +39,21 @@ test('acceptance check 12: feedback outlasts a failed send, and is then confirme
   expect((await anna.get('/me/data')).feedback).toMatchObject([{ text: 'Fijne app' }]);
 });
 
+test('feedback whose screenshot failed says why it waits, and goes without it', async () => {
+  await renderApp(await resident(), 'feedback');
+  await fill('Your feedback', 'Fijne app');
+  await setOffline(true);
+  await press('Choose photo');
+  await screen.findByRole('button', { name: 'Upload photo again' });
+  await setOffline(false);
+  await press('Send');
+  expect(await screen.findByText(/Wait until the screenshot has uploaded/)).toBeOnTheScreen();
+
+  await press('Remove photo 1');
+  await press('Send');
+  expect(await screen.findByText('Thanks for your feedback')).toBeOnTheScreen();
+});
+
 test('my data goes to the share sheet as a file', async () => {
   const anna = await resident();
   await renderApp(anna, 'my-data');
@@ -55,5 +70,6 @@ test('someone who signs in during the fourteen days can let the deletion stand',
   await renderApp(back);
   await press('Delete anyway and sign out');
   expect(await screen.findByLabelText('E-mail address')).toBeOnTheScreen();
+  await waitFor(async () => expect((await back.request('GET', '/me')).status).toBe(401));
   expect((await resident({ email: anna.email })).deletionRequestedAt).not.toBeNull();
 });

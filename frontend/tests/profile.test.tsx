@@ -1,7 +1,8 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import * as SecureStore from 'expo-secure-store';
 import { HOME_CHANGES_PER_DAY } from '@buurtbaken/schemas/users';
 import { refreshMe } from '@/hooks/use-me';
-import { fill, press, renderApp, resident } from './support/app';
+import { fill, press, renderApp, resident, setOffline } from './support/app';
 
 test('a free resident has the buttons of the spec, but no badge and no moderation', async () => {
   await renderApp(await resident(), 'profile');
@@ -72,6 +73,33 @@ test('a move on another device leaves the choices for a new home in place', asyn
   await act(refreshMe);
   await fireEvent.press(sampleTown);
   expect(await screen.findByText('Is this your neighbourhood?')).toBeOnTheScreen();
+});
+
+test('signing out offline works at once, and ends the session when the network is back', async () => {
+  const anna = await resident();
+  const statusOfSession = async () => (await anna.request('GET', '/me')).status;
+  await renderApp(anna, 'profile');
+  await screen.findByRole('button', { name: 'Sign out' });
+  await setOffline(true);
+  await press('Sign out');
+  expect(await screen.findByLabelText('E-mail address')).toBeOnTheScreen();
+  expect(await SecureStore.getItemAsync('token')).toBeNull();
+  expect(await statusOfSession()).toBe(200);
+
+  await setOffline(false);
+  await waitFor(async () => expect(await statusOfSession()).toBe(401));
+});
+
+test('a question that is open when the session ends goes with it', async () => {
+  const anna = await resident();
+  await renderApp(anna, 'my-data');
+  await press('Request data deletion');
+  await screen.findByText('Delete your data?');
+  await anna.post('/auth/sign-out-everywhere');
+  await act(() => refreshMe().catch(() => undefined));
+
+  expect(await screen.findByLabelText('E-mail address')).toBeOnTheScreen();
+  expect(screen.queryByText('Delete your data?')).toBeNull();
 });
 
 test('About credits the sources of the data', async () => {

@@ -1,7 +1,8 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import * as Location from 'expo-location';
 import * as Notifications from 'expo-notifications';
 import { remoteClient } from '../../backend/tests/support/remote-client.ts';
+import { AccessibilityInfo } from 'react-native';
 import { freshEmail } from '../../backend/tests/support/remote-residents.ts';
 import { fill, press, renderApp, resident, setOffline, signInCode } from './support/app';
 
@@ -41,7 +42,21 @@ test('denying location permission leads to the postcode, and then to "Which plac
   expect(await screen.findByText('Which place?')).toBeOnTheScreen();
 });
 
-test('a name of one letter is refused beside its field', async () => {
+test('a location that comes in after the resident chose to search does not take over', async () => {
+  let answerPrompt;
+  Location.requestForegroundPermissionsAsync.mockReturnValueOnce(
+    new Promise((resolve) => (answerPrompt = resolve)),
+  );
+  await reachHomeStep();
+  await press('Use current location');
+  await press('Search for a place');
+  await act(async () => answerPrompt({ granted: false }));
+
+  await screen.findByText("Buurtbaken isn't allowed to use your location.");
+  expect(screen.getByText('Find your neighbourhood')).toBeOnTheScreen();
+});
+
+test('a name of one letter is refused beside its field, and read aloud', async () => {
   await renderApp();
   await signIn(freshEmail());
   await fill('Display name', 'A');
@@ -49,6 +64,10 @@ test('a name of one letter is refused beside its field', async () => {
 
   expect(await screen.findByText('Use at least 2 characters.')).toBeOnTheScreen();
   expect(screen.getByDisplayValue('A')).toBeOnTheScreen();
+  expect(AccessibilityInfo.announceForAccessibilityWithOptions).toHaveBeenLastCalledWith(
+    'Use at least 2 characters.',
+    { queue: true },
+  );
 });
 
 test('a returning user goes straight to the map', async () => {

@@ -3,8 +3,8 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { StreetScene } from '@/components/account/street-scene';
 import { Screen } from '@/components/frame/screen';
+import { EmergencyStrip } from '@/components/reports/emergency';
 import { Card, Section } from '@/components/ui/card';
-import { Notice } from '@/components/ui/notice';
 import { MenuRow, RowGroup } from '@/components/ui/rows';
 import { Text } from '@/components/ui/text';
 import { useRegion } from '@/hooks/use-region';
@@ -27,8 +27,8 @@ export function AboutScreen(): ReactNode {
   return (
     <Screen title={t('about.title')}>
       <Card className="gap-0 overflow-hidden p-0">
-        <View className="aspect-[2.2] bg-primary-tint">
-          <StreetScene />
+        <View className="h-40 sm:h-60 bg-primary-tint">
+          <StreetScene houses={9} />
         </View>
         <View className="gap-1 p-4">
           <Text variant="heading">{t('common.appName')}</Text>
@@ -38,7 +38,7 @@ export function AboutScreen(): ReactNode {
           </Text>
         </View>
       </Card>
-      <Notice tone="warning" icon="phone" text={t('about.emergency')} />
+      <EmergencyStrip title={t('about.emergencyTitle')} text={t('about.emergency')} />
       <Section title={t('about.credits')}>
         <RowGroup>
           {[...regionCredits, ...BUNDLED_CREDITS].map(({ use, text, url }) => (

@@ -6,8 +6,7 @@ import {
 import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
-import { StepIntro } from '@/components/account/step-intro';
-import { Screen } from '@/components/frame/screen';
+import { StepScreen } from '@/components/account/step-screen';
 import { Button } from '@/components/ui/button';
 import { Field } from '@/components/ui/field';
 import { SubmitButton } from '@/components/ui/form';
@@ -40,19 +39,22 @@ export function CodeScreen({ email, onBack }: { email: string; onBack(): void })
   });
 
   return (
-    <Screen title={t('signIn.title')} onBack={onBack} className="max-w-md">
-      <StepIntro
-        icon="mail"
-        title={t('signIn.codeTitle')}
-        text={t('signIn.codeSent', { email, minutes: SIGN_IN_CODE_MINUTES })}
-      />
+    <StepScreen
+      title={t('signIn.title')}
+      onBack={onBack}
+      icon="mail"
+      question={t('signIn.codeTitle')}
+      explanation={t('signIn.codeSent', { email, minutes: SIGN_IN_CODE_MINUTES })}
+    >
       {printsCodes && <Notice icon="terminal" text={t('signIn.printed')} />}
       {isLocked && <Notice icon="mail" text={t('signIn.locked')} />}
       <Field
         control={form.control}
         name="code"
         label={t('signIn.code')}
+        hint={printsCodes ? undefined : t('signIn.whereToLook')}
         autoFocus
+        maxFontSizeMultiplier={1.4}
         inputMode="numeric"
         autoComplete="one-time-code"
         enterKeyHint="go"
@@ -66,6 +68,6 @@ export function CodeScreen({ email, onBack }: { email: string; onBack(): void })
         loading={resend.isPending}
         onPress={() => resend.mutate()}
       />
-    </Screen>
+    </StepScreen>
   );
 }

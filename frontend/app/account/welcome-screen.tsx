@@ -31,14 +31,15 @@ export function WelcomeScreen(): ReactNode {
       >
         <View className="w-full grow self-center overflow-hidden bg-card sm:max-w-md sm:grow-0 sm:rounded-3xl sm:border sm:border-border">
           <View
-            className="max-h-[380px] min-h-[230px] grow items-end bg-primary-tint px-3 sm:h-[280px]"
+            className="max-h-[440px] min-h-[170px] grow items-end bg-primary-tint px-3 sm:h-[280px]"
             style={{ paddingTop: insets.top + 4 }}
           >
-            <StreetScene />
+            <StreetScene houses={5} />
             <Chip
               role="button"
               icon="globe"
               label={LANGUAGE_NAMES[otherLanguage]}
+              accessibilityLanguage={otherLanguage}
               onPress={() => useLanguageChoice.setState({ choice: otherLanguage })}
             />
           </View>

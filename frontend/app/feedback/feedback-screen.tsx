@@ -9,6 +9,7 @@ import { EmptyState } from '@/components/ui/empty-state';
 import { Field } from '@/components/ui/field';
 import { SubmitButton } from '@/components/ui/form';
 import { Text } from '@/components/ui/text';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { useSendFeedback } from '@/hooks/use-feedback';
 import { useLeaveGuard } from '@/hooks/use-leave-guard';
 import { useSchemaForm } from '@/hooks/use-schema-form';
@@ -29,6 +30,7 @@ export function FeedbackScreen({ navigation }: ScreenProps<'Feedback'>): ReactNo
   });
   const text = useWatch({ control: form.control, name: 'text' });
   useLeaveGuard(!send.isSuccess && (text.trim() !== '' || screenshots.length > 0));
+  useAnnouncement(send.isSuccess ? t('feedback.thanks') : null);
 
   if (send.isSuccess) {
     return (
@@ -50,7 +52,12 @@ export function FeedbackScreen({ navigation }: ScreenProps<'Feedback'>): ReactNo
     <Screen
       title={t('feedback.title')}
       footer={
-        <SubmitButton form={form} icon="send" label={t('feedback.send')} loading={isUploading} />
+        <SubmitButton
+          form={form}
+          icon="send"
+          label={t('feedback.send')}
+          obstacle={isUploading && t('feedback.screenshotBusy')}
+        />
       }
     >
       <Text>{t('feedback.intro')}</Text>

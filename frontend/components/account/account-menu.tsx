@@ -96,9 +96,9 @@ export function AccountMenu(): ReactNode {
         variant="ghost"
         size="small"
         label={t('profile.signOutEverywhere')}
-        loading={signOut.isPending}
+        loading={signOut.isPending && signOut.variables === 'everywhere'}
         onPress={signOutEverywhere}
-        className="-mt-2"
+        className="-mt-2 self-center"
       />
     </>
   );

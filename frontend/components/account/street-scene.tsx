@@ -4,10 +4,14 @@ import Svg, { Circle, G, Path, Rect } from 'react-native-svg';
 import { useTheme } from '@/hooks/use-theme';
 import type { Tone } from '@/lib/theme';
 
-const WIDTH = 720;
 const HEIGHT = 260;
 const STREET = 246;
 const HOUSE_WIDTH = 48;
+const PITCH = HOUSE_WIDTH + 3;
+/** Beside the outer houses, for a tree. */
+const VERGE = 44;
+/** Longer than any parent is wide. */
+const STREET_LENGTH = 2000;
 
 /** Each is drawn from the house's top left corner to its top right. */
 const GABLES = {
@@ -18,8 +22,6 @@ const GABLES = {
 };
 
 const HOUSES: { gable: keyof typeof GABLES; floors: number; tone: Tone }[] = [
-  { gable: 'point', floors: 2, tone: 'teal' },
-  { gable: 'bell', floors: 3, tone: 'warning' },
   { gable: 'step', floors: 2, tone: 'sky' },
   { gable: 'neck', floors: 3, tone: 'violet' },
   { gable: 'step', floors: 3, tone: 'teal' },
@@ -29,8 +31,6 @@ const HOUSES: { gable: keyof typeof GABLES; floors: number; tone: Tone }[] = [
   { gable: 'step', floors: 3, tone: 'sky' },
   { gable: 'bell', floors: 3, tone: 'olive' },
   { gable: 'point', floors: 2, tone: 'warning' },
-  { gable: 'neck', floors: 3, tone: 'teal' },
-  { gable: 'step', floors: 2, tone: 'violet' },
 ];
 
 function House({ gable, floors, tone, x }: (typeof HOUSES)[number] & { x: number }): ReactNode {
@@ -58,40 +58,49 @@ function House({ gable, floors, tone, x }: (typeof HOUSES)[number] & { x: number
   );
 }
 
-/** Canal houses under a beacon. It fills its parent, and loses its sides on a narrow screen. */
-export function StreetScene(): ReactNode {
+function Tree({ x }: { x: number }): ReactNode {
   const { tones, colors } = useTheme();
-  const pitch = HOUSE_WIDTH + 3;
-  const left = (WIDTH - HOUSES.length * pitch + 3) / 2;
+  return (
+    <G transform={`translate(${x} ${STREET})`}>
+      <Rect x={-2} y={-24} width={4} height={24} fill={colors.input} />
+      <Path
+        d="M0-58c9 0 15 14 15 24a15 15 0 0 1-30 0c0-10 6-24 15-24z"
+        fill={tones.success.solid}
+      />
+    </G>
+  );
+}
+
+/** Canal houses under a beacon, standing whole at the bottom of their parent. */
+export function StreetScene({ houses }: { houses: 5 | 9 }): ReactNode {
+  const { tones, colors } = useTheme();
+  const row = HOUSES.slice((HOUSES.length - houses) / 2).slice(0, houses);
+  const half = (houses * PITCH) / 2 + VERGE;
   return (
     <View aria-hidden className="absolute inset-0">
       <Svg
         width="100%"
         height="100%"
-        viewBox={`0 0 ${WIDTH} ${HEIGHT}`}
-        preserveAspectRatio="xMidYMax slice"
+        viewBox={`${-half} 0 ${2 * half} ${HEIGHT}`}
+        preserveAspectRatio="xMidYMax meet"
       >
         {[64, 104, 150, 205].map((radius) => (
-          <Circle
-            key={radius}
-            cx={WIDTH / 2}
-            cy={92}
-            r={radius}
-            fill={colors.primary}
-            opacity={0.07}
-          />
+          <Circle key={radius} cy={92} r={radius} fill={colors.primary} opacity={0.07} />
         ))}
-        {HOUSES.map((house, index) => (
-          <House key={index} {...house} x={left + index * pitch} />
+        {row.map((house, index) => (
+          <House key={index} {...house} x={(index - (houses - 1) / 2) * PITCH - HOUSE_WIDTH / 2} />
         ))}
+        <Tree x={VERGE / 2 - half} />
+        <Tree x={half - VERGE / 2} />
         <Rect
+          x={-STREET_LENGTH / 2}
           y={STREET}
-          width={WIDTH}
+          width={STREET_LENGTH}
           height={HEIGHT - STREET}
           fill={colors.input}
           opacity={0.35}
         />
-        <G transform={`translate(${WIDTH / 2} 92)`}>
+        <G transform="translate(0 92)">
           <Path
             d="M0 58C-12 42-35 23-35 0a35 35 0 0 1 70 0C35 23 12 42 0 58z"
             fill={tones.primary.solid}

@@ -5,14 +5,15 @@ import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { useCancelDeletion } from '@/hooks/use-cancel-deletion';
 import { useFormat } from '@/hooks/use-format';
+import { useSignOut } from '@/hooks/use-sign-in';
 import { useT } from '@/hooks/use-t';
-import { endSession } from '@/services/session';
 
 /** Stands in for the app when someone signs in whose data is about to be erased. */
 export function DeletionOffer({ requestedAt }: { requestedAt: string }): ReactNode {
   const t = useT();
   const date = useFormat().date(erasureTime(requestedAt), 'full');
   const cancel = useCancelDeletion();
+  const signOut = useSignOut();
   return (
     <Screen
       title={t('common.appName')}
@@ -23,7 +24,11 @@ export function DeletionOffer({ requestedAt }: { requestedAt: string }): ReactNo
             loading={cancel.isPending}
             onPress={() => cancel.mutate()}
           />
-          <Button variant="outline" label={t('privacy.offer.leave')} onPress={() => endSession()} />
+          <Button
+            variant="outline"
+            label={t('privacy.offer.leave')}
+            onPress={() => signOut.mutate('here')}
+          />
         </>
       }
     >

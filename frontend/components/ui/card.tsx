@@ -19,7 +19,7 @@ interface SectionProps {
 export function Section({ title, action, children }: SectionProps): ReactNode {
   return (
     <View className="gap-2">
-      <View className="flex-row flex-wrap items-center justify-between gap-x-3 px-1">
+      <View className="flex-row flex-wrap items-center justify-between gap-x-3">
         <Text variant="subheading" role="heading" aria-level={2} className="max-w-full">
           {title}
         </Text>

@@ -3,6 +3,7 @@ import { useFormState, type FieldValues } from 'react-hook-form';
 import { View } from 'react-native';
 import type { SchemaForm } from '@/hooks/use-schema-form';
 import { useT } from '@/hooks/use-t';
+import { showToast } from '@/store/toast';
 import { Button, type ButtonProps } from './button';
 import { Notice } from './notice';
 
@@ -10,12 +11,15 @@ interface SubmitButtonProps<Input extends FieldValues, Output> extends ButtonPro
   form: SchemaForm<Input, Output>;
   /** For a long form, whose marked fields may be out of sight. */
   summarize?: boolean;
+  /** Why the form cannot be sent yet, such as a photo on its way. A tap says so. */
+  obstacle?: string | false;
 }
 
 /** Sends the form, and shows above itself any failure that belongs to no field. */
 export function SubmitButton<Input extends FieldValues, Output>({
   form,
   summarize,
+  obstacle,
   loading,
   ...button
 }: SubmitButtonProps<Input, Output>): ReactNode {
@@ -26,7 +30,12 @@ export function SubmitButton<Input extends FieldValues, Output>({
   return (
     <View className="gap-3">
       {failure ? <Notice tone="danger" text={failure} /> : null}
-      <Button loading={isSubmitting || loading} onPress={form.submit} {...button} />
+      <Button
+        loading={isSubmitting || loading}
+        dimmed={Boolean(obstacle)}
+        onPress={obstacle ? () => showToast(obstacle, 'warning') : form.submit}
+        {...button}
+      />
     </View>
   );
 }

@@ -20,7 +20,7 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactNode {
   return (
     <Overlay label={title} onClose={onClose} className="justify-end sm:justify-center sm:pb-6">
       <View
-        className="w-full max-w-lg shrink rounded-t-3xl bg-card sm:rounded-3xl"
+        className="w-full max-w-lg shrink rounded-t-3xl border border-b-0 border-border bg-card sm:rounded-3xl sm:border-b"
         style={{ paddingBottom: insets.bottom }}
       >
         <View className="flex-row items-center gap-2 pl-5 pr-2 pt-3">

@@ -5,7 +5,8 @@ import { useTheme } from '@/hooks/use-theme';
 import { cn } from '@/lib/cn';
 import { inkColor, type Ink } from '@/lib/theme';
 
-const textVariants = cva('', {
+// In a browser's row, text would otherwise not shrink below its longest word, as it does on phones.
+const textVariants = cva('web:min-w-0', {
   variants: {
     variant: {
       title: 'font-extrabold text-3xl text-foreground',
