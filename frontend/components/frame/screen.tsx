@@ -9,6 +9,7 @@ import { usePullToRefresh } from '@/hooks/use-pull-to-refresh';
 import { useReturnFocus } from '@/hooks/use-return-focus';
 import { useT } from '@/hooks/use-t';
 import { cn } from '@/lib/cn';
+import { KEYBOARD_SCROLLING } from '@/lib/keyboard-scrolling';
 import { StatusNotices } from './status-notices';
 
 const COLUMN = 'w-full max-w-readable self-center';
@@ -81,9 +82,7 @@ export function Screen({
               aria-level={1}
               maxFontSizeMultiplier={BAR_TEXT_SCALE}
               numberOfLines={2}
-              // Lets the arrow keys scroll a screen that has no controls.
-              tabIndex={process.env.EXPO_OS === 'web' ? 0 : undefined}
-              className="flex-1 web:!-outline-offset-2"
+              className="flex-1"
             >
               {title}
             </Text>
@@ -96,6 +95,7 @@ export function Screen({
             ref={scrollRef}
             scrollEnabled={scrollEnabled}
             keyboardShouldPersistTaps="handled"
+            {...KEYBOARD_SCROLLING}
             refreshControl={
               onRefresh && process.env.EXPO_OS !== 'web' ? <RefreshControl {...pull} /> : undefined
             }

@@ -25,7 +25,7 @@ export function SubmitButton<Input extends FieldValues, Output>({
 }: SubmitButtonProps<Input, Output>): ReactNode {
   const t = useT();
   const { errors, isSubmitting } = useFormState({ control: form.control });
-  const summary = summarize && Object.keys(errors).length > 0 && t('errors.invalid_input');
+  const summary = summarize && Object.keys(errors).length > 0 && t('common.checkFields');
   const failure = errors.root?.message ?? summary;
   return (
     <View className="gap-3">

@@ -3,6 +3,7 @@ import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flas
 import { useCallback, useEffect, useRef, type ReactNode, type Ref } from 'react';
 import { View } from 'react-native';
 import { usePullToRefresh } from '@/hooks/use-pull-to-refresh';
+import { KEYBOARD_SCROLLING } from '@/lib/keyboard-scrolling';
 import { LoadMoreButton } from './load-more-button';
 import { QueryView, StaleNotice, type QueryState } from './query-view';
 
@@ -70,6 +71,7 @@ export function PagedList<Item>({
       keyExtractor={keyOf}
       renderItem={({ item, index }) => <View className="pb-2.5">{renderItem(item, index)}</View>}
       {...pull}
+      {...KEYBOARD_SCROLLING}
       onEndReached={query.error ? undefined : loadMore}
       onEndReachedThreshold={1}
       keyboardShouldPersistTaps="handled"
