@@ -10,17 +10,20 @@ const DEFAULT_ZONE = `BEGIN:VTIMEZONE\nTZID:${TIME_ZONE}\nEND:VTIMEZONE`;
 
 function decode(bytes: Buffer): string {
   // Some programs fold a line in the middle of a character, so lines are joined before decoding.
-  const unfolded = Buffer.from(bytes.toString('latin1').replace(/\r?\n[ \t]/g, ''), 'latin1');
+  const unfolded = Buffer.from(bytes.toString('latin1').replace(/(\r\n?|\n)[ \t]/g, ''), 'latin1');
   if (!isUtf8(unfolded)) throw new OperatorError('It is not UTF-8 text. Export it again as UTF-8.');
   return new TextDecoder()
     .decode(unfolded)
-    .replace(/[ \t]*(\r\n?|\n)/g, '\n')
+    .split(/\r\n?|\n/)
+    .map((line) => line.trimEnd())
+    .join('\n')
     .trim();
 }
 
 /** A file that was cut off would look like one from which events were removed. */
 function refuseIfIncomplete(text: string): void {
   const count = (line: string): number => `\n${text}`.split(`\n${line}`).length - 1;
+  if (text === '') throw new OperatorError('It is empty.');
   if (!text.startsWith('BEGIN:VCALENDAR')) {
     throw new OperatorError('It is not an iCalendar file: it does not start with BEGIN:VCALENDAR.');
   }
@@ -53,9 +56,10 @@ function markPitfalls(text: string): string {
   return text
     .replace(/^RRULE[:;]/gm, 'X-HAD-RULE:yes\n$&')
     .replace(/^(?:DTSTART|DTEND|EXDATE)[:;].*/gm, (line) => {
-      const values = line.slice(line.lastIndexOf(':') + 1).split(',');
-      const bad = values.find((value) => value !== '' && !isDate(value.trim()));
-      return bad === undefined ? line : `X-BAD-DATE:${line.slice(0, 80)}`;
+      const valueAt = line.lastIndexOf(':') + 1;
+      const values = line.slice(valueAt).replace(/\s/g, '');
+      const isValid = values.split(',').every((value) => value === '' || isDate(value));
+      return isValid ? line.slice(0, valueAt) + values : `X-BAD-DATE:${line.slice(0, 80)}`;
     });
 }
 

@@ -82,6 +82,11 @@ describe.each(['UTC', 'America/Los_Angeles', 'Pacific/Auckland'])('on a server i
       ],
       ['2027-03-27 00:00 to 2027-03-29 00:00', '2027-04-10 00:00 to 2027-04-12 00:00'],
     ],
+    [
+      'a space that a fold left in a date',
+      [{ DTSTART: '20270323 \r\n T180000Z', DURATION: 'PT2H' }],
+      [evening('03-23')],
+    ],
     ['no end', [{ DTSTART: '20270310T093000Z' }], ['2027-03-10 10:30 to 2027-03-10 11:30']],
     [
       'what is private or over',
@@ -131,7 +136,7 @@ describe('text', () => {
     await fc.assert(
       fc.asyncProperty(
         fc.integer({ min: 1, max: 30 }),
-        fc.constantFrom('\n', '\r\n'),
+        fc.constantFrom('\n', '\r\n', '\r'),
         fc.constantFrom('', '\ufeff', '\n\n'),
         property,
       ),
@@ -147,6 +152,11 @@ describe('bounds', () => {
     );
     expect(dates).toHaveLength(365);
     expect(notes).toEqual(['"Taalcafé" repeats without end. It is imported 365 days ahead.']);
+  });
+
+  test('megabytes of spaces do not hold the server up', async () => {
+    const DESCRIPTION = `Soep${' '.repeat(4_000_000)}brood`;
+    expect((await read(calendarOf(entry({ DESCRIPTION })))).dates).toHaveLength(1);
   });
 
   test('of too many dates the soonest are kept, and it says so', async () => {
@@ -176,7 +186,7 @@ describe('bounds', () => {
 
 test.each([
   ['a web page', '<!doctype html><p>Log in</p>', 'not an iCalendar file'],
-  ['an empty file', '', 'not an iCalendar file'],
+  ['an empty file', '', 'It is empty'],
   ['a file that was cut off', calendarOf(entry()).slice(0, -30), 'incomplete'],
   ['two calendars', calendarOf(entry()).repeat(2), 'several calendars'],
   ['Windows-1252', Buffer.from(calendarOf(entry()), 'latin1'), 'not UTF-8'],
