@@ -87,7 +87,7 @@ test('scrolling loads every date of a long series, and another order shows it on
   await expect(visibleText(page, '40 events')).toBeVisible();
 
   await page.mouse.wheel(0, -20_000);
-  await button(page, 'Sort by: Date').click();
+  await button(page, 'Sort').click();
   await page.getByRole('radio', { name: 'Nearest' }).click();
   await expect(card(page, 'Buurtborrel')).toHaveCount(1);
 });
@@ -159,7 +159,7 @@ test('an organiser creates, edits, skips a date of, duplicates and cancels a ser
   await expectAccessible(page);
   await expect(button(page, 'Publish event')).toHaveAttribute('aria-busy', 'false');
   await button(page, 'Publish event').click();
-  await expect(visibleText(page, 'Pick a moment that is still to come.')).toBeInViewport();
+  await expect(visibleText(page, 'Choose a time in the future.')).toBeInViewport();
 
   await page.getByLabel('Start date').fill(day);
   await page.getByRole('radio', { name: 'Weekly' }).click();

@@ -1,15 +1,9 @@
-import {
-  eventDetail,
-  type EventDetail,
-  type EventList,
-  type EventSummary,
-} from '@buurtbaken/schemas/events';
-import { useQueryClient, type QueryClient } from '@tanstack/react-query';
+import { eventDetail, type EventSummary } from '@buurtbaken/schemas/events';
 import { api } from '@/services/api';
+import { eventKeys, storeEvent } from '@/services/event-cache';
+import { queryClient } from '@/services/query-client';
 import { setWish, useWishes } from '@/store/attendance';
 import { showError } from '@/store/toast';
-import { eventKeys } from './use-events';
-import type { Pages } from './use-paged-query';
 
 type Attended = Pick<EventSummary, 'id' | 'isGoing' | 'goingCount'>;
 
@@ -20,42 +14,16 @@ export function useWithAttendance<Event extends Attended>(event: Event): Event {
   return { ...event, isGoing, goingCount: event.goingCount + (isGoing ? 1 : -1) };
 }
 
-/** Long lists are patched, which spares fetching each of their pages again. */
-async function remember(queryClient: QueryClient, saved: EventDetail): Promise<void> {
-  const { id, isGoing, goingCount } = saved;
-  // A read that began before the write would put the old answer back.
-  await queryClient.cancelQueries({ queryKey: eventKeys.detail(id) });
-  queryClient.setQueryData(eventKeys.detail(id), saved);
-  queryClient.setQueriesData<Pages<EventList>>(
-    { queryKey: eventKeys.paged },
-    (data) =>
-      data && {
-        ...data,
-        pages: data.pages.map((page) => ({
-          ...page,
-          items: page.items.map((item) =>
-            item.id === id ? { ...item, isGoing, goingCount } : item,
-          ),
-        })),
-      },
-  );
-}
-
 /** One request at a time; the taps made meanwhile collapse into at most one more. */
-async function sendWishes(queryClient: QueryClient, id: string): Promise<void> {
+async function sendWishes(id: string): Promise<void> {
   const wish = (): boolean | undefined => useWishes.getState()[id];
-  let outdated: (readonly unknown[])[] = [
-    eventKeys.mine(),
-    eventKeys.popular,
-    eventKeys.pins(),
-    eventKeys.details,
-  ];
+  let outdated: (readonly unknown[])[] = [eventKeys.mine(), eventKeys.popular, eventKeys.details];
   try {
     let sent: boolean | undefined;
     do {
       sent = wish();
       const send = sent ? api.put : api.delete;
-      await remember(queryClient, await send(`/events/${id}/attendance`, eventDetail));
+      await storeEvent(await send(`/events/${id}/attendance`, eventDetail));
     } while (wish() !== sent);
   } catch (error) {
     showError(error);
@@ -65,11 +33,8 @@ async function sendWishes(queryClient: QueryClient, id: string): Promise<void> {
   for (const queryKey of outdated) void queryClient.invalidateQueries({ queryKey });
 }
 
-export function useToggleAttendance(event: Attended): () => void {
-  const queryClient = useQueryClient();
-  return () => {
-    const pending = useWishes.getState()[event.id];
-    setWish(event.id, !(pending ?? event.isGoing));
-    if (pending === undefined) void sendWishes(queryClient, event.id);
-  };
+export function toggleAttendance({ id, isGoing }: Attended): void {
+  const pending = useWishes.getState()[id];
+  setWish(id, !(pending ?? isGoing));
+  if (pending === undefined) void sendWishes(id);
 }

@@ -6,10 +6,11 @@ import {
   type NewEvent,
 } from '@buurtbaken/schemas/events';
 import { useMutation, useQueryClient, type UseMutationResult } from '@tanstack/react-query';
+import { changesOf, valuesOf } from '@/lib/events/form';
 import { api } from '@/services/api';
 import { openCalendarFile } from '@/services/calendar-file';
+import { eventKeys, storeEvent } from '@/services/event-cache';
 import { showError } from '@/store/toast';
-import { eventKeys } from './use-events';
 
 type EventWrite<Input> = UseMutationResult<EventDetail, Error, Input>;
 
@@ -19,19 +20,27 @@ function useEventWrite<Input>(
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn,
-    onSuccess(saved) {
-      queryClient.setQueryData(eventKeys.detail(saved.id), saved);
+    async onSuccess(saved) {
+      await storeEvent(saved);
       void queryClient.invalidateQueries({ queryKey: eventKeys.all });
     },
   });
 }
 
-export function useCreateEvent(): EventWrite<NewEvent> {
-  return useEventWrite((event) => api.post('/events', eventDetail, event));
+const changeEvent = (id: string, change: EventChange): Promise<EventDetail> =>
+  api.patch(`/events/${id}`, eventDetail, change);
+
+/** A draft that was sent before may be saved already, without what has been changed in it since. */
+export function useCreateEvent(): EventWrite<{ id: string; event: NewEvent; wasSent: boolean }> {
+  return useEventWrite(async ({ id, event, wasSent }) => {
+    const saved = await api.post('/events', eventDetail, { ...event, id });
+    const change = wasSent ? changesOf(valuesOf(saved), event) : {};
+    return Object.keys(change).length > 0 ? changeEvent(id, change) : saved;
+  });
 }
 
 export function useChangeEvent(id: string): EventWrite<EventChange> {
-  return useEventWrite((change) => api.patch(`/events/${id}`, eventDetail, change));
+  return useEventWrite((change) => changeEvent(id, change));
 }
 
 /** Cancels every date that is still to come. */

@@ -16,27 +16,18 @@ import {
 } from '@buurtbaken/schemas/events';
 import {
   keepPreviousData,
+  notifyManager,
   useQuery,
-  useQueryClient,
   type UseQueryResult,
 } from '@tanstack/react-query';
+import { useSyncExternalStore } from 'react';
+import { hasCode } from '@/lib/api-error';
 import { filterQuery, rangeOf, type EventFilters } from '@/lib/events/filters';
 import { api, type Query } from '@/services/api';
+import { eventKeys, findListed, forgetEvent, updateListed } from '@/services/event-cache';
+import { queryClient } from '@/services/query-client';
 import { useNow } from './use-now';
-import { itemsOf, usePagedQuery, type PagedQuery, type Pages } from './use-paged-query';
-
-export const eventKeys = {
-  all: ['events'],
-  paged: ['events', 'paged'],
-  list: (query: Query) => ['events', 'paged', 'list', query],
-  mine: (view?: MyEventsView) => ['events', 'paged', 'mine', ...(view ? [view] : [])],
-  pins: (query: Query = {}) => ['events', 'pins', query],
-  days: (query: Query) => ['events', 'days', query],
-  popular: ['events', 'popular'],
-  quota: ['events', 'quota'],
-  details: ['events', 'detail'],
-  detail: (id: string) => ['events', 'detail', id],
-} as const;
+import { usePagedQuery, type PagedQuery } from './use-paged-query';
 
 function useResultQuery(filters: EventFilters): Query {
   return { ...filterQuery(filters), ...rangeOf(filters.dates, useNow()) };
@@ -97,17 +88,28 @@ export function useEventQuota(): UseQueryResult<EventQuota> {
   });
 }
 
+async function fetchEvent(id: string, signal: AbortSignal): Promise<EventDetail> {
+  try {
+    const event = await api.get(`/events/${encodeURIComponent(id)}`, eventDetail, { signal });
+    updateListed(event);
+    return event;
+  } catch (error) {
+    if (hasCode(error, 'not_found')) forgetEvent(id);
+    throw error;
+  }
+}
+
 export function useEvent(id: string): UseQueryResult<EventDetail> {
   return useQuery({
     queryKey: eventKeys.detail(id),
-    queryFn: ({ signal }) => api.get(`/events/${encodeURIComponent(id)}`, eventDetail, { signal }),
+    queryFn: ({ signal }) => fetchEvent(id, signal),
   });
 }
 
+const onCacheChange = (listener: () => void): (() => void) =>
+  queryClient.getQueryCache().subscribe(notifyManager.batchCalls(listener));
+
 /** What a list already knows of an event, to show at once and offline. */
 export function useListedEvent(id: string): EventSummary | undefined {
-  return useQueryClient()
-    .getQueriesData<Pages<EventList>>({ queryKey: eventKeys.paged })
-    .flatMap(([, pages]) => itemsOf(pages))
-    .find((event) => event.id === id);
+  return useSyncExternalStore(onCacheChange, () => findListed(id));
 }

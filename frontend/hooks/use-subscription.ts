@@ -8,9 +8,9 @@ import {
 } from '@tanstack/react-query';
 import { api } from '@/services/api';
 import { billing, type Price } from '@/services/billing';
+import { eventKeys } from '@/services/event-cache';
 import { updateUser } from '@/store/session';
 import { showError } from '@/store/toast';
-import { eventKeys } from './use-events';
 
 const subscriptionKeys = { offer: ['subscription', 'offer'] } as const;
 

@@ -59,9 +59,9 @@ export const eventOrganizing = defineTexts({
         untilHint: 'Een reeks telt als één evenement. Losse datums kun je later overslaan.',
         place: 'Locatie',
         placeExample: 'Bijv. Buurthuis De Brug',
-        pin: 'Speld op de kaart',
-        pinHint: 'Met een speld zien buren hoe ver het is.',
-        removePin: 'Speld weghalen',
+        pin: 'Pin op de kaart',
+        pinHint: 'Met een pin zien buren hoe ver het is.',
+        removePin: 'Pin weghalen',
         scopeHints: {
           local: 'Te zien voor iedereen in %{municipality}.',
           regional: 'Te zien in de hele provincie %{province}.',
@@ -106,9 +106,9 @@ export const eventOrganizing = defineTexts({
       limit: {
         used: '%{used} of %{limit} upcoming events used',
         title: "You've reached your event limit",
-        free: 'You can have %{free} upcoming events for free, or %{subscriber} with a subscription. Past and cancelled ones do not count.',
+        free: "You can have %{free} upcoming events for free, or %{subscriber} with a subscription. Past and cancelled ones don't count.",
         subscriber:
-          'You can have %{subscriber} upcoming events. Past and cancelled ones do not count.',
+          "You can have %{subscriber} upcoming events. Past and cancelled ones don't count.",
         upgrade: 'Upgrade for more events',
         manage: 'Manage your events',
         notSaved: 'Not published yet',
@@ -159,7 +159,7 @@ export const eventOrganizing = defineTexts({
       },
     },
     fields: {
-      in_past: 'Pick a moment that is still to come.',
+      in_past: 'Choose a time in the future.',
       before_start: 'This must be after the start.',
       lasts_too_long: 'This event can last %{limit} days at most.',
       over_a_year: 'An event can repeat for a year at most.',

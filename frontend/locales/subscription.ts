@@ -13,7 +13,7 @@ export const subscription = defineTexts({
       noAdsDetail: 'Niet in de lijsten en niet na het spel.',
       events: 'Tot %{limit} evenementen tegelijk',
       insteadOf: 'In plaats van %{free}.',
-      radius: 'Waarschuwingen tot %{kilometers} km',
+      radius: 'Notificaties tot %{kilometers} km',
       badge: 'Je eigen badge',
       badgeDetail: 'Buren zien hem naast je naam.',
       price: '%{price} voor %{days} dagen',

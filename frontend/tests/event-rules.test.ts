@@ -5,7 +5,8 @@ import { on } from '../../backend/tests/events/remote-events.ts';
 import { groupByDay } from '@/lib/events/day-groups';
 import { INITIAL_FILTERS, pickDay } from '@/lib/events/filters';
 import { blankValues, changesOf, copyValuesOf, eventForm, movedEnd } from '@/lib/events/form';
-import { distinctResults, resultRows, withAd } from '@/lib/events/list-rows';
+import { splitLinks } from '@/lib/events/links';
+import { distinctResults, resultRows, withExtraRow } from '@/lib/events/list-rows';
 import { createEventWording } from '@/lib/events/wording';
 import { createFormat } from '@/lib/format';
 import { TRANSLATORS } from '@/lib/i18n';
@@ -50,6 +51,12 @@ describe('day groups', () => {
     ]);
   });
 
+  it('puts what starts on a day before what began earlier', () => {
+    const concert = event('concert', on('2027-06-05'));
+    const [saturday] = groupByDay([fair, concert], { from: '2027-06-05' }, false);
+    expect(ids(saturday.events)).toEqual(['concert', 'fair']);
+  });
+
   it('holds back the days to which a next page may add', () => {
     expect(groupByDay([fair], { from: '2027-06-01' }, true)).toHaveLength(1);
   });
@@ -80,8 +87,9 @@ describe('result rows', () => {
   it('has one banner, and never right under a heading', async () => {
     await fc.assert(
       fc.property(agendas, (events) => {
-        const types = withAd(
+        const types = withExtraRow(
           resultRows([...events, event('last', on('2027-08-01'))], INITIAL_FILTERS, NOW, false),
+          'ad',
         ).map(({ type }) => type);
         expect(types.filter((type) => type === 'ad')).toHaveLength(1);
         expect(['event', 'continuing']).toContain(types[types.indexOf('ad') - 1]);
@@ -124,6 +132,27 @@ it.each([
   [on('2028-06-03'), 'Za 3 jun 2028 · 19:00–21:00'],
 ])('a card words its dates (%#)', (times, text) => {
   expect(createEventWording(TRANSLATORS.nl, createFormat('nl', NOW), NOW).when(times)).toBe(text);
+});
+
+describe('links in a description', () => {
+  it.each([
+    ['Zie https://buurt.example/a?b=1.', ['https://buurt.example/a?b=1']],
+    ['(www.buurt.example), of bel', ['https://www.buurt.example']],
+    ['javascript:alert(1) en tel:112', []],
+  ])('%p has %j', (text, urls) => {
+    expect(splitLinks(text).flatMap(({ url }) => url ?? [])).toEqual(urls);
+  });
+
+  it('never changes the text', async () => {
+    const words = fc.oneof(fc.string(), fc.webUrl(), fc.constant('www.'));
+    await fc.assert(
+      fc.property(fc.array(words), (list) => {
+        const parts = splitLinks(list.join(''));
+        expect(parts.map(({ text }) => text).join('')).toBe(list.join(''));
+      }),
+      { seed: 4, numRuns: 40 },
+    );
+  });
 });
 
 describe('the event form', () => {

@@ -3,7 +3,9 @@ import { openURL } from 'expo-linking';
 import { Linking, Platform, Share } from 'react-native';
 import { dayIn, on, organize } from '../../backend/tests/events/remote-events.ts';
 import { emptyTown, fill, press, renderApp, resident, restartApp, setOffline } from './support/app';
+import { eventForm } from '@/lib/events/form';
 import { userStorage } from '@/services/user-storage';
+import { useEventDraft } from '@/store/events';
 
 const going = () => screen.getByRole('switch', { name: "I'm going" });
 const gone = (text) => waitFor(() => expect(screen.queryByText(text)).toBeNull());
@@ -50,6 +52,13 @@ describe('finding an event', () => {
 
     await gone('Jazz in het café');
     expect(screen.getByText('Rommelmarkt')).toBeOnTheScreen();
+  });
+
+  it('opens in the scope that was last chosen', async () => {
+    await renderApp(anna, 'events');
+    await press('Regional', 'radio');
+    await restartApp('events');
+    expect(await screen.findByRole('radio', { name: 'Regional' })).toBeChecked();
   });
 
   it('shows the saved list after a restart without a network, and refuses to join', async () => {
@@ -128,6 +137,38 @@ describe('organising', () => {
     await press('Close');
     expect(screen.getByLabelText('Title')).toHaveDisplayValue('Straatfeest');
     expect(await anna.get('/events/quota')).toEqual({ used: 2, limit: 2 });
+  });
+
+  it('keeps a draft through a restart, until it is published', async () => {
+    const anna = await resident();
+    await renderApp(anna, 'events/new');
+    await fill('Title', 'Straatfeest');
+    await restartApp('events/new');
+    await fill('Place', 'Dorpsstraat');
+    await press('Publish event');
+    await screen.findByRole('heading', { name: 'Straatfeest' });
+
+    await restartApp('events/new');
+    expect(await screen.findByLabelText('Title')).toHaveDisplayValue('');
+  });
+
+  it('saves one event, as last typed, when the first reply was lost', async () => {
+    const anna = await resident();
+    await renderApp(anna, 'events/new');
+    await fill('Title', 'Straatfest');
+    await fill('Place', 'Dorpsstraat');
+    await setOffline(true);
+    await press('Publish event');
+    await waitFor(() => expect(useEventDraft.getState().draft.wasSent).toBe(true));
+    const { id, values } = useEventDraft.getState().draft;
+    await anna.post('/events', { ...eventForm.parse(values), id });
+
+    await restartApp('events/new');
+    await setOffline(false);
+    await fill('Title', 'Straatfeest');
+    await press('Publish event');
+    await screen.findByRole('heading', { name: 'Straatfeest' });
+    expect((await anna.get('/events/mine?view=organizing')).items).toHaveLength(1);
   });
 
   it('refuses a capacity below the number going, beside its field', async () => {

@@ -9,6 +9,7 @@ it('shows the price and subscribes', async () => {
   await press('Subscribe');
 
   await screen.findByText("You're a subscriber");
+  await screen.findByRole('button', { name: 'Continue' });
   expect((await anna.get('/me')).isSubscriber).toBe(true);
 });
 

@@ -103,3 +103,17 @@ test.each([
   expect((await app.client().get(`/e/${id}`)).status).toBe(404);
   expect((await anna.patch(`/events/${id}`, { isPublic: true })).body.code).toBe('event_closed');
 });
+
+test('an event without an image shows its illustration', async () => {
+  const event = await createEvent(await app.resident(), { isPublic: true });
+  const { texts } = await openPage(event.shareUrl);
+  expect([texts('svg').length, texts('img').length]).toEqual([1, 0]);
+});
+
+test('an old link to a repeating event leads on to its next date', async () => {
+  const { event } = await publicEvent({ repeat: { every: 'week', until: '2027-03-27' } });
+  app.clock.set('2027-03-21T10:00:00Z');
+  const { texts, body } = await openPage(event.shareUrl);
+  expect(texts('a')[0]).toMatch(/^Volgende keer: zaterdag 27 maart/);
+  expect(body).toContain(`/e/${event.otherDates[1].id}"`);
+});

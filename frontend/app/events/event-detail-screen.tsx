@@ -9,11 +9,11 @@ import { Screen } from '@/components/frame/screen';
 import { FlagButton } from '@/components/moderation/flag-button';
 import { ModerationNotice } from '@/components/moderation/moderation-notice';
 import { IconButton } from '@/components/ui/icon-button';
+import { Notice } from '@/components/ui/notice';
 import { QueryView, Skeleton, StaleNotice } from '@/components/ui/query-view';
 import { useEvent, useListedEvent } from '@/hooks/use-events';
 import { useNow } from '@/hooks/use-now';
 import { useT } from '@/hooks/use-t';
-import { hasCode } from '@/lib/api-error';
 import { statusAt } from '@/lib/events/status';
 import type { ScreenProps } from '@/lib/routes';
 import { shareLink } from '@/services/share';
@@ -25,12 +25,13 @@ export function EventDetailScreen({ route, navigation }: ScreenProps<'EventDetai
   const query = useEvent(id);
   const listed = useListedEvent(id);
   const detail = query.data;
-  const event = detail ?? (hasCode(query.error, 'not_found', 'forbidden') ? undefined : listed);
+  const event = detail ?? listed;
 
   return (
     <Screen
       key={id}
       title={t('events.detail.title')}
+      onRefresh={query.refetch}
       actions={
         detail && (
           <>
@@ -53,6 +54,13 @@ export function EventDetailScreen({ route, navigation }: ScreenProps<'EventDetai
     >
       <StaleNotice query={query} />
       {detail && <ModerationNotice state={detail.moderation} />}
+      {event?.status === 'cancelled' && (
+        <Notice
+          tone="danger"
+          icon="x-circle"
+          title={t(detail?.skipped ? 'events.detail.skipped' : 'events.detail.cancelled')}
+        />
+      )}
       {event && (
         <>
           <EventHero event={event} image={detail?.image} />
@@ -61,8 +69,8 @@ export function EventDetailScreen({ route, navigation }: ScreenProps<'EventDetai
       )}
       {detail ? (
         <>
-          <EventStory event={detail} />
           <OtherDates event={detail} onOpen={(other) => navigation.setParams({ id: other })} />
+          <EventStory event={detail} />
           {detail.isMine ? (
             <OrganizerTools event={detail} />
           ) : (

@@ -7,9 +7,9 @@ import { RefineChips } from '@/components/events/discover/refine-chips';
 import { ResultList } from '@/components/events/discover/result-list';
 import { ResultMap } from '@/components/events/discover/result-map';
 import { ScopeBar } from '@/components/events/discover/scope-bar';
-import { ViewSwitch } from '@/components/events/discover/view-switch';
 import { TabScreen } from '@/components/frame/tab-header';
 import { Fab } from '@/components/ui/fab';
+import { ViewSwitch } from '@/components/ui/view-switch';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useEventFilters } from '@/hooks/use-event-filters';
 import { useEventResults } from '@/hooks/use-event-results';
@@ -38,10 +38,20 @@ export function EventsScreen(): ReactNode {
     MonthCalendar.preload?.().catch(() => undefined);
   }, []);
 
+  const chips = (
+    <>
+      <DateChips {...typed} onOpenCalendar={() => setIsPickingDates(true)} />
+      <RefineChips {...typed} canSort={!showsMap} />
+    </>
+  );
   const floating = (
     <>
       {!isWide && (showsMap || count > 0) && (
-        <ViewSwitch to={showsMap ? 'list' : 'map'} onPress={() => setPrefersMap(!showsMap)} />
+        <ViewSwitch
+          className="absolute bottom-6 left-3"
+          to={showsMap ? 'list' : 'map'}
+          onPress={() => setPrefersMap(!showsMap)}
+        />
       )}
       <Fab label={t('events.form.newTitle')} onPress={() => navigation.navigate('NewEvent')} />
     </>
@@ -62,15 +72,14 @@ export function EventsScreen(): ReactNode {
           }
         >
           <ScopeBar {...typed} />
-          <DateChips {...typed} onOpenCalendar={() => setIsPickingDates(true)} />
           {showsMap ? (
             <>
-              <RefineChips {...typed} />
+              {chips}
               <ResultMap filters={applied.filters}>{floating}</ResultMap>
             </>
           ) : (
             <>
-              <ResultList {...applied} results={results} />
+              <ResultList onChange={applied.onChange} results={results} header={chips} />
               {floating}
             </>
           )}

@@ -1,56 +1,47 @@
-import type { EventDetail, EventQuota, NewEvent } from '@buurtbaken/schemas/events';
+import type { EventQuota } from '@buurtbaken/schemas/events';
 import { useState, type ReactNode } from 'react';
-import { EventForm } from '@/components/events/form/event-form';
 import { LimitPrompt } from '@/components/events/form/limit-prompt';
+import { NewEventForm } from '@/components/events/form/new-event-form';
 import { WithEvent } from '@/components/events/form/with-event';
 import { QuotaMeter } from '@/components/events/quota-meter';
 import { Screen } from '@/components/frame/screen';
+import { Notice } from '@/components/ui/notice';
 import { QueryView } from '@/components/ui/query-view';
-import { Sheet } from '@/components/ui/sheet';
-import { useAppNavigation } from '@/hooks/use-app-navigation';
-import { useCreateEvent } from '@/hooks/use-event-changes';
 import { useEventQuota } from '@/hooks/use-events';
 import { useNow } from '@/hooks/use-now';
 import { useT } from '@/hooks/use-t';
-import { hasCode } from '@/lib/api-error';
-import { blankValues, copyValuesOf, type EventFormValues } from '@/lib/events/form';
+import { blankValues, copyValuesOf } from '@/lib/events/form';
 import type { ScreenProps } from '@/lib/routes';
-import { newId } from '@/lib/uuid';
-import { showToast } from '@/store/toast';
+import { useEventDraft, type EventDraft } from '@/store/events';
 
-function NewEventForm({
-  initial,
-  quota,
-}: {
-  initial: EventFormValues;
-  quota: EventQuota;
-}): ReactNode {
+const keepDraft = (draft: EventDraft | null): void => void useEventDraft.setState({ draft });
+
+function DraftForm({ quota }: { quota: EventQuota }): ReactNode {
   const t = useT();
-  const navigation = useAppNavigation();
-  const create = useCreateEvent();
-  const [id] = useState(newId);
-  const save = (event: NewEvent): Promise<EventDetail> => create.mutateAsync({ ...event, id });
+  const now = useNow();
+  const [restored, setRestored] = useState(() => useEventDraft.getState().draft);
 
-  function showEvent(saved: EventDetail): void {
-    showToast(t('events.form.created'));
-    navigation.replace('EventDetail', { id: saved.id });
+  function startOver(): void {
+    keepDraft(null);
+    setRestored(null);
   }
 
   return (
-    <EventForm
-      title={t('events.form.newTitle')}
-      submitLabel={t('events.form.publish')}
-      initial={initial}
-      onSave={save}
-      onSaved={showEvent}
-    >
-      <QuotaMeter {...quota} />
-      {hasCode(create.error, 'event_limit') && (
-        <Sheet title={t('events.limit.notSaved')} onClose={create.reset}>
-          <LimitPrompt onLeave={create.reset} />
-        </Sheet>
-      )}
-    </EventForm>
+    <NewEventForm
+      key={restored?.id}
+      initial={restored ?? { values: blankValues(now) }}
+      quota={quota}
+      onDraftChange={keepDraft}
+      notice={
+        restored && (
+          <Notice
+            icon="edit-3"
+            text={t('reportForm.restored')}
+            action={{ label: t('reportForm.startOver'), onPress: startOver }}
+          />
+        )
+      }
+    />
   );
 }
 
@@ -79,10 +70,10 @@ export function NewEventScreen({ route }: ScreenProps<'NewEvent'>): ReactNode {
       </Screen>
     );
   }
-  if (!copyOf) return <NewEventForm initial={blankValues(now)} quota={quota} />;
+  if (!copyOf) return <DraftForm quota={quota} />;
   return (
     <WithEvent id={copyOf} title={title}>
-      {(event) => <NewEventForm initial={copyValuesOf(event, now)} quota={quota} />}
+      {(event) => <NewEventForm initial={{ values: copyValuesOf(event, now) }} quota={quota} />}
     </WithEvent>
   );
 }

@@ -1,5 +1,6 @@
 import type { Feature } from '@/app/navigation/feature';
 import { lazyScreen } from '@/app/navigation/lazy-screen';
+import { EventsListener } from '@/components/events/events-listener';
 
 export const events: Feature = {
   tabs: { Events: lazyScreen(() => import('./events-screen').then((file) => file.EventsScreen)) },
@@ -23,4 +24,5 @@ export const events: Feature = {
       screen: lazyScreen(() => import('./edit-event-screen').then((file) => file.EditEventScreen)),
     },
   },
+  Listener: EventsListener,
 };

@@ -3,6 +3,7 @@ import { ArtCard } from '@/components/events/art-card';
 import { Screen } from '@/components/frame/screen';
 import { Benefits } from '@/components/subscription/benefits';
 import { BillingActions } from '@/components/subscription/billing-actions';
+import { RestoreButton } from '@/components/subscription/restore-button';
 import { useFormat } from '@/hooks/use-format';
 import { useIsSubscriber } from '@/hooks/use-is-subscriber';
 import { useMe } from '@/hooks/use-me';
@@ -22,6 +23,7 @@ export function SubscriptionScreen(): ReactNode {
         text={isSubscriber ? term : t('subscription.pitchDetail')}
       />
       <Benefits />
+      <RestoreButton />
     </Screen>
   );
 }

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Card } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';
-import { CategoryArt } from './art/category-art';
+import { CategoryArt } from './category-art';
 
 interface ArtCardProps {
   scene: EventCategory;

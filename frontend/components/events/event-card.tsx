@@ -9,6 +9,7 @@ import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useWithAttendance } from '@/hooks/use-attendance';
 import { useEventWording } from '@/hooks/use-event-wording';
 import { useFormat } from '@/hooks/use-format';
+import { useLargeText } from '@/hooks/use-large-text';
 import { useMe } from '@/hooks/use-me';
 import { useT } from '@/hooks/use-t';
 import { cn } from '@/lib/cn';
@@ -39,6 +40,7 @@ export function EventCard({ event: listed, onOpen }: EventCardProps): ReactNode 
   const wording = useEventWording();
   const navigation = useAppNavigation();
   const { neighborhood } = useMe();
+  const isLargeText = useLargeText();
   const event = useWithAttendance(listed);
   const { distanceMeters, goingCount, municipality, repeatEvery } = event;
   const place =
@@ -52,10 +54,12 @@ export function EventCard({ event: listed, onOpen }: EventCardProps): ReactNode 
 
   return (
     <Tap onPress={open} className={cn(CARD_CLASSES, 'flex-row items-start gap-3 p-2.5')}>
-      <EventCover
-        event={event}
-        className="h-20 w-20 rounded-xl min-[360px]:h-24 min-[360px]:w-24"
-      />
+      {!isLargeText && (
+        <EventCover
+          event={event}
+          className="h-20 w-20 rounded-xl min-[360px]:h-24 min-[360px]:w-24"
+        />
+      )}
       <View className="flex-1 gap-0.5 self-center">
         <Text variant="meta" tone={CATEGORY_LOOKS[event.category].tone} className="font-bold">
           {wording.when(event)}

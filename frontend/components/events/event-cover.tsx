@@ -1,7 +1,7 @@
 import type { EventSummary } from '@buurtbaken/schemas/events';
 import type { ReactNode } from 'react';
 import { Picture } from '@/components/ui/picture';
-import { CategoryArt } from './art/category-art';
+import { CategoryArt } from './category-art';
 
 interface EventCoverProps {
   event: Pick<EventSummary, 'category' | 'thumbnailUrl'>;

@@ -3,7 +3,8 @@ import { Button } from '@/components/ui/button';
 import { Notice } from '@/components/ui/notice';
 import { QueryView } from '@/components/ui/query-view';
 import { Spinner } from '@/components/ui/spinner';
-import { Text } from '@/components/ui/text';
+import { BAR_TEXT_SCALE, Text } from '@/components/ui/text';
+import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useIsSubscriber } from '@/hooks/use-is-subscriber';
 import { useBilling, useSubscriptionOffer } from '@/hooks/use-subscription';
 import { useT } from '@/hooks/use-t';
@@ -18,11 +19,15 @@ function PriceTag({ amount, currency, days, isCharged }: Price): ReactNode {
   const price = amount.toLocaleString(LOCALES[useLanguage()], { style: 'currency', currency });
   return (
     <>
-      <Text variant="subheading" className="text-center">
+      <Text maxFontSizeMultiplier={BAR_TEXT_SCALE} variant="subheading" className="text-center">
         {t('subscription.price', { price, days })}
       </Text>
       {!isCharged && (
-        <Text variant="caption" className="-mt-2 text-center">
+        <Text
+          maxFontSizeMultiplier={BAR_TEXT_SCALE}
+          variant="caption"
+          className="-mt-2 text-center"
+        >
           {t('subscription.noCharge')}
         </Text>
       )}
@@ -30,25 +35,16 @@ function PriceTag({ amount, currency, days, isCharged }: Price): ReactNode {
   );
 }
 
-/** Buy and restore, or for a subscriber the way out. */
+/** The price and the way to buy, or for a subscriber the way out. */
 export function BillingActions(): ReactNode {
   const t = useT();
   const isSubscriber = useIsSubscriber();
+  const navigation = useAppNavigation();
   const offer = useSubscriptionOffer();
-  const { mutate, isPending, variables } = useBilling();
-  const running = isPending ? variables : undefined;
+  const { mutate, isPending, isSuccess } = useBilling();
 
   function buy(): void {
     mutate('buy', { onSuccess: () => showToast(t('subscription.bought')) });
-  }
-
-  function restore(): void {
-    mutate('restore', {
-      onSuccess(restored) {
-        if (restored.isSubscriber) showToast(t('subscription.restored'));
-        else showToast(t('subscription.nothingToRestore'), 'warning');
-      },
-    });
   }
 
   async function cancel(): Promise<void> {
@@ -62,12 +58,16 @@ export function BillingActions(): ReactNode {
     if (isConfirmed) mutate('cancel', { onSuccess: () => showToast(t('subscription.ended')) });
   }
 
+  // Right after a purchase, the same spot must not offer to end it.
+  if (isSubscriber && isSuccess) {
+    return <Button label={t('common.continue')} onPress={() => navigation.goBack()} />;
+  }
   if (isSubscriber) {
     return (
       <Button
         variant="outline"
         label={t('subscription.end')}
-        loading={running === 'cancel'}
+        loading={isPending}
         onPress={cancel}
       />
     );
@@ -77,16 +77,7 @@ export function BillingActions(): ReactNode {
       {(price) => (
         <>
           {price ? <PriceTag {...price} /> : <Notice text={t('subscription.notOnSale')} />}
-          {price && (
-            <Button label={t('subscription.buy')} loading={running === 'buy'} onPress={buy} />
-          )}
-          <Button
-            variant="ghost"
-            size="small"
-            label={t('subscription.restore')}
-            loading={running === 'restore'}
-            onPress={restore}
-          />
+          {price && <Button label={t('subscription.buy')} loading={isPending} onPress={buy} />}
         </>
       )}
     </QueryView>

@@ -7,7 +7,7 @@ const OWN_HEADINGS = 7;
 
 export interface DayGroup {
   day: Day;
-  /** The events that are listed for the first time on this day. */
+  /** Those listed for the first time: first what starts on this day, then what began before. */
   events: EventSummary[];
   /** Those listed on an earlier day that are still running. */
   continuing: EventSummary[];
@@ -21,7 +21,8 @@ export function groupByDay(
 ): DayGroup[] {
   const runs = events.map((event) => {
     const { from, to } = daysOfEvent(event);
-    return { event, from: from < window.from ? window.from : from, to };
+    const hasBegun = from < window.from;
+    return { event, from: hasBegun ? window.from : from, to, hasBegun };
   });
   // Later days wait for the next page, which may still add to them.
   const lastDay = hasMore ? runs.at(-1)?.from : window.to;
@@ -38,7 +39,10 @@ export function groupByDay(
 
   return [...days].sort().map((day) => ({
     day,
-    events: runs.filter(({ from }) => from === day).map(({ event }) => event),
+    events: runs
+      .filter(({ from }) => from === day)
+      .sort((a, b) => Number(a.hasBegun) - Number(b.hasBegun))
+      .map(({ event }) => event),
     continuing: runs.filter(({ from, to }) => from < day && day <= to).map(({ event }) => event),
   }));
 }

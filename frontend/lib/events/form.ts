@@ -57,7 +57,8 @@ export function isComplete(clock: WallClock): boolean {
   return validDay.safeParse(clock.day).success && clock.time !== '';
 }
 
-function instantOf(clock: WallClock): string {
+/** Empty for as long as the clock is incomplete. */
+export function instantOf(clock: WallClock): string {
   return isComplete(clock) ? instantAt(clock.day, clock.time).toISOString() : '';
 }
 
@@ -111,6 +112,10 @@ export function blankValues(now: Date): EventFormValues {
     capacity: '',
     isPublic: false,
   };
+}
+
+export function isWorthKeeping({ title, description, place, images }: EventFormValues): boolean {
+  return `${title}${description}${place}`.trim() !== '' || images.length > 0;
 }
 
 export function valuesOf(event: EventDetail): EventFormValues {

@@ -4,14 +4,14 @@ import { groupByDay, type DayGroup } from './day-groups';
 import { rangeOf, type EventFilters } from './filters';
 import { stillToCome } from './status';
 
-/** The banner comes after a few events, so that they have the first screen. */
-const AD_ROW = { first: 4, last: 7 };
+/** Whatever is not an event waits for a few rows, so that events have the first screen. */
+const EXTRA_ROWS = { popular: { first: 3, last: 4 }, ad: { first: 7, last: 10 } };
 
 export type ListRow = { key: string } & (
   | { type: 'day'; day: Day }
   | { type: 'event'; event: EventSummary }
   | { type: 'continuing'; day: Day; events: EventSummary[] }
-  | { type: 'ad' }
+  | { type: keyof typeof EXTRA_ROWS }
 );
 
 function eventRows(events: EventSummary[]): ListRow[] {
@@ -28,14 +28,13 @@ function dayRows(groups: DayGroup[]): ListRow[] {
   ]);
 }
 
-/** The banner goes between two days where that comes soon enough, and never right under a heading. */
-export function withAd(rows: ListRow[]): ListRow[] {
+/** The row goes between two days where that comes soon enough, and never right under a heading. */
+export function withExtraRow(rows: ListRow[], type: keyof typeof EXTRA_ROWS): ListRow[] {
   if (rows.length === 0) return rows;
-  const place = rows.findIndex(
-    (row, index) => index >= (row.type === 'day' ? AD_ROW.first : AD_ROW.last),
-  );
+  const { first, last } = EXTRA_ROWS[type];
+  const place = rows.findIndex((row, index) => index >= (row.type === 'day' ? first : last));
   const cut = place === -1 ? rows.length : place;
-  return [...rows.slice(0, cut), { type: 'ad', key: 'ad' }, ...rows.slice(cut)];
+  return [...rows.slice(0, cut), { type, key: type }, ...rows.slice(cut)];
 }
 
 function firstOfEach(events: EventSummary[], key: 'id' | 'seriesId'): EventSummary[] {

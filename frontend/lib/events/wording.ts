@@ -36,6 +36,8 @@ export function createEventWording(t: Translate, format: Format, now: Date): Eve
   const year = (day: Day): string => (isFar(day) ? ` ${day.slice(0, 4)}` : '');
   const short = (day: Day): string => format.date(day) + year(day);
   const long = (day: Day): string => format.date(day, 'long') + year(day);
+  const named = (day: Day): string =>
+    [...new Set([format.day(day, 'long') + year(day), long(day)])].join(', ');
   const hours = ({ startsAt, endsAt, allDay }: Timed): string =>
     allDay ? t('events.allDay') : `${format.time(startsAt)}–${format.time(endsAt)}`;
 
@@ -47,8 +49,8 @@ export function createEventWording(t: Translate, format: Format, now: Date): Eve
     },
     whenInFull(event) {
       const { from, to } = daysOfEvent(event);
-      if (!lastsDays(event)) return { dates: capitalize(long(from)), times: hours(event) };
-      const [start, end] = [format.dateTime(event.startsAt), format.dateTime(event.endsAt)];
+      if (!lastsDays(event)) return { dates: capitalize(named(from)), times: hours(event) };
+      const [start, end] = [format.time(event.startsAt), format.time(event.endsAt)];
       return {
         dates: capitalize(t('events.dayRange', { from: long(from), to: long(to) })),
         times: event.allDay ? t('events.allDay') : t('events.timeRange', { start, end }),

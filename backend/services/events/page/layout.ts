@@ -17,8 +17,10 @@ const STYLE = markup`
   header { padding: .25rem .25rem 1rem; color: var(--primary); font-size: 1.125rem; font-weight: 800 }
   main { overflow: hidden; border: 1px solid var(--line); border-radius: 1rem; background: var(--card) }
   img { display: block; width: 100%; aspect-ratio: 1200 / 630 }
+  svg { display: block; background: #eff6ff; color: #2563eb; stroke-linecap: round; stroke-linejoin: round }
   article { display: grid; gap: 1rem; padding: 1.25rem }
-  h1 { color: var(--text); font-size: 1.75rem; font-weight: 800; line-height: 1.2 }
+  h1 { color: var(--text); font-size: clamp(1.25rem, 6vw, 1.75rem); font-weight: 800;
+    line-height: 1.2; hyphens: auto }
   dl { display: grid; gap: .75rem; padding: 1rem; border-radius: .75rem; background: var(--tint) }
   dt { font-size: .8125rem; font-weight: 600 }
   dd { color: var(--text); font-weight: 600 }

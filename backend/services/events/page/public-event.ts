@@ -4,7 +4,7 @@ import sharp from 'sharp';
 import type { Context } from '../../../core/context.ts';
 import { notFound } from '../../../core/errors.ts';
 import { fileKey } from '../../photos/links.ts';
-import { findEvents, isUpcoming } from '../access.ts';
+import { findEvents, isUpcoming, whereUpcoming } from '../access.ts';
 import type { EventRow } from '../access.ts';
 import { appLink, shareLink } from '../detail.ts';
 import { writeCalendar } from '../icalendar.ts';
@@ -40,6 +40,7 @@ export async function publicPage(
   if (!event) return { found: false, html: renderMissingPage(language, appUrl) };
   const url = shareLink(origin, event);
   const imageId = await imageIdOf(ctx, event);
+  const [next] = await findEvents(ctx, sql`s.id = ${event.seriesId} and ${whereUpcoming(ctx)}`);
   const html = renderEventPage(event, {
     language,
     url,
@@ -48,6 +49,7 @@ export async function publicPage(
     imageUrl: imageId && `${url}/image.jpg?v=${imageId.slice(0, 8)}`,
     municipality: municipalityOf(ctx, event.municipalityId)?.municipality ?? event.province,
     isUpcoming: isUpcoming(ctx, event),
+    next: next && { ...next, url: shareLink(origin, next) },
   });
   return { found: true, html };
 }

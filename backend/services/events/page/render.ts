@@ -1,6 +1,8 @@
 import type { Language } from '@buurtbaken/schemas/users';
 import { isCalledOff } from '../access.ts';
 import type { EventRow } from '../access.ts';
+import type { Times } from '../recurrence.ts';
+import { illustration } from './illustration.ts';
 import { layout } from './layout.ts';
 import { jsonScript, markup } from './markup.ts';
 import type { Markup } from './markup.ts';
@@ -12,6 +14,8 @@ interface Page extends PageFacts {
   language: Language;
   appUrl: string;
   isUpcoming: boolean;
+  /** The soonest date of the series, since a link is passed on long after its own date. */
+  next: (Times & { url: string }) | undefined;
 }
 
 function fact(label: string, value: string): Markup {
@@ -20,7 +24,7 @@ function fact(label: string, value: string): Markup {
 
 /** Names nobody: neither the organiser nor those who are going. */
 export function renderEventPage(event: EventRow, page: Page): string {
-  const { language, url, imageUrl, municipality } = page;
+  const { language, url, imageUrl, municipality, next } = page;
   const words = WORDING[language];
   const when = formatPeriod(words, event);
   const where = event.place.includes(municipality)
@@ -41,10 +45,11 @@ ${imageUrl && markup`<meta property="og:image" content="${imageUrl}">`}
 <meta name="twitter:card" content="${imageUrl ? 'summary_large_image' : 'summary'}">
 ${jsonScript('application/ld+json', structuredData(event, page))}`;
 
-  const main = markup`${imageUrl && markup`<img src="${imageUrl}" alt="">`}
+  const main = markup`${imageUrl ? markup`<img src="${imageUrl}" alt="">` : illustration(event.category)}
 <article>
 <h1>${event.title}</h1>
 ${notice && markup`<p class="notice">${notice}</p>`}
+${notice && next && markup`<a class="button" href="${next.url}">${words.next}: ${formatPeriod(words, next)}</a>`}
 <dl>
 ${fact(words.when, when)}
 ${event.repeatEvery && fact(words.repeats, words[event.repeatEvery])}

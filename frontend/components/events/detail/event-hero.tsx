@@ -7,9 +7,13 @@ import { Pill } from '@/components/ui/pill';
 import { Text } from '@/components/ui/text';
 import { useWithAttendance } from '@/hooks/use-attendance';
 import { useT } from '@/hooks/use-t';
+import { cn } from '@/lib/cn';
 import { CATEGORY_LOOKS } from '../category-looks';
 import { EventCover } from '../event-cover';
 import { EventStatusPills } from '../event-status';
+
+/** A longer title would push the date off the first screen. */
+const LONGEST_LARGE_TITLE = 32;
 
 export function EventHero({
   event,
@@ -25,7 +29,14 @@ export function EventHero({
       {image ? (
         <PhotoGallery photos={[image]} label={event.title} />
       ) : (
-        <EventCover event={event} className="aspect-[2/1] w-full rounded-2xl sm:aspect-[3/1]" />
+        <EventCover
+          event={event}
+          className={cn(
+            'w-full rounded-2xl',
+            // The size of the photo that is on its way, so that nothing jumps.
+            event.thumbnailUrl ? 'aspect-[16/10]' : 'aspect-[5/2] sm:aspect-[3/1]',
+          )}
+        />
       )}
       <View className="flex-row flex-wrap gap-2">
         <Pill
@@ -35,7 +46,11 @@ export function EventHero({
         {event.scope === 'regional' && <Pill icon="compass" label={t('events.scopes.regional')} />}
         <EventStatusPills event={attended} />
       </View>
-      <Text variant="title" selectable className="-mt-1">
+      <Text
+        variant={event.title.length > LONGEST_LARGE_TITLE ? 'heading' : 'title'}
+        selectable
+        className="-mt-1"
+      >
         {event.title}
       </Text>
     </View>

@@ -7,7 +7,30 @@ import { IconTile } from '@/components/ui/icon-tile';
 import { Avatar, PersonName } from '@/components/ui/person-name';
 import { Text } from '@/components/ui/text';
 import { useT } from '@/hooks/use-t';
+import { splitLinks } from '@/lib/events/links';
 import { openInAppBrowser } from '@/services/browser';
+
+function Description({ text }: { text: string }): ReactNode {
+  return (
+    <Text selectable className="border-b border-border pb-3">
+      {splitLinks(text).map(({ text: part, url }, index) =>
+        url ? (
+          <Text
+            key={index}
+            role="link"
+            tone="primary"
+            className="underline"
+            onPress={() => openInAppBrowser(url)}
+          >
+            {part}
+          </Text>
+        ) : (
+          part
+        ),
+      )}
+    </Text>
+  );
+}
 
 function Organizer({ event: { source, organizer } }: { event: EventDetail }): ReactNode {
   const t = useT();
@@ -39,11 +62,7 @@ export function EventStory({ event }: { event: EventDetail }): ReactNode {
   return (
     <Section title={t('events.detail.about')}>
       <Card>
-        {event.description ? (
-          <Text selectable className="border-b border-border pb-3">
-            {event.description}
-          </Text>
-        ) : null}
+        {event.description ? <Description text={event.description} /> : null}
         <Organizer event={event} />
       </Card>
     </Section>

@@ -51,9 +51,6 @@ export function CalendarSheet({
           setHasPicked(true);
         }}
       />
-      <Text variant="caption" className="text-center">
-        {t(marks.error && !marks.data ? 'events.dates.noMarks' : 'events.dates.hint')}
-      </Text>
       <View className="flex-row flex-wrap gap-2">
         {range && (
           <Button variant="outline" label={t('common.clear')} onPress={() => apply(null)} />
@@ -68,6 +65,9 @@ export function CalendarSheet({
           className="grow"
         />
       </View>
+      <Text variant="caption" className="text-center">
+        {t(marks.error && !marks.data ? 'events.dates.noMarks' : 'events.dates.hint')}
+      </Text>
     </Sheet>
   );
 }

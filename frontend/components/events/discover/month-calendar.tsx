@@ -16,7 +16,8 @@ import { capitalize } from '@/lib/events/wording';
 
 const MONDAY = 1;
 const THEME = { calendarBackground: 'transparent', weekVerticalMargin: 0 };
-const STYLE = { paddingLeft: 0, paddingRight: 0 };
+/** Room for six weeks in every month, so that the arrows stay under the finger. */
+const STYLE = { paddingLeft: 0, paddingRight: 0, minHeight: 6 * 44 };
 
 export interface MonthCalendarProps {
   /** As `YYYY-MM`. */
@@ -109,7 +110,12 @@ export function MonthCalendar(calendar: MonthCalendarProps): ReactNode {
           disabled={first <= today}
           onPress={() => turn(-1)}
         />
-        <Text variant="subheading" aria-live="polite" className="flex-1 text-center">
+        <Text
+          variant="subheading"
+          maxFontSizeMultiplier={1.3}
+          aria-live="polite"
+          className="flex-1 text-center"
+        >
           {capitalize(format.date(first, 'monthYear'))}
         </Text>
         <IconButton

@@ -6,11 +6,8 @@ import { Tap } from '@/components/ui/tap';
 import { Text } from '@/components/ui/text';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useEventWording } from '@/hooks/use-event-wording';
-import { usePopularEvents } from '@/hooks/use-events';
-import { useNow } from '@/hooks/use-now';
 import { useT } from '@/hooks/use-t';
 import { cn } from '@/lib/cn';
-import { stillToCome } from '@/lib/events/status';
 import { CATEGORY_LOOKS } from '../category-looks';
 import { Meta } from '../event-card';
 import { EventCover } from '../event-cover';
@@ -44,10 +41,8 @@ function PopularCard({ event }: { event: PopularEvent }): ReactNode {
   );
 }
 
-export function PopularStrip(): ReactNode {
+export function PopularStrip({ events }: { events: PopularEvent[] }): ReactNode {
   const t = useT();
-  const events = stillToCome(usePopularEvents().data?.items ?? [], useNow());
-  if (events.length === 0) return null;
   return (
     <Strip title={t('events.popular.title')}>
       {events.map((event) => (

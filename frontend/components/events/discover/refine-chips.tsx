@@ -15,15 +15,13 @@ const SORT_ICONS = { date: 'calendar', distance: 'navigation', popular: 'trendin
 function SortChip({ filters, onChange }: FilterProps): ReactNode {
   const t = useT();
   const [isOpen, setIsOpen] = useState(false);
-  const current = t(`events.sorts.${filters.sort}`);
   return (
     <>
       <Chip
         role="button"
         icon={ArrowUpDown}
-        label={filters.sort === 'date' ? t('events.sortAction') : current}
+        label={t(filters.sort === 'date' ? 'events.sortAction' : `events.sorts.${filters.sort}`)}
         selected={filters.sort !== 'date'}
-        aria-label={`${t('events.sort')}: ${current}`}
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (
@@ -53,11 +51,13 @@ export function RefineChips({
   filters,
   onChange,
   canSort,
-}: FilterProps & { canSort?: boolean }): ReactNode {
+}: FilterProps & { canSort: boolean }): ReactNode {
   const t = useT();
   const { categories, isFree } = filters;
   // A mouse cannot swipe a row.
   const wrap = useWideLayout();
+  // The row starts afresh between list and map, and must not hide a filter that is on.
+  const [order] = useState(() => [...new Set([...categories, ...EVENT_CATEGORIES])]);
 
   function toggle(category: EventCategory): void {
     const others = categories.filter((other) => other !== category);
@@ -73,7 +73,7 @@ export function RefineChips({
         selected={isFree}
         onPress={() => onChange({ isFree: !isFree })}
       />
-      {EVENT_CATEGORIES.map((category) => (
+      {order.map((category) => (
         <Chip
           key={category}
           {...CATEGORY_LOOKS[category]}

@@ -7,7 +7,7 @@ import { Tap } from '@/components/ui/tap';
 import { Text } from '@/components/ui/text';
 import { useT } from '@/hooks/use-t';
 import { cn } from '@/lib/cn';
-import { CategoryArt } from '../art/category-art';
+import { CategoryArt } from '../category-art';
 
 interface CategoryPickerProps {
   value: EventCategory;
@@ -31,18 +31,15 @@ export function CategoryPicker({ value, onChange }: CategoryPickerProps): ReactN
               role="radio"
               aria-checked={isSelected}
               onPress={() => onChange(category)}
-              className="w-1/4 items-center rounded-2xl"
+              className="min-w-[25%] max-w-full grow items-center rounded-2xl"
             >
               <View
                 className={cn(
-                  'w-full rounded-2xl border-2 p-0.5',
+                  'w-full max-w-40 rounded-2xl border-2 p-0.5',
                   isSelected ? 'border-primary' : 'border-transparent',
                 )}
               >
-                <CategoryArt
-                  category={category}
-                  className="aspect-square w-full rounded-xl sm:aspect-[2/1]"
-                />
+                <CategoryArt category={category} className="h-16 w-full rounded-xl" />
                 {isSelected && (
                   <View className="absolute right-1 top-1 rounded-full bg-primary p-0.5">
                     <Icon icon="check" size={13} tone="onPrimary" />

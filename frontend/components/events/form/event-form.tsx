@@ -11,6 +11,7 @@ import { useFormState } from 'react-hook-form';
 import { View, type ScrollView } from 'react-native';
 import { Screen } from '@/components/frame/screen';
 import { SubmitButton } from '@/components/ui/form';
+import { useKeepDraft } from '@/hooks/use-keep-draft';
 import { useLeaveGuard } from '@/hooks/use-leave-guard';
 import { useSchemaForm } from '@/hooks/use-schema-form';
 import { eventForm, type EventFormValues } from '@/lib/events/form';
@@ -27,6 +28,8 @@ interface EventFormProps<Saved> {
   initial: EventFormValues;
   /** A saved series keeps its days and its interval. */
   isSavedSeries?: boolean;
+  /** For a form whose input is kept, which can then be left without a question. */
+  onChange?(values: EventFormValues): void;
   onSave(event: NewEvent): Promise<Saved>;
   /** May leave the screen without a question. */
   onSaved(saved: Saved): void;
@@ -39,6 +42,7 @@ export function EventForm<Saved>({
   submitLabel,
   initial,
   isSavedSeries = false,
+  onChange,
   onSave,
   onSaved,
   children,
@@ -47,7 +51,8 @@ export function EventForm<Saved>({
   const form = useSchemaForm({ schema: eventForm, defaultValues: initial, onSubmit: save });
   const { control } = form;
   const { isDirty, errors, submitCount } = useFormState({ control });
-  const allowLeave = useLeaveGuard(isDirty || isUploading);
+  const allowLeave = useLeaveGuard((isDirty && !onChange) || isUploading);
+  useKeepDraft(form, (values) => onChange?.(values));
 
   const scroll = useRef<ComponentRef<typeof ScrollView>>(null);
   const whenTop = useRef(0);

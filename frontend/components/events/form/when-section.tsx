@@ -8,10 +8,11 @@ import { Chip, ChipRow } from '@/components/ui/chip';
 import { DateField, TimeField } from '@/components/ui/date-time-field';
 import { ErrorLine, FieldFrame } from '@/components/ui/field-frame';
 import { Text } from '@/components/ui/text';
+import { useEventWording } from '@/hooks/use-event-wording';
 import { useFormat } from '@/hooks/use-format';
 import { useNow } from '@/hooks/use-now';
 import { useT } from '@/hooks/use-t';
-import { isComplete, movedEnd, type WallClock } from '@/lib/events/form';
+import { instantOf, isComplete, movedEnd, type WallClock } from '@/lib/events/form';
 import { FormSection, type SectionProps } from './form-section';
 
 const SUGGESTED_SERIES_DAYS = 12 * 7;
@@ -69,6 +70,15 @@ function ClockFields({
   );
 }
 
+/** In words, since a browser may show a date in another country's order and without its weekday. */
+function Summary({ start, end }: Record<'start' | 'end', WallClock>): ReactNode {
+  const wording = useEventWording();
+  const [startsAt, endsAt] = [instantOf(start), instantOf(end)];
+  if (startsAt === '' || endsAt <= startsAt) return null;
+  const { dates, times } = wording.whenInFull({ startsAt, endsAt, allDay: false });
+  return <Text variant="caption" className="-mt-1.5">{`${dates} · ${times}`}</Text>;
+}
+
 export function WhenSection({
   control,
   isSavedSeries,
@@ -112,6 +122,7 @@ export function WhenSection({
         onChange={end.field.onChange}
         error={end.fieldState.error?.message}
       />
+      <Summary start={start.field.value} end={end.field.value} />
       {!isSavedSeries && (
         <FieldFrame label={t('events.form.repeat')}>
           <ChipRow wrap label={t('events.form.repeat')}>

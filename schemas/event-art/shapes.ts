@@ -1,4 +1,4 @@
-import type { Paint } from './paints';
+import type { Paint } from './paints.ts';
 
 /** All shapes of one paint form one path, so that a picture costs a dozen views in a long list. */
 export interface Layer {

@@ -1,4 +1,4 @@
-import { box, oval } from './shapes';
+import { box, oval } from './shapes.ts';
 
 /** A picture is three squares wide. Its subject fills the middle one, from 0 to 120. */
 export const CANVAS = { viewBox: '-120 0 360 120', sky: box(-120, 0, 360, 120) };

@@ -1,5 +1,5 @@
-import type { EventCategory } from '@buurtbaken/schemas/events';
-import { box, fill, heart, leaves, oval, stroke, tulip, type Layer } from './shapes';
+import type { EventCategory } from '../events.ts';
+import { box, fill, heart, leaves, oval, stroke, tulip, type Layer } from './shapes.ts';
 
 const awningStripe = (index: number): string =>
   `M${27 + index * 11} 22h11L${29 + index * 15.5} 42a7.75 7 0 0 1 -15.5 0z`;
