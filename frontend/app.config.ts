@@ -38,6 +38,7 @@ const config: ExpoConfig = {
   scheme: 'buurtbaken',
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
+  primaryColor: BLUE,
   icon: './assets/icon.png',
   locales: { nl: { ios: REASONS.nl }, en: { ios: REASONS.en } },
   ios: {

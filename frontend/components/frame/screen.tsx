@@ -72,7 +72,7 @@ export function Screen({
           <View
             className={cn(
               COLUMN,
-              'min-h-14 flex-row items-center gap-1 pr-2',
+              'min-h-14 flex-row items-center gap-1 py-1 pr-2',
               goBack ? 'pl-1.5' : 'pl-4',
             )}
           >

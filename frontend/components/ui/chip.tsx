@@ -34,7 +34,7 @@ export function Chip({
       role={role}
       aria-checked={role === 'button' ? undefined : selected}
       aria-label={count === undefined ? label : `${label}, ${count}`}
-      // A scrolling row would clip a focus ring outside the chip.
+      // A scrolling row would clip a focus ring outside the chip, so it is drawn over its edge.
       className={cn(
         'max-w-full justify-center rounded-full py-0.5 web:!-outline-offset-2',
         className,
@@ -42,7 +42,7 @@ export function Chip({
       {...props}
     >
       <View
-        className="min-h-9 flex-row items-center justify-center gap-1.5 rounded-full border px-3 py-1"
+        className="min-h-9 flex-row items-center justify-center gap-1.5 rounded-full border px-3 py-1 web:-z-10"
         style={{
           backgroundColor: selected ? solid : colors.card,
           borderColor: selected ? solid : colors.border,

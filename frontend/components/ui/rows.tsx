@@ -29,7 +29,7 @@ function Row({
   return (
     <Tap
       className={cn(
-        'flex-row items-center gap-3 rounded-lg py-2.5',
+        '-mx-2 flex-row items-center gap-3 rounded-lg px-2 py-2.5',
         props.disabled && 'opacity-50',
         className,
       )}
