@@ -1,8 +1,7 @@
 import { createEventWording, type EventWording } from '@/lib/events/wording';
 import { useFormat } from './use-format';
-import { useNow } from './use-now';
 import { useT } from './use-t';
 
 export function useEventWording(): EventWording {
-  return createEventWording(useT(), useFormat(), useNow());
+  return createEventWording(useT(), useFormat());
 }

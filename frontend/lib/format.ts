@@ -24,6 +24,9 @@ const DATE_STYLES = {
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
 type DateStyle = keyof typeof DATE_STYLES;
 
+/** Nearer than this, a date without its year can be read in only one way. */
+const YEAR_SHOWN_BEYOND_MS = 300 * DAY_MS;
+
 /** An instant, or a day as `YYYY-MM-DD`. */
 type Moment = Date | string;
 
@@ -46,18 +49,30 @@ export interface Format {
 // Making a formatter costs far more than using one.
 const formatters = new Map<string, Intl.DateTimeFormat>();
 
-function formatDate(language: Language, moment: Moment, style: DateStyle): string {
-  const key = `${language} ${style}`;
+function formatDate(
+  language: Language,
+  moment: Moment,
+  style: DateStyle,
+  withYear: boolean,
+): string {
+  const key = `${language} ${style} ${withYear}`;
   const formatter =
     formatters.get(key) ??
-    new Intl.DateTimeFormat(LOCALES[language], { ...DATE_STYLES[style], timeZone: TIME_ZONE });
+    new Intl.DateTimeFormat(LOCALES[language], {
+      ...DATE_STYLES[style],
+      ...(withYear && { year: 'numeric' }),
+      timeZone: TIME_ZONE,
+    });
   formatters.set(key, formatter);
   return formatter.format(new Date(moment));
 }
 
 export function createFormat(language: Language, now: Date): Format {
   const t = TRANSLATORS[language];
-  const date: Format['date'] = (moment, style = 'short') => formatDate(language, moment, style);
+  const isFarOff = (moment: Moment): boolean =>
+    Math.abs(new Date(moment).getTime() - now.getTime()) > YEAR_SHOWN_BEYOND_MS;
+  const date: Format['date'] = (moment, style = 'short') =>
+    formatDate(language, moment, style, 'day' in DATE_STYLES[style] && isFarOff(moment));
   const time: Format['time'] = (instant) => date(instant, 'time');
   const dateTime: Format['dateTime'] = (instant) => `${date(instant)}, ${time(instant)}`;
 
@@ -80,13 +95,13 @@ export function createFormat(language: Language, now: Date): Format {
       if (age < HOUR_MS) return t('time.minutesAgo', { count: Math.floor(age / MINUTE_MS) });
       if (age < DAY_MS) return t('time.hoursAgo', { count: Math.floor(age / HOUR_MS) });
       if (age < 7 * DAY_MS) return t('time.daysAgo', { count: Math.floor(age / DAY_MS) });
-      return date(instant, age < 300 * DAY_MS ? 'plain' : 'full');
+      return date(instant, 'plain');
     },
     distance(meters) {
       const rounded = Math.max(10, Math.round(meters / 10) * 10);
-      if (rounded < 1000) return `${rounded} m`;
+      if (rounded < 1000) return `${rounded}\u00a0m`;
       const kilometers = (meters / 1000).toFixed(meters < 9950 ? 1 : 0);
-      return `${language === 'nl' ? kilometers.replace('.', ',') : kilometers} km`;
+      return `${language === 'nl' ? kilometers.replace('.', ',') : kilometers}\u00a0km`;
     },
   };
 }

@@ -131,7 +131,7 @@ it.each([
   [{ ...on('2027-06-05', '00:00', '00:00', '2027-06-06'), allDay: true }, 'Za 5 jun · Hele dag'],
   [on('2028-06-03'), 'Za 3 jun 2028 · 19:00–21:00'],
 ])('a card words its dates (%#)', (times, text) => {
-  expect(createEventWording(TRANSLATORS.nl, createFormat('nl', NOW), NOW).when(times)).toBe(text);
+  expect(createEventWording(TRANSLATORS.nl, createFormat('nl', NOW)).when(times)).toBe(text);
 });
 
 describe('links in a description', () => {

@@ -35,7 +35,7 @@ test.each(['nl', 'en'])('every error code has a whole sentence in %s', (choice) 
 
 test('a limit says when the action is possible again', () => {
   expect(errorText(new ApiError('report_limit', { retryAt: '2020-06-06T12:30:00Z' }))).toMatch(
-    /^You can post at most 5 reports an hour\. .* 6 Jun, 14:30\.$/,
+    /^You can post at most 5 reports an hour\. .* 6 Jun 2020, 14:30\.$/,
   );
 });
 
@@ -54,13 +54,19 @@ describe('formatting', () => {
     expect(dutch.date('2027-06-05', 'long')).toBe('zaterdag 5 juni');
   });
 
+  test('a date has its year only when it is far off', () => {
+    expect(dutch.date('2028-01-05', 'long')).toBe('woensdag 5 januari');
+    expect(dutch.date('2028-06-05', 'long')).toBe('maandag 5 juni 2028');
+    expect(dutch.time('2028-06-05T10:00:00Z')).toBe('12:00');
+  });
+
   test.each([
     ['2027-06-04T21:50:00Z', 'just now'],
     ['2027-06-04T21:40:00Z', '5 min ago'],
     ['2027-06-04T20:00:00Z', '1 hour ago'],
     ['2027-06-02T20:00:00Z', '2 days ago'],
     ['2027-04-02T20:00:00Z', '2 Apr'],
-    ['2025-04-02T20:00:00Z', '2 April 2025'],
+    ['2025-04-02T20:00:00Z', '2 Apr 2025'],
   ])('%s is "%s"', (instant, text) => {
     expect(english.relative(instant)).toBe(text);
   });
@@ -72,6 +78,6 @@ describe('formatting', () => {
     [1240, '1,2 km'],
     [12_400, '12 km'],
   ])('%d metres is "%s"', (meters, text) => {
-    expect(dutch.distance(meters)).toBe(text);
+    expect(dutch.distance(meters)).toBe(text.replace(' ', '\u00a0'));
   });
 });

@@ -1,13 +1,10 @@
 import { daysOfEvent, type DayRange } from '@buurtbaken/schemas/event-rules';
 import type { EventSummary } from '@buurtbaken/schemas/events';
-import { addDays, DAY_MS, dayOf, type Day } from '@buurtbaken/schemas/time';
+import { DAY_MS, type Day } from '@buurtbaken/schemas/time';
 import type { Format } from '@/lib/format';
 import type { Translate } from '@/lib/i18n';
 
 type Timed = Pick<EventSummary, 'startsAt' | 'endsAt' | 'allDay'>;
-
-/** Further off than this, a date without its year could be mistaken. */
-const YEAR_AFTER_DAYS = 300;
 
 export interface EventWording {
   /** "Sat 5 Jun · 19:00 – 21:00", "Fri 4 Jun – Sun 6 Jun" */
@@ -29,23 +26,17 @@ function lastsDays(event: Timed): boolean {
   return from !== to && !isShort;
 }
 
-export function createEventWording(t: Translate, format: Format, now: Date): EventWording {
-  const today = dayOf(now);
-  const isFar = (day: Day): boolean =>
-    day > addDays(today, YEAR_AFTER_DAYS) || day < addDays(today, -YEAR_AFTER_DAYS);
-  const year = (day: Day): string => (isFar(day) ? ` ${day.slice(0, 4)}` : '');
-  const short = (day: Day): string => format.date(day) + year(day);
-  const long = (day: Day): string => format.date(day, 'long') + year(day);
-  const named = (day: Day): string =>
-    [...new Set([format.day(day, 'long') + year(day), long(day)])].join(', ');
+export function createEventWording(t: Translate, format: Format): EventWording {
+  const long = (day: Day): string => format.date(day, 'long');
+  const named = (day: Day): string => [...new Set([format.day(day, 'long'), long(day)])].join(', ');
   const hours = ({ startsAt, endsAt, allDay }: Timed): string =>
     allDay ? t('events.allDay') : `${format.time(startsAt)}–${format.time(endsAt)}`;
 
   return {
     when(event) {
       const { from, to } = daysOfEvent(event);
-      if (lastsDays(event)) return capitalize(`${short(from)} – ${short(to)}`);
-      return capitalize(`${format.day(from)}${year(from)} · ${hours(event)}`);
+      if (lastsDays(event)) return capitalize(`${format.date(from)} – ${format.date(to)}`);
+      return capitalize(`${format.day(from)} · ${hours(event)}`);
     },
     whenInFull(event) {
       const { from, to } = daysOfEvent(event);
@@ -60,7 +51,7 @@ export function createEventWording(t: Translate, format: Format, now: Date): Eve
       const { to } = daysOfEvent(event);
       return to === day && !event.allDay
         ? t('events.untilTime', { time: format.time(event.endsAt) })
-        : t('events.untilDay', { day: format.date(to, 'plain') + year(to) });
+        : t('events.untilDay', { day: format.date(to, 'plain') });
     },
     range: ({ from, to }) =>
       [...new Set([from, to])].map((day) => format.date(day, 'plain')).join(' – '),
