@@ -52,11 +52,30 @@ test('a file that is no photo is refused with the cause, as is a fourth photo', 
   });
   await expect(page.getByText("This file isn't a photo that we can read.")).toBeVisible();
 
+  const heicHeader = Buffer.from('\0\0\0\x18ftypheic\0\0\0\0mif1heic');
+  await choosePhotos(page, { name: 'foto.jpg', mimeType: 'image/jpeg', buffer: heicHeader });
+  await expect(page.getByText('This is a HEIC photo.')).toBeVisible();
+
   await choosePhotos(page, Array(4).fill(await photoFile()));
   await expect(page.getByText('You can add at most 3 photos.')).toBeVisible();
   await expect(page.getByRole('progressbar', { name: 'Uploading photo' })).toHaveCount(0);
   await expect(page.getByRole('img', { name: /^Photo \d$/ })).toHaveCount(3);
   await expect(button(page, 'Choose photo')).toBeHidden();
+});
+
+test('what is transparent in a PNG becomes white', async ({ open, resident, request }) => {
+  const page = await openReportForm(open, await resident());
+  const create = { width: 40, height: 40, channels: 4, background: 'transparent' };
+  const buffer = await sharp({ create }).png().toBuffer();
+
+  const reply = uploadReply(page);
+  await choosePhotos(page, { name: 'poster.png', mimeType: 'image/png', buffer });
+
+  const stored = await request.get((await (await reply).json()).url);
+  const [red] = await sharp(await stored.body())
+    .raw()
+    .toBuffer();
+  expect(red).toBe(255);
 });
 
 test('a photo that could not be sent is retried by hand', async ({ open, resident, context }) => {
@@ -80,7 +99,7 @@ test('without a camera, the library remains', async ({ open, resident, context }
   await expect(button(page, 'Choose photo')).toBeVisible();
 });
 
-test('the viewer opens on the tapped photo, pages, and closes with Escape', async ({
+test('the viewer opens on the tapped photo, zooms, pages, and closes with Escape', async ({
   open,
   resident,
 }) => {
@@ -99,6 +118,11 @@ test('the viewer opens on the tapped photo, pages, and closes with Escape', asyn
   await button(page, 'View photo 2').click();
   await expect(page.getByRole('img', { name: /^Photo 2:/ })).toBeInViewport({ ratio: 0.9 });
   await expectAccessible(page);
+  const second = page.getByRole('img', { name: /^Photo 2:/ });
+  await button(page, 'Zoom in').click();
+  await expect(second).toHaveJSProperty('width', 3 * page.viewportSize().width);
+  await button(page, 'Zoom out').click();
+  await expect(second).toBeInViewport({ ratio: 0.9 });
   await button(page, 'Previous photo').click();
   await expect(page.getByText('1 of 2')).toBeVisible();
   await page.keyboard.press('Escape');

@@ -26,18 +26,27 @@ export async function pickFromLibrary(limit: number): Promise<LocalPhoto[]> {
   return assets ?? [];
 }
 
+/** Most browsers cannot decode HEIC, and call it a JPEG once it has been renamed. */
+function isHeic(uri: string): Promise<boolean> {
+  return fetch(uri)
+    .then(async (file) => /^.{4}ftyp(hei[cx]|mif1)/s.test(await file.text()))
+    .catch(() => false);
+}
+
 /** Shrinks and re-encodes a photo, which also drops its location and other metadata. */
 export async function shrinkPhoto({ uri, width, height, mimeType }: LocalPhoto): Promise<string> {
   if (width * height > DEVICE_MAX_PIXELS) throw new ApiError('photo_too_many_pixels');
   const side = PHOTO_SIDE.full;
+  // As a JPEG, what is transparent would turn black. The server makes it white.
+  const format = mimeType === 'image/png' ? SaveFormat.PNG : SaveFormat.JPEG;
   const context = ImageManipulator.manipulate(uri, { maxWidth: side, maxHeight: side });
   try {
     const image = await context.renderAsync();
-    const saved = await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
+    const saved = await image.saveAsync({ format, compress: JPEG_QUALITY });
     image.release();
     return saved.uri;
   } catch {
-    throw new ApiError(/^image\/hei[cf]/.test(mimeType ?? '') ? 'photo_heic' : 'photo_not_image');
+    throw new ApiError((await isHeic(uri)) ? 'photo_heic' : 'photo_not_image');
   } finally {
     context.release();
   }

@@ -29,7 +29,7 @@ export function PhotoGallery({ photos, label }: PhotoGalleryProps): ReactNode {
   if (!first) return null;
 
   return (
-    <View className="aspect-[2/1] w-full flex-row gap-1 overflow-hidden rounded-2xl">
+    <View className="aspect-video w-full flex-row gap-1 overflow-hidden rounded-2xl">
       <View className="flex-[2]">{first}</View>
       {others.length > 0 && <View className="flex-1 gap-1">{others}</View>}
       {openIndex !== null && (

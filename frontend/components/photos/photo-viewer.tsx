@@ -6,6 +6,7 @@ import { Picture } from '@/components/ui/picture';
 import { Text } from '@/components/ui/text';
 import { useT } from '@/hooks/use-t';
 import { FullScreen } from './full-screen';
+import { ZoomedPhoto } from './zoomed-photo';
 
 const MAX_ZOOM = 4;
 
@@ -21,6 +22,10 @@ export function PhotoViewer({ photos, label, initialIndex, onClose }: PhotoViewe
   const { width, height } = useWindowDimensions();
   const pager = useRef<ComponentRef<typeof ScrollView>>(null);
   const [index, setIndex] = useState(initialIndex);
+  const [isZoomed, setIsZoomed] = useState(false);
+  const zoomed = isZoomed && photos[index];
+  const labelOf = (position: number): string =>
+    `${t('photos.photo', { number: position + 1 })}: ${label}`;
 
   function show(next: number): void {
     const wrapped = (next + photos.length) % photos.length;
@@ -28,7 +33,7 @@ export function PhotoViewer({ photos, label, initialIndex, onClose }: PhotoViewe
     pager.current?.scrollTo({ x: wrapped * width, animated: false });
   }
 
-  const controls = photos.length > 1 && (
+  const paging = photos.length > 1 && (
     <>
       <IconButton
         icon="chevron-left"
@@ -53,32 +58,48 @@ export function PhotoViewer({ photos, label, initialIndex, onClose }: PhotoViewe
     </>
   );
 
+  const controls = (
+    <>
+      {paging}
+      <IconButton
+        icon={isZoomed ? 'zoom-out' : 'zoom-in'}
+        variant="overlay"
+        label={t(isZoomed ? 'map.zoomOut' : 'map.zoomIn')}
+        onPress={() => setIsZoomed(!isZoomed)}
+      />
+    </>
+  );
+
   return (
     <FullScreen label={label} onClose={onClose} controls={controls}>
-      <ScrollView
-        ref={pager}
-        horizontal
-        pagingEnabled
-        tabIndex={0}
-        showsHorizontalScrollIndicator={false}
-        scrollEventThrottle={100}
-        onContentSizeChange={() => show(index)}
-        onScroll={({ nativeEvent }) => setIndex(Math.round(nativeEvent.contentOffset.x / width))}
-      >
-        {photos.map((photo, position) => (
-          // iOS zooms a scroll view with a pinch.
-          <ScrollView key={photo.id} maximumZoomScale={MAX_ZOOM} style={{ width }}>
-            <View style={{ width, height }}>
-              <Picture
-                url={photo.url}
-                fit="contain"
-                label={`${t('photos.photo', { number: position + 1 })}: ${label}`}
-                className="flex-1 bg-transparent"
-              />
-            </View>
-          </ScrollView>
-        ))}
-      </ScrollView>
+      {zoomed ? (
+        <ZoomedPhoto url={zoomed.url} label={labelOf(index)} />
+      ) : (
+        <ScrollView
+          ref={pager}
+          horizontal
+          pagingEnabled
+          tabIndex={0}
+          showsHorizontalScrollIndicator={false}
+          scrollEventThrottle={100}
+          onContentSizeChange={() => show(index)}
+          onScroll={({ nativeEvent }) => setIndex(Math.round(nativeEvent.contentOffset.x / width))}
+        >
+          {photos.map((photo, position) => (
+            // iOS zooms a scroll view with a pinch.
+            <ScrollView key={photo.id} maximumZoomScale={MAX_ZOOM} style={{ width }}>
+              <View style={{ width, height }}>
+                <Picture
+                  url={photo.url}
+                  fit="contain"
+                  label={labelOf(position)}
+                  className="flex-1 bg-transparent"
+                />
+              </View>
+            </ScrollView>
+          ))}
+        </ScrollView>
+      )}
     </FullScreen>
   );
 }
