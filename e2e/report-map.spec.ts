@@ -78,6 +78,23 @@ test('one resident posts, and the other sees the pin and the alert without a rel
   await expect(bramsPhone.getByText(EMPTY)).toBeVisible();
 });
 
+test('a map that could not be read shows no zeroes, and can be tried again', async ({
+  resident,
+  open,
+  page,
+}) => {
+  await page.route('/reports?*', (route) =>
+    route.fulfill({ status: 429, json: { code: 'rate_limit', message: 'Wait.' } }),
+  );
+  await open(await resident());
+  await expect(button(page, 'Retry')).toBeVisible();
+  await expect(chip(page, 'All')).toHaveCount(0);
+
+  await page.unrouteAll();
+  await button(page, 'Retry').click();
+  await expect(chip(page, 'All, 0')).toBeVisible();
+});
+
 test('the map catches up on what was posted while it was offline', async ({
   resident,
   open,

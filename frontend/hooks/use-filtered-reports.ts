@@ -14,6 +14,8 @@ export interface FilteredReports {
   counts: CategoryCounts;
   inRange: number;
   inWeek: number;
+  /** False until there are pins, from the server or the cache. */
+  isKnown: boolean;
 }
 
 export function useFilteredReports(week: readonly ReportPin[] | undefined): FilteredReports {
@@ -28,6 +30,12 @@ export function useFilteredReports(week: readonly ReportPin[] | undefined): Filt
     const shown = inRange.filter(
       (pin) => categories.length === 0 || categories.includes(pin.category),
     );
-    return { shown, counts, inRange: inRange.length, inWeek: week?.length ?? 0 };
+    return {
+      shown,
+      counts,
+      inRange: inRange.length,
+      inWeek: week?.length ?? 0,
+      isKnown: week !== undefined,
+    };
   }, [week, range, categories, now]);
 }

@@ -19,7 +19,7 @@ export const reportForm = defineTexts({
       called: '112 is gebeld',
       calledHint: 'Buren zien dat jij dit aangeeft.',
       where: 'Waar is het?',
-      guessed: 'Zet de pin nog op de juiste plek.',
+      guessed: 'Zet de pin op de juiste plek',
       approximate: 'Plek bij benadering',
       approximateHint:
         'Buren zien alleen de omgeving, tot op zo’n 100\u00a0m. De precieze plek wordt nooit bewaard.',
@@ -37,6 +37,7 @@ export const reportForm = defineTexts({
       saved: 'Je melding is bijgewerkt.',
       restored: 'Dit is je concept van eerder. Het is nog niet geplaatst.',
       postedAfterAll: 'Deze melding is toch geplaatst. Opnieuw plaatsen werkt haar alleen bij.',
+      draftKept: 'Je concept is bewaard. Tik op + om verder te gaan.',
       startOver: 'Opnieuw beginnen',
       notYours: 'Alleen de melder kan een melding bewerken.',
     },
@@ -65,7 +66,7 @@ export const reportForm = defineTexts({
       called: '112 has been called',
       calledHint: 'Neighbours will see that you said so.',
       where: 'Where is it?',
-      guessed: 'Move the pin to the right spot.',
+      guessed: 'Move the pin to the right spot',
       approximate: 'Approximate location',
       approximateHint:
         'Neighbours see only the area, to about 100\u00a0m. The exact spot is never stored.',
@@ -83,6 +84,7 @@ export const reportForm = defineTexts({
       saved: 'Your report has been updated.',
       restored: "This is your draft from earlier. It hasn't been posted.",
       postedAfterAll: 'This report was posted after all. Posting again only updates it.',
+      draftKept: 'Your draft has been kept. Tap + to carry on.',
       startOver: 'Start over',
       notYours: 'Only the author can edit a report.',
     },

@@ -66,13 +66,23 @@ test('changing the category to burglary makes the spot approximate and keeps the
   expect(screen.getByLabelText('Title')).toHaveDisplayValue('Back door forced open');
 });
 
+test('going back says that the typed text is kept', async () => {
+  await startReport(/^Traffic/);
+  await fill('Title', 'Van on the pavement');
+  await press('Back');
+
+  expect(await screen.findByText(/^Your draft has been kept/)).toBeOnTheScreen();
+  await press('New report');
+  expect(await screen.findByLabelText('Title')).toHaveDisplayValue('Van on the pavement');
+});
+
 test('a pin that is only a guess says so until it has been moved', async () => {
   const anna = await startReport(/^Traffic/);
-  await screen.findByText('Move the pin to the right spot.');
+  await screen.findByText('Move the pin to the right spot');
 
   await dropPinAt(north(anna.home, 200));
 
-  expect(screen.queryByText('Move the pin to the right spot.')).toBeNull();
+  expect(screen.queryByText('Move the pin to the right spot')).toBeNull();
 });
 
 test('a draft whose reply was lost says that it is posted, and goes when that is deleted', async () => {

@@ -52,14 +52,14 @@ describe('the map', () => {
     await press('Nuisance, 1', 'checkbox');
     expect(await screen.findByText('1 of 2 reports')).toBeOnTheScreen();
 
-    await press(/^Fire, 300.m away/);
+    await press(/^Fire · 300.m/);
     expect(await screen.findByText(/^300.m from home/)).toBeOnTheScreen();
     await press('See on the full map');
 
     expect(
       await screen.findByRole('checkbox', { name: 'Fire, 1', checked: true }),
     ).toBeOnTheScreen();
-    expect(screen.queryByText(/^Fire, 300.m away/)).toBeNull();
+    expect(screen.queryByText(/^Fire · 300.m/)).toBeNull();
   });
 
   test('offline, a report that was never opened still tells what its list row knows', async () => {

@@ -1,5 +1,6 @@
 import { isEmergencyCategory } from '@buurtbaken/schemas/report-categories';
 import type { Photo } from '@buurtbaken/schemas/photos';
+import { isFresh } from '@buurtbaken/schemas/report-rules';
 import type { Report, ReportSummary } from '@buurtbaken/schemas/reports';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -16,6 +17,7 @@ import { ReportTimeline } from '@/components/reports/report-timeline';
 import { SeenTooButton } from '@/components/reports/seen-too-button';
 import { IconButton } from '@/components/ui/icon-button';
 import { ErrorState, Skeleton, StaleNotice } from '@/components/ui/query-view';
+import { useNow } from '@/hooks/use-now';
 import { useKnownRows, useReport } from '@/hooks/use-reports';
 import { useT } from '@/hooks/use-t';
 import { reportPath } from '@/lib/alert-message';
@@ -29,17 +31,20 @@ function coverOf({ id, thumbnailUrl }: ReportSummary): Photo[] {
 /** Needs only the report's list row, so it shows at once, and offline too. */
 function ReportHead({ report }: { report: ReportSummary & Partial<Report> }): ReactNode {
   const t = useT();
+  const isOngoing = isFresh(report, useNow());
+  const emergency = report.status === 'active' && isEmergencyCategory(report.category) && (
+    <EmergencyStrip
+      title={t('report.inDoubt')}
+      text={report.emergencyCalled ? t('report.called') : undefined}
+    />
+  );
   return (
     <>
       <ModerationNotice state={report.moderation} />
+      {isOngoing && emergency}
       <PhotoGallery photos={report.photos ?? coverOf(report)} label={report.title} />
       <ReportStory report={report} />
-      {report.status === 'active' && isEmergencyCategory(report.category) && (
-        <EmergencyStrip
-          title={t('report.inDoubt')}
-          text={report.emergencyCalled ? t('report.called') : undefined}
-        />
-      )}
+      {!isOngoing && emergency}
     </>
   );
 }
@@ -90,6 +95,7 @@ export function ReportDetailScreen({ route }: ScreenProps<'ReportDetail'>): Reac
           />
         )
       }
+      onRefresh={query.refetch}
       footer={report && <ReportFooter report={report} />}
     >
       <StaleNotice query={query} />

@@ -7,6 +7,7 @@ import { IconTile } from '@/components/ui/icon-tile';
 import { Sheet } from '@/components/ui/sheet';
 import { Tap } from '@/components/ui/tap';
 import { Text } from '@/components/ui/text';
+import { useLargeText } from '@/hooks/use-large-text';
 import { useT } from '@/hooks/use-t';
 import { cn } from '@/lib/cn';
 import { categoryLook } from '@/lib/report-looks';
@@ -19,6 +20,7 @@ export function CategoryGrid({
   onChoose(category: ReportCategory): void;
 }): ReactNode {
   const t = useT();
+  const isLargeText = useLargeText();
   const [isWarning, setIsWarning] = useState(false);
 
   return (
@@ -34,7 +36,7 @@ export function CategoryGrid({
             className={cn(
               CARD_CLASSES,
               'grow basis-2/5 gap-2 p-3',
-              category === 'other' && 'flex-row items-center gap-3',
+              (isLargeText || category === 'other') && 'basis-full flex-row items-center gap-3',
             )}
             onPress={() => (category === 'fire' ? setIsWarning(true) : onChoose(category))}
           >
@@ -54,7 +56,7 @@ export function CategoryGrid({
       {isWarning && (
         <Sheet title={t('reportForm.fireTitle')} onClose={() => setIsWarning(false)}>
           <View className="flex-row items-center gap-3 pb-2">
-            <IconTile {...categoryLook('fire')} size={56} />
+            {!isLargeText && <IconTile {...categoryLook('fire')} size={56} />}
             <Text className="flex-1">{t('reportForm.fireText')}</Text>
           </View>
           <CallButton />

@@ -66,6 +66,14 @@ export function NewReportForm({ initial, start, isPlaced, notice }: NewReportFor
     useReportDraft.setState({ values: isWorthKeeping(values) ? values : null }),
   );
 
+  useEffect(
+    () =>
+      navigation.addListener('beforeRemove', () => {
+        if (useReportDraft.getState().values) showToast(t('reportForm.draftKept'));
+      }),
+    [navigation, t],
+  );
+
   const followed = useRef<Point>(initial);
   useEffect(() => {
     if (isPlaced || !isSameSpot(getValues(), followed.current)) return;

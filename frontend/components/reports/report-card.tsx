@@ -1,10 +1,13 @@
 import { distanceMeters, type Point } from '@buurtbaken/schemas/geo';
 import type { ReportPin, ReportSummary } from '@buurtbaken/schemas/reports';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { ModerationPill } from '@/components/moderation/moderation-pill';
+import { IconTile } from '@/components/ui/icon-tile';
 import { ListCard } from '@/components/ui/list-card';
 import { Pill } from '@/components/ui/pill';
 import { useFormat } from '@/hooks/use-format';
+import { useLargeText } from '@/hooks/use-large-text';
 import { useMe } from '@/hooks/use-me';
 import { useReportRows } from '@/hooks/use-reports';
 import { useT } from '@/hooks/use-t';
@@ -23,11 +26,16 @@ interface ReportCardProps {
 export function ReportCard({ pin, row, from, onOpen }: ReportCardProps): ReactNode {
   const t = useT();
   const format = useFormat();
+  const isLargeText = useLargeText();
   const { home } = useMe();
   const category = t(`categories.${pin.category}.name`);
   return (
     <ListCard
-      {...reportLook(pin)}
+      leading={
+        <View accessible role="img" aria-label={category}>
+          <IconTile {...reportLook(pin)} size={isLargeText ? 28 : undefined} />
+        </View>
+      }
       title={row?.title ?? category}
       text={row?.description}
       thumbnailUrl={row?.thumbnailUrl}
@@ -43,11 +51,7 @@ export function ReportCard({ pin, row, from, onOpen }: ReportCardProps): ReactNo
           )}
         </>
       }
-      meta={[
-        format.distance(distanceMeters(from ?? home, pin)),
-        format.relative(pin.createdAt),
-        row && t(`categories.${pin.category}.short`),
-      ]}
+      meta={[format.distance(distanceMeters(from ?? home, pin)), format.relative(pin.createdAt)]}
       onPress={() => onOpen(pin.id)}
     />
   );

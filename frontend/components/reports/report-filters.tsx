@@ -14,14 +14,18 @@ export const showAllCategories = (): void => useReportMap.setState({ categories:
 interface CategoryFilterProps {
   reports: FilteredReports;
   as: 'chips' | 'tiles';
+  /** A mouse cannot swipe to the chips that do not fit. */
+  wrap?: boolean;
   className?: string;
 }
 
 /** Chips on the map and count tiles above the list: two looks of the same filter. */
-export function CategoryFilter({ reports, as, className }: CategoryFilterProps): ReactNode {
+export function CategoryFilter({ reports, as, ...row }: CategoryFilterProps): ReactNode {
   const t = useT();
   const chosen = useReportMap((state) => state.categories);
   const Option = as === 'chips' ? Chip : CountTile;
+  // Zeroes would say that all is quiet.
+  if (!reports.isKnown) return null;
   const option = (category: ReportCategory): ReactNode => (
     <Option
       key={category}
@@ -33,7 +37,7 @@ export function CategoryFilter({ reports, as, className }: CategoryFilterProps):
     />
   );
   return (
-    <ChipRow label={t('reports.categories')} className={className}>
+    <ChipRow label={t('reports.categories')} {...row}>
       <Option
         label={t('common.all')}
         count={reports.inRange}

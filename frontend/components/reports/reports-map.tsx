@@ -5,6 +5,7 @@ import { useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
 import type { MapHandle } from '@/components/map/canvas-props';
 import { PlacesMap, type MapPlace } from '@/components/map/places-map';
 import { Notice } from '@/components/ui/notice';
+import { Pill } from '@/components/ui/pill';
 import { StaleNotice } from '@/components/ui/query-view';
 import { Sheet } from '@/components/ui/sheet';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
@@ -13,6 +14,7 @@ import { useNow } from '@/hooks/use-now';
 import { batchAround, useReportRows } from '@/hooks/use-reports';
 import { useT } from '@/hooks/use-t';
 import { useWriteGuard } from '@/hooks/use-write-guard';
+import { cn } from '@/lib/cn';
 import { errorText } from '@/lib/error-text';
 import type { Translate } from '@/lib/i18n';
 import { ZOOM } from '@/lib/map/viewport';
@@ -88,10 +90,12 @@ export function ReportsMap({ query, reports, isBesideList }: ReportsMapProps): R
 
   const notices = (
     <>
-      <UrgentReport pins={query.data?.items ?? []} />
       <StaleNotice query={query} className="w-full" />
       <CappedNotice pins={query.data} />
       {query.data && places.length === 0 && <NoReports floating reports={reports} />}
+      {query.isPending && (
+        <Pill tone="primary" label={t('common.loading')} className="self-center" />
+      )}
       {query.error && !query.data && (
         <Notice
           tone="warning"
@@ -110,8 +114,20 @@ export function ReportsMap({ query, reports, isBesideList }: ReportsMapProps): R
         showsArea
         label={t('reports.mapLabel')}
         places={places}
-        header={<CategoryFilter as="chips" reports={reports} className="max-w-full self-start" />}
-        notice={!isBesideList && notices}
+        header={
+          <CategoryFilter
+            as="chips"
+            reports={reports}
+            wrap={isBesideList}
+            className={cn('max-w-full self-start', isBesideList && 'px-3')}
+          />
+        }
+        notice={
+          <>
+            <UrgentReport pins={query.data?.items ?? []} />
+            {!isBesideList && notices}
+          </>
+        }
         onPressPlace={open}
         onPressStack={setStackIds}
         onLongPress={(point) => attempt(() => navigation.navigate('NewReport', point))}

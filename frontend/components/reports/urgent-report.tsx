@@ -8,7 +8,7 @@ import { Card } from '@/components/ui/card';
 import { IconButton } from '@/components/ui/icon-button';
 import { IconTile } from '@/components/ui/icon-tile';
 import { Tap } from '@/components/ui/tap';
-import { Text } from '@/components/ui/text';
+import { BAR_TEXT_SCALE, Text } from '@/components/ui/text';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useFormat } from '@/hooks/use-format';
 import { useMe } from '@/hooks/use-me';
@@ -34,10 +34,11 @@ export function UrgentReport({ pins }: { pins: readonly ReportPin[] }): ReactNod
   if (!report) return null;
 
   const look = categoryLook(report.category);
-  const headline = t('reports.urgent', {
-    category: t(`categories.${report.category}.short`),
-    distance: format.distance(distanceMeters(home, report)),
-  });
+  const headline = [
+    t(`categories.${report.category}.short`),
+    format.distance(distanceMeters(home, report)),
+    format.relative(report.createdAt),
+  ];
   return (
     <Card className={cn('w-full max-w-md flex-row items-center gap-0 p-0 pr-1', FLOATING)}>
       <Tap
@@ -49,10 +50,15 @@ export function UrgentReport({ pins }: { pins: readonly ReportPin[] }): ReactNod
       >
         <IconTile solid {...look} size={40} />
         <View className="flex-1">
-          <Text variant="meta" tone={look.tone} numberOfLines={2} maxFontSizeMultiplier={1.4}>
-            {`${headline} · ${format.relative(report.createdAt)}`}
+          <Text
+            variant="meta"
+            tone={look.tone}
+            numberOfLines={2}
+            maxFontSizeMultiplier={BAR_TEXT_SCALE}
+          >
+            {headline.join(' · ')}
           </Text>
-          <Text variant="label" numberOfLines={1} maxFontSizeMultiplier={1.4}>
+          <Text variant="label" numberOfLines={1} maxFontSizeMultiplier={BAR_TEXT_SCALE}>
             {report.title}
           </Text>
         </View>

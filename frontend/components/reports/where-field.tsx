@@ -3,9 +3,10 @@ import { VISIBLE_RADIUS_METERS } from '@buurtbaken/schemas/limits';
 import type { ReportCategory } from '@buurtbaken/schemas/report-categories';
 import { isInArea, isOnMap } from '@buurtbaken/schemas/report-rules';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { LocationPicker } from '@/components/map/location-picker';
 import { FieldFrame } from '@/components/ui/field-frame';
-import { Notice } from '@/components/ui/notice';
+import { Pill } from '@/components/ui/pill';
 import { SwitchRow } from '@/components/ui/rows';
 import { useMe } from '@/hooks/use-me';
 import { useNow } from '@/hooks/use-now';
@@ -50,18 +51,29 @@ export function WhereField({
 
   return (
     <FieldFrame label={t('reportForm.where')}>
-      {isGuessed && <Notice tone="warning" icon="map-pin" text={t('reportForm.guessed')} />}
-      <LocationPicker
-        value={point}
-        onChange={onMove}
-        look={categoryLook(category)}
-        approximate={approximate}
-        context={{
-          dots,
-          area: { center: neighborhood.center, radiusMeters: VISIBLE_RADIUS_METERS },
-        }}
-        error={isOutside ? errorText(new ApiError('outside_area')) : error}
-      />
+      <View>
+        <LocationPicker
+          value={point}
+          onChange={onMove}
+          look={categoryLook(category)}
+          approximate={approximate}
+          context={{
+            dots,
+            area: { center: neighborhood.center, radiusMeters: VISIBLE_RADIUS_METERS },
+          }}
+          error={isOutside ? errorText(new ApiError('outside_area')) : error}
+        />
+        {isGuessed && (
+          <View pointerEvents="none" role="status" className="absolute left-2 right-14 top-2">
+            <Pill
+              tone="warning"
+              icon="move"
+              label={t('reportForm.guessed')}
+              maxFontSizeMultiplier={1.3}
+            />
+          </View>
+        )}
+      </View>
       <SwitchRow
         label={t('reportForm.approximate')}
         hint={t('reportForm.approximateHint')}

@@ -3,7 +3,7 @@ import { useT } from '@/hooks/use-t';
 import { cn } from '@/lib/cn';
 import { Icon } from './icon';
 import { Tap } from './tap';
-import { Text } from './text';
+import { BAR_TEXT_SCALE, Text } from './text';
 
 interface ViewSwitchProps {
   to: 'map' | 'list';
@@ -26,7 +26,7 @@ export function ViewSwitch({ to, onPress, className }: ViewSwitchProps): ReactNo
       <Icon icon={to} size={18} tone="onPrimary" />
       <Text
         tone="onPrimary"
-        maxFontSizeMultiplier={1.4}
+        maxFontSizeMultiplier={BAR_TEXT_SCALE}
         className="hidden font-bold text-sm min-[360px]:flex"
       >
         {t(`views.${to}.name`)}
