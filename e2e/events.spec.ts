@@ -67,7 +67,7 @@ test('an event at 00:30 on Saturday is under Saturday on a phone in New York', a
   await expect(card(page, 'Nachtwandeling')).toContainText(/^Sat.*00:30–02:00/);
 });
 
-test('scrolling loads every date of a long series, and another order shows it once', async ({
+test('scrolling loads every date of a long series and keeps its place; another order shows it once', async ({
   resident,
   open,
 }) => {
@@ -86,6 +86,13 @@ test('scrolling loads every date of a long series, and another order shows it on
   }).toPass();
   await expect(visibleText(page, '40 events')).toBeVisible();
 
+  await card(page, spoken(lastDay, { day: 'numeric', month: 'short' }))
+    .last()
+    .click();
+  await button(page, 'Back').click();
+  await expect(page.getByRole('heading', { name: longDay(lastDay) })).toBeInViewport();
+
+  await page.mouse.move(100, 500);
   await page.mouse.wheel(0, -20_000);
   await button(page, 'Sort').click();
   await page.getByRole('radio', { name: 'Nearest' }).click();
@@ -157,7 +164,7 @@ test('an organiser creates, edits, skips a date of, duplicates and cancels a ser
     .click();
   await page.getByLabel('Entry price').fill('€ 2');
   await expectAccessible(page);
-  await expect(button(page, 'Publish event')).toHaveAttribute('aria-busy', 'false');
+  await expect(page.getByLabel('Uploading photo')).toHaveCount(0);
   await button(page, 'Publish event').click();
   await expect(visibleText(page, 'Choose a time in the future.')).toBeInViewport();
 

@@ -13,6 +13,15 @@ export interface DayGroup {
   continuing: EventSummary[];
 }
 
+// A list is grouped anew for each page that it gains, and time zones are slow to work out.
+const knownDays = new WeakMap<EventSummary, DayRange>();
+
+function daysOf(event: EventSummary): DayRange {
+  const days = knownDays.get(event) ?? daysOfEvent(event);
+  knownDays.set(event, days);
+  return days;
+}
+
 /** Groups events that are sorted by their start, from `window.from` up to any `window.to`. */
 export function groupByDay(
   events: EventSummary[],
@@ -20,7 +29,7 @@ export function groupByDay(
   hasMore: boolean,
 ): DayGroup[] {
   const runs = events.map((event) => {
-    const { from, to } = daysOfEvent(event);
+    const { from, to } = daysOf(event);
     const hasBegun = from < window.from;
     return { event, from: hasBegun ? window.from : from, to, hasBegun };
   });
