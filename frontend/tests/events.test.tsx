@@ -3,7 +3,8 @@ import { openURL } from 'expo-linking';
 import { Linking, Platform, Share } from 'react-native';
 import { dayIn, on, organize } from '../../backend/tests/events/remote-events.ts';
 import { emptyTown, fill, press, renderApp, resident, restartApp, setOffline } from './support/app';
-import { eventForm } from '@/lib/events/form';
+import { blankValues, eventForm } from '@/lib/events/form';
+import { newId } from '@/lib/uuid';
 import { userStorage } from '@/services/user-storage';
 import { useEventDraft } from '@/store/events';
 
@@ -169,6 +170,17 @@ describe('organising', () => {
     await press('Publish event');
     await screen.findByRole('heading', { name: 'Straatfeest' });
     expect((await anna.get('/events/mine?view=organizing')).items).toHaveLength(1);
+  });
+
+  it('says so beside the image when that of an old draft is gone', async () => {
+    await renderApp(await resident(), 'events');
+    const values = { ...blankValues(new Date()), title: 'Straatfeest', place: 'Dorpsstraat' };
+    const images = [{ id: newId(), url: '/gone', thumbnailUrl: '/gone' }];
+    const draft = { id: newId(), values: { ...values, images, imageId: images[0].id } };
+    useEventDraft.setState({ draft });
+    await press('Create event');
+    await press('Publish event');
+    expect(await screen.findByText(/A photo has expired/)).toBeOnTheScreen();
   });
 
   it('refuses a capacity below the number going, beside its field', async () => {

@@ -36,6 +36,8 @@ export interface EventFormValues {
   title: string;
   category: EventCategory;
   description: string;
+  imageId: string | null;
+  /** The image itself, so that a draft can show it. */
   images: Photo[];
   startsAt: WallClock;
   endsAt: WallClock;
@@ -70,7 +72,6 @@ function capacityOf(text: string): number | null {
 }
 
 function toInput({
-  images,
   startsAt,
   endsAt,
   repeat,
@@ -86,7 +87,6 @@ function toInput({
     repeat: repeat.every === 'never' ? null : { every: repeat.every, until: repeat.until },
     lat: pin?.lat ?? null,
     lng: pin?.lng ?? null,
-    imageId: images[0]?.id ?? null,
     price: price.trim() || null,
     capacity: capacityOf(capacity),
   };
@@ -101,6 +101,7 @@ export function blankValues(now: Date): EventFormValues {
     title: '',
     category: 'other',
     description: '',
+    imageId: null,
     images: [],
     startsAt: wallClockOf(start),
     endsAt: wallClockOf(new Date(start.getTime() + DEFAULT_LENGTH_MS)),
@@ -124,6 +125,7 @@ export function valuesOf(event: EventDetail): EventFormValues {
     title,
     category,
     description,
+    imageId: image?.id ?? null,
     images: image ? [image] : [],
     startsAt: wallClockOf(event.startsAt),
     endsAt: wallClockOf(event.endsAt),

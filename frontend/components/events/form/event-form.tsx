@@ -14,6 +14,7 @@ import { SubmitButton } from '@/components/ui/form';
 import { useKeepDraft } from '@/hooks/use-keep-draft';
 import { useLeaveGuard } from '@/hooks/use-leave-guard';
 import { useSchemaForm } from '@/hooks/use-schema-form';
+import { useT } from '@/hooks/use-t';
 import { eventForm, type EventFormValues } from '@/lib/events/form';
 import { EntrySection } from './entry-section';
 import { WhatSection } from './what-section';
@@ -47,6 +48,7 @@ export function EventForm<Saved>({
   onSaved,
   children,
 }: EventFormProps<Saved>): ReactNode {
+  const t = useT();
   const [isUploading, setIsUploading] = useState(false);
   const form = useSchemaForm({ schema: eventForm, defaultValues: initial, onSubmit: save });
   const { control } = form;
@@ -75,7 +77,14 @@ export function EventForm<Saved>({
     <Screen
       title={title}
       scrollRef={scroll}
-      footer={<SubmitButton summarize form={form} label={submitLabel} loading={isUploading} />}
+      footer={
+        <SubmitButton
+          summarize
+          form={form}
+          label={submitLabel}
+          obstacle={isUploading && t('events.form.imageBusy')}
+        />
+      }
     >
       {children}
       <View

@@ -14,6 +14,7 @@ export function WhatSection({
   const t = useT();
   const { field: category } = useController({ control, name: 'category' });
   const { field: images } = useController({ control, name: 'images' });
+  const imageId = useController({ control, name: 'imageId' });
   return (
     <FormSection title={t('events.form.what')}>
       <Field
@@ -39,7 +40,11 @@ export function WhatSection({
         label={t('events.form.image')}
         hint={t('events.form.imageHint')}
         value={images.value}
-        onChange={images.onChange}
+        error={imageId.fieldState.error?.message}
+        onChange={(photos) => {
+          images.onChange(photos);
+          imageId.field.onChange(photos[0]?.id ?? null);
+        }}
         onPendingChange={onUploadingChange}
       />
     </FormSection>
