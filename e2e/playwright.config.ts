@@ -1,16 +1,5 @@
-import { existsSync } from 'node:fs';
-import path from 'node:path';
 import { defineConfig } from '@playwright/test';
-
-const BROWSERS = ['chromium', 'chromium-browser', 'google-chrome'];
-
-const executablePath =
-  process.env.CHROMIUM_PATH ??
-  (process.env.PATH ?? '')
-    .split(path.delimiter)
-    .flatMap((folder) => BROWSERS.map((name) => path.join(folder, name)))
-    .find((file) => existsSync(file));
-if (!executablePath) throw new Error('Install Chromium, or set CHROMIUM_PATH to its program.');
+import { chromiumOptions } from '../scripts/harness/chromium.ts';
 
 export default defineConfig({
   testDir: '.',
@@ -28,6 +17,6 @@ export default defineConfig({
     timezoneId: 'America/New_York',
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
-    launchOptions: { executablePath, args: ['--disable-quic', '--enable-unsafe-swiftshader'] },
+    launchOptions: chromiumOptions(),
   },
 });
