@@ -6,8 +6,6 @@ import type { TileSource } from '@/lib/map/style';
 import type { MapTarget, Viewport } from '@/lib/map/viewport';
 
 export const MOVE_MS = 450;
-/** Keeps pins at the edge of fitted bounds clear of the chips and buttons on the map. */
-export const FIT_PADDING = { top: 104, right: 40, bottom: 88, left: 40 } as const;
 
 export interface CanvasMarker {
   key: string;

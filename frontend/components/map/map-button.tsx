@@ -1,7 +1,7 @@
 import type { ComponentProps, ReactNode } from 'react';
 import { IconButton } from '@/components/ui/icon-button';
 import { useT } from '@/hooks/use-t';
-import { centerOf, ZOOM, type MapTarget, type Viewport } from '@/lib/map/viewport';
+import { centerOf, clampZoom, type MapTarget, type Viewport } from '@/lib/map/viewport';
 
 /** Lifts whatever floats on a map off the streets. */
 export const FLOATING = 'shadow-md shadow-scrim/20';
@@ -19,9 +19,8 @@ interface ZoomButtonsProps {
 export function ZoomButtons({ viewport, onMove }: ZoomButtonsProps): ReactNode {
   const t = useT();
   function zoomBy(step: number): void {
-    if (!viewport) return;
-    const zoom = Math.min(Math.max(viewport.zoom + step, ZOOM.min), ZOOM.max);
-    onMove({ center: centerOf(viewport.bounds), zoom });
+    if (viewport)
+      onMove({ center: centerOf(viewport.bounds), zoom: clampZoom(viewport.zoom + step) });
   }
   return (
     <>

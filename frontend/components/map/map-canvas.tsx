@@ -17,9 +17,9 @@ import { useReducedMotion } from '@/hooks/use-reduced-motion';
 import { SHAPE_SOURCE, shapeLayers } from '@/lib/map/shape-layers';
 import { fromLngLat, shapeFeatures, toLngLat } from '@/lib/map/shapes';
 import { mapStyle } from '@/lib/map/style';
-import { ZOOM, type MapTarget } from '@/lib/map/viewport';
+import { FIT_PADDING, ZOOM, type MapTarget } from '@/lib/map/viewport';
 import { unpackGlyphs } from '@/services/map-glyphs';
-import { FIT_PADDING, MOVE_MS, type CanvasMarker, type MapCanvasProps } from './canvas-props';
+import { MOVE_MS, type CanvasMarker, type MapCanvasProps } from './canvas-props';
 
 function cameraFor(target: MapTarget): InitialViewState {
   return 'bounds' in target

@@ -1,75 +1,67 @@
-import type { Point } from '@buurtbaken/schemas/geo';
 import {
   useEffect,
   useEffectEvent,
   useImperativeHandle,
-  useRef,
   useState,
+  type MouseEvent,
   type ReactElement,
 } from 'react';
+import { createPortal } from 'react-dom';
+import { cn } from '@/lib/cn';
+import { pointAt, viewportOf, type Camera } from '@/lib/map/camera';
+import { MAP_PALETTES } from '@/lib/map/palette';
 import type { MapCanvasProps } from './canvas-props';
-import type { createWebMap, WebMap } from './web-engine';
+import { useWebEngine } from './use-web-engine';
+import { useWebTap } from './use-web-tap';
 import { WebMarker } from './web-marker';
+import { createWebView } from './web-view';
 
-const FILL = { position: 'absolute', inset: 0 } as const;
-const loadEngine = (): Promise<typeof import('./web-engine')> => import('./web-engine');
+const createPinLayer = (): HTMLElement =>
+  Object.assign(document.createElement('div'), { className: 'absolute left-0 top-0' });
 
 export function MapCanvas(props: MapCanvasProps): ReactElement {
-  const { ref, label, scheme, tiles, shapes, markers, mode } = props;
-  const container = useRef<HTMLDivElement>(null);
-  const startTarget = useRef(props.initialTarget);
-  const [map, setMap] = useState<WebMap | null>(null);
+  const { ref, scheme, markers, mode, initialTarget, onViewportChange, onPress } = props;
+  const [container, setContainer] = useState<HTMLElement | null>(null);
+  const [pins] = useState(createPinLayer);
+  const [view] = useState(() => createWebView(initialTarget));
+  const tap = useWebTap();
+  useWebEngine(container, pins, view, props);
+  useImperativeHandle(ref, () => ({ moveTo: view.moveTo }));
 
-  const fail = useEffectEvent(() => props.onFail());
-  const tell = useEffectEvent((handler: 'onPress' | 'onLongPress', { lat, lng }: Point) =>
-    props[handler]?.({ lat, lng }),
-  );
-  const reportViewport = useEffectEvent(({ gl }: WebMap) => {
-    const bounds = gl.getBounds();
-    props.onViewportChange?.({
-      bounds: [bounds.getWest(), bounds.getSouth(), bounds.getEast(), bounds.getNorth()],
-      zoom: gl.getZoom(),
-    });
-  });
-  const create = useEffectEvent((factory: typeof createWebMap, element: HTMLElement) =>
-    factory(element, { mode, label, initialTarget: startTarget.current }),
-  );
+  const report = useEffectEvent((camera: Camera) => onViewportChange?.(viewportOf(camera)));
+  useEffect(() => view.onRest(report), [view]);
 
   useEffect(() => {
-    let created: WebMap | undefined;
-    let isMounted = true;
-    loadEngine()
-      .then((engine) => {
-        if (!isMounted || !container.current) return;
-        const opened = create(engine.createWebMap, container.current);
-        opened.gl.on('moveend', () => reportViewport(opened));
-        opened.gl.on('contextmenu', ({ lngLat }) => tell('onLongPress', lngLat));
-        opened.gl.on('click', ({ lngLat, originalEvent }) => {
-          if (originalEvent.target === opened.gl.getCanvas()) tell('onPress', lngLat);
-        });
-        created = opened;
-        setMap(opened);
-        reportViewport(opened);
-      })
-      .catch(() => fail());
-    return () => {
-      isMounted = false;
-      created?.gl.remove();
-    };
-  }, []);
+    if (!container) return undefined;
+    container.append(pins);
+    const observer = new ResizeObserver(([entry]) => entry && view.resize(entry.contentRect));
+    observer.observe(container);
+    return () => observer.disconnect();
+  }, [container, pins, view]);
 
-  useEffect(() => map?.draw({ scheme, tiles, shapes }), [map, scheme, tiles, shapes]);
-
-  useImperativeHandle(ref, () => ({
-    moveTo(target) {
-      startTarget.current = target;
-      map?.moveTo(target);
-    },
-  }));
+  function press(event: MouseEvent): void {
+    const camera = view.camera.getState();
+    if (!camera || tap.isDrag(event) || event.nativeEvent.composedPath().includes(pins)) return;
+    const { left, top } = event.currentTarget.getBoundingClientRect();
+    onPress?.(pointAt(camera, { x: event.clientX - left, y: event.clientY - top }));
+  }
 
   return (
-    <div ref={container} data-testid="map" style={FILL}>
-      {map && markers.map((marker) => <WebMarker key={marker.key} map={map} marker={marker} />)}
+    <div
+      ref={setContainer}
+      data-testid="map"
+      className={cn(
+        'absolute inset-0 select-none overflow-clip',
+        mode !== 'still' && 'cursor-grab touch-none active:cursor-grabbing',
+      )}
+      style={{ backgroundColor: MAP_PALETTES[scheme].land }}
+      onPointerDown={tap.begin}
+      onClick={press}
+    >
+      {createPortal(
+        markers.map((marker) => <WebMarker key={marker.key} view={view} marker={marker} />),
+        pins,
+      )}
     </div>
   );
 }

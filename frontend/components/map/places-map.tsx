@@ -64,6 +64,15 @@ export function PlacesMap({
   const [viewport, setViewport] = useState<Viewport | null>(null);
   const [position, setPosition] = useState<Point | null>(null);
   const clustersIn = useMemo(() => clusterIndex(places), [places]);
+  const { center } = neighborhood;
+  const shapes = useMemo(
+    () => ({
+      home: outlined?.outline,
+      area: showsArea ? { center, radiusMeters: VISIBLE_RADIUS_METERS } : undefined,
+      position,
+    }),
+    [outlined, showsArea, center, position],
+  );
 
   const homeTarget = { center: home, zoom: ZOOM.neighborhood };
   const moveTo = (target: MapTarget): void => map.current?.moveTo(target);
@@ -76,6 +85,10 @@ export function PlacesMap({
     setPosition(point);
     moveTo({ center: point, zoom: ZOOM.street });
   }
+
+  // In a crowd, a cluster can outlast the zoom at which it would fall apart.
+  const zoomToSplit = (splitZoom: number): number =>
+    Math.max(splitZoom + 0.4, (viewport?.zoom ?? 0) + 1);
 
   function markerOf({ key, point, places: members, splitZoom }: Cluster<MapPlace>): CanvasMarker {
     const [first] = members;
@@ -93,7 +106,7 @@ export function PlacesMap({
       onPress: () =>
         splitZoom === null
           ? onPressStack(members.map(({ id }) => id))
-          : moveTo({ center: point, zoom: splitZoom + 0.4 }),
+          : moveTo({ center: point, zoom: zoomToSplit(splitZoom) }),
     };
   }
 
@@ -108,13 +121,7 @@ export function PlacesMap({
         mode="full"
         label={label}
         initialTarget={initialBounds ? { bounds: initialBounds } : homeTarget}
-        shapes={{
-          home: outlined?.outline,
-          area: showsArea
-            ? { center: neighborhood.center, radiusMeters: VISIBLE_RADIUS_METERS }
-            : undefined,
-          position,
-        }}
+        shapes={shapes}
         markers={viewport ? clustersIn(viewport).map(markerOf) : []}
         onViewportChange={setViewport}
         onLongPress={onLongPress}

@@ -1,39 +1,69 @@
-import 'maplibre-gl/dist/maplibre-gl.css';
-import { getVersion, Map as GlMap, Marker, setWorkerUrl, type CameraOptions } from 'maplibre-gl';
+import type { Point } from '@buurtbaken/schemas/geo';
+import { Map as GlMap, prewarm, setWorkerUrl, type GeoJSONSource } from 'maplibre-gl';
+import type { Camera } from '@/lib/map/camera';
 import { SHAPE_SOURCE, shapeLayers } from '@/lib/map/shape-layers';
-import { shapeFeatures, toLngLat } from '@/lib/map/shapes';
-import { mapStyle } from '@/lib/map/style';
-import { ZOOM, type MapTarget } from '@/lib/map/viewport';
+import { shapeFeatures, toLngLat, type MapShapes } from '@/lib/map/shapes';
+import { mapStyle, TILE_SOURCE } from '@/lib/map/style';
+import { ZOOM } from '@/lib/map/viewport';
 import { FONTS } from '@/lib/theme';
-import { APP_PATH } from '@/services/server-address';
-import { FIT_PADDING, MOVE_MS, type CanvasMarker, type MapCanvasProps } from './canvas-props';
+import { MOVE_MS, type MapCanvasProps } from './canvas-props';
 
-// Metro bundles no workers, so this one is served as it comes: in development, from the root.
-const WORKER_FOLDER = __DEV__ ? '' : `/${APP_PATH}`;
-setWorkerUrl(`${WORKER_FOLDER}/maplibre-gl-worker.mjs?v=${getVersion()}`);
+const TAP_MS = 100;
 
-type Look = Pick<MapCanvasProps, 'scheme' | 'tiles' | 'shapes'>;
+type Pose = Pick<Camera, 'center' | 'zoom'>;
 
-/** A maplibre-gl map. This file is fetched on demand, since the library outweighs the app. */
-export interface WebMap {
-  gl: GlMap;
-  draw(look: Look): void;
-  moveTo(target: MapTarget): void;
-  createMarker(element: HTMLElement, anchor: CanvasMarker['anchor']): Marker;
+/** MapLibre GL: it draws the streets and shapes, and turns gestures into moves. */
+export interface WebEngine {
+  drawStreets(scheme: MapCanvasProps['scheme'], tiles: MapCanvasProps['tiles']): void;
+  drawShapes(shapes: MapShapes): void;
+  /** Asks again for the tiles that could not be fetched. */
+  mendStreets(): void;
+  resize(): void;
+  easeTo(pose: Pose): void;
+  onMove(listener: (pose: Pose) => void): void;
+  onRest(listener: () => void): void;
+  /** Listens until the returned function is called. */
+  onLongPress(listener: (point: Point) => void): () => void;
+  remove(): void;
 }
 
-export function createWebMap(
+export interface EngineOptions extends Pick<MapCanvasProps, 'mode' | 'label'> {
+  pose: Pose;
+  /** The element that holds the markers. */
+  pins: HTMLElement;
+}
+
+/** Among MapLibre's own elements, a pan or a pinch can also start on a pin. */
+function adopt(gl: GlMap, pins: HTMLElement): void {
+  // Moving an element loses the tap that is under way on it, and its focus.
+  if (pins.matches(':active')) return void setTimeout(() => adopt(gl, pins), TAP_MS);
+  const focused = pins.querySelector<HTMLElement>(':focus');
+  gl.getCanvasContainer().append(pins);
+  focused?.focus();
+}
+
+export function createEngine(
   container: HTMLElement,
-  { mode, label, initialTarget }: Pick<MapCanvasProps, 'mode' | 'label' | 'initialTarget'>,
-): WebMap {
+  workerUrl: string,
+  { mode, label, pose, pins }: EngineOptions,
+): WebEngine {
+  setWorkerUrl(workerUrl);
+  // Keeps the worker for the next map.
+  prewarm();
   const gl = new GlMap({
     container,
+    center: toLngLat(pose.center),
+    zoom: pose.zoom,
     interactive: mode !== 'still',
     scrollZoom: mode === 'full',
     attributionControl: false,
+    boxZoom: false,
     dragRotate: false,
     touchPitch: false,
     renderWorldCopies: false,
+    trackResize: false,
+    // A test validates the style.
+    validateStyle: false,
     minZoom: ZOOM.min,
     maxZoom: ZOOM.max,
     maxPitch: 0,
@@ -41,31 +71,44 @@ export function createWebMap(
   });
   gl.touchZoomRotate.disableRotation();
   gl.keyboard.disableRotation();
-  // Missing tiles are expected, and the app already says when it is offline.
-  gl.on('error', () => undefined);
+  adopt(gl, pins);
 
-  const cameraFor = (target: MapTarget): CameraOptions =>
-    'bounds' in target
-      ? (gl.cameraForBounds(target.bounds, { padding: FIT_PADDING }) ?? {})
-      : { center: toLngLat(target.center), zoom: target.zoom };
-  gl.jumpTo(cameraFor(initialTarget));
+  let features = shapeFeatures({});
+  let hasGaps = false;
+  const showShapes = (): void => void gl.getSource<GeoJSONSource>(SHAPE_SOURCE)?.setData(features);
+
+  // Missing tiles are expected, and the app already says when it is offline.
+  gl.on('error', () => (hasGaps = true));
+  gl.on('style.load', showShapes);
 
   return {
-    gl,
-    draw({ scheme, tiles, shapes }) {
+    drawStreets(scheme, tiles) {
       const style = mapStyle(scheme, tiles, { regular: FONTS.normal, strong: FONTS.bold });
       // The library applies only what differs from the style that it has.
       gl.setStyle({
         ...style,
-        sources: {
-          ...style.sources,
-          [SHAPE_SOURCE]: { type: 'geojson', data: shapeFeatures(shapes) },
-        },
+        sources: { ...style.sources, [SHAPE_SOURCE]: { type: 'geojson', data: features } },
         layers: [...style.layers, ...shapeLayers(scheme)],
       });
     },
+    drawShapes(shapes) {
+      features = shapeFeatures(shapes);
+      showShapes();
+    },
+    mendStreets() {
+      if (hasGaps && gl.getSource(TILE_SOURCE)) gl.refreshTiles(TILE_SOURCE);
+      hasGaps = false;
+    },
+    // Without the redraw, the canvas would be blank for a frame.
+    resize: () => void gl.resize().redraw(),
     // The library skips the animation by itself for those who ask for reduced motion.
-    moveTo: (target) => void gl.easeTo({ ...cameraFor(target), duration: MOVE_MS }),
-    createMarker: (element, anchor) => new Marker({ element, anchor }),
+    easeTo: ({ center, zoom }) =>
+      void gl.easeTo({ center: toLngLat(center), zoom, duration: MOVE_MS }),
+    onMove: (listener) =>
+      void gl.on('move', () => listener({ center: gl.getCenter(), zoom: gl.getZoom() })),
+    onRest: (listener) => void gl.on('moveend', listener),
+    onLongPress: (listener) =>
+      gl.on('contextmenu', ({ lngLat: { lat, lng } }) => listener({ lat, lng })).unsubscribe,
+    remove: () => gl.remove(),
   };
 }

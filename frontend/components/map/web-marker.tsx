@@ -1,91 +1,129 @@
 import {
-  useEffect,
-  useEffectEvent,
+  useLayoutEffect,
   useRef,
   useState,
+  type FocusEvent,
   type KeyboardEvent,
   type MouseEvent,
+  type PointerEvent,
   type ReactElement,
+  type SyntheticEvent,
 } from 'react';
-import { createPortal } from 'react-dom';
+import { cn } from '@/lib/cn';
+import { pixelOf, pointAt, viewportOf, type Camera, type Pixel } from '@/lib/map/camera';
+import { contains } from '@/lib/map/viewport';
 import type { CanvasMarker } from './canvas-props';
-import type { WebMap } from './web-engine';
+import { useWebTap } from './use-web-tap';
+import type { WebView } from './web-view';
 
-/** A pointer that travels further, in pixels, was dragging the map. */
-const TAP_SLOP = 6;
-const KEY_STEPS: Record<string, [x: number, y: number]> = {
-  ArrowLeft: [-12, 0],
-  ArrowRight: [12, 0],
-  ArrowUp: [0, -12],
-  ArrowDown: [0, 12],
+const NO_SHIFT: Pixel = { x: 0, y: 0 };
+const KEY_STEPS: Record<string, Pixel> = {
+  ArrowLeft: { x: -12, y: 0 },
+  ArrowRight: { x: 12, y: 0 },
+  ArrowUp: { x: 0, y: -12 },
+  ArrowDown: { x: 0, y: 12 },
 };
 
+/** In the capture phase, this keeps an event from the map, which would pan as well. */
+const keepFromMap = (event: SyntheticEvent): void => event.stopPropagation();
+
 interface WebMarkerProps {
-  map: WebMap;
+  view: WebView;
   marker: CanvasMarker;
 }
 
-export function WebMarker({ map, marker }: WebMarkerProps): ReactElement {
-  const { point, anchor, label, view, onPress, onMove } = marker;
-  const [placed] = useState(() => map.createMarker(document.createElement('div'), anchor));
-  const pressedAt = useRef({ x: 0, y: 0 });
-  const isDraggable = onMove !== undefined;
+export function WebMarker({ view, marker }: WebMarkerProps): ReactElement {
+  const { point, anchor, label, onPress, onMove } = marker;
+  const { lat, lng } = point;
+  const element = useRef<HTMLDivElement>(null);
+  const { begin, travelOf, isDrag } = useWebTap();
+  const [dragged, setDragged] = useState(NO_SHIFT);
 
-  const drop = useEffectEvent(() => {
-    const { lat, lng } = placed.getLngLat();
-    // Back first: the new point may snap to where the marker already was.
-    placed.setLngLat([point.lng, point.lat]);
-    onMove?.({ lat, lng });
-  });
+  // Follows the camera without a render, since it moves in every frame.
+  useLayoutEffect(() => {
+    function place(camera: Camera | null): void {
+      if (!camera || !element.current) return;
+      const { x, y } = pixelOf(camera, { lat, lng });
+      element.current.style.translate = `${Math.round(x + dragged.x)}px ${Math.round(y + dragged.y)}px`;
+    }
+    place(view.camera.getState());
+    return view.camera.subscribe(place);
+  }, [view, lat, lng, dragged]);
 
-  useEffect(() => {
-    placed.setLngLat([point.lng, point.lat]);
-  }, [placed, point.lat, point.lng]);
-
-  useEffect(() => {
-    const dragEnd = placed.addTo(map.gl).setDraggable(isDraggable).on('dragend', drop);
-    return () => {
-      dragEnd.unsubscribe();
-      placed.remove();
-    };
-  }, [map, placed, isDraggable]);
-
-  function press({ clientX, clientY, detail }: MouseEvent): void {
-    const travel = Math.hypot(clientX - pressedAt.current.x, clientY - pressedAt.current.y);
-    const isFromKeyboard = detail === 0;
-    if (isFromKeyboard || travel <= TAP_SLOP) onPress?.();
+  function moveBy(shift: Pixel): void {
+    const camera = view.camera.getState();
+    if (!camera) return;
+    const { x, y } = pixelOf(camera, point);
+    onMove?.(pointAt(camera, { x: x + shift.x, y: y + shift.y }));
   }
 
-  function nudge(event: KeyboardEvent): void {
-    const step = KEY_STEPS[event.key];
-    if (!step || !onMove) return;
-    // Stopped on the way down, or the map would pan as well.
-    event.stopPropagation();
-    event.preventDefault();
-    const { x, y } = map.gl.project(placed.getLngLat());
-    const { lat, lng } = map.gl.unproject([x + step[0], y + step[1]]);
-    placed.setLngLat([lng, lat]);
-    onMove({ lat, lng });
+  function grab(event: PointerEvent): void {
+    begin(event);
+    if (onMove) event.currentTarget.setPointerCapture(event.pointerId);
   }
 
-  return createPortal(
-    onPress || onMove ? (
-      <button
-        type="button"
-        aria-label={label}
-        title={label}
-        className={`block rounded-xl transition-transform hover:scale-110 active:scale-95 motion-reduce:transition-none ${anchor === 'bottom' ? 'origin-bottom' : ''} ${isDraggable ? 'cursor-grab' : 'cursor-pointer'}`}
-        onPointerDown={({ clientX, clientY }) => (pressedAt.current = { x: clientX, y: clientY })}
-        onClick={press}
-        onKeyDownCapture={nudge}
-      >
-        {view}
-      </button>
-    ) : (
-      <div role="img" aria-label={label}>
-        {view}
-      </div>
-    ),
-    placed.getElement(),
+  function press(event: MouseEvent): void {
+    const isFromKeyboard = event.detail === 0;
+    if (isFromKeyboard || !isDrag(event)) onPress?.();
+  }
+
+  function bringIntoView({ currentTarget }: FocusEvent): void {
+    const camera = view.camera.getState();
+    if (!camera || !currentTarget.matches(':focus-visible')) return;
+    if (!contains(viewportOf(camera).bounds, point))
+      view.moveTo({ center: point, zoom: camera.zoom });
+  }
+
+  const dragging = onMove && {
+    onMouseDownCapture: keepFromMap,
+    onTouchStartCapture: keepFromMap,
+    onPointerMove(event: PointerEvent) {
+      if (event.currentTarget.hasPointerCapture(event.pointerId)) setDragged(travelOf(event));
+    },
+    onPointerUp(event: PointerEvent) {
+      const isHeld = event.currentTarget.hasPointerCapture(event.pointerId);
+      if (isHeld && isDrag(event)) moveBy(travelOf(event));
+    },
+    onLostPointerCapture: () => setDragged(NO_SHIFT),
+    onKeyDownCapture(event: KeyboardEvent) {
+      const step = KEY_STEPS[event.key];
+      if (!step) return;
+      keepFromMap(event);
+      event.preventDefault();
+      moveBy(step);
+    },
+  };
+
+  return (
+    <div
+      ref={element}
+      className={cn(
+        'absolute -translate-x-1/2 will-change-transform',
+        anchor === 'bottom' ? '-translate-y-full' : '-translate-y-1/2',
+      )}
+    >
+      {onPress || onMove ? (
+        <button
+          type="button"
+          aria-label={label}
+          title={label}
+          className={cn(
+            'block rounded-xl transition-transform hover:scale-110 active:scale-95 motion-reduce:transition-none',
+            anchor === 'bottom' && 'origin-bottom',
+            onMove ? 'cursor-grab' : 'cursor-pointer',
+          )}
+          onPointerDown={grab}
+          onClick={press}
+          onFocus={bringIntoView}
+          {...dragging}
+        >
+          {marker.view}
+        </button>
+      ) : (
+        <div role="img" aria-label={label}>
+          {marker.view}
+        </div>
+      )}
+    </div>
   );
 }

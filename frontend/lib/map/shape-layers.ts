@@ -24,7 +24,19 @@ export function shapeLayers(scheme: MapScheme): ShapeLayer[] {
     {
       ...forRole('beyond', 'fill'),
       type: 'fill',
-      paint: { 'fill-color': shade, 'fill-opacity': scheme === 'dark' ? 0.35 : 0.1 },
+      paint: {
+        'fill-color': shade,
+        // From afar it would only turn the whole country grey.
+        'fill-opacity': [
+          'interpolate',
+          ['linear'],
+          ['zoom'],
+          8,
+          0,
+          10,
+          scheme === 'dark' ? 0.35 : 0.1,
+        ],
+      },
     },
     {
       ...forRole('edge', 'line'),

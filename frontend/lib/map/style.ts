@@ -1,8 +1,9 @@
 import type { LayerSpecification, StyleSpecification } from '@maplibre/maplibre-react-native';
 import { layers as groundLayers } from '@protomaps/basemaps';
 import { COUNTRY_OVERVIEW } from './country-overview';
+import { flavorOf } from './flavor';
 import { labelLayer, labelLayers, type Lettering } from './labels';
-import { flavorOf, MAP_PALETTES, type MapPalette, type MapScheme } from './palette';
+import { MAP_PALETTES, type MapPalette, type MapScheme } from './palette';
 
 export interface TileSource {
   url: string;
@@ -10,6 +11,7 @@ export interface TileSource {
   maxZoom: number;
 }
 
+export const TILE_SOURCE = 'basemap';
 const OVERVIEW_MAX_ZOOM = 10;
 
 /** Tiles paint over these, so they show only where tiles are missing. */
@@ -52,7 +54,7 @@ export function mapStyle(
     ...overview,
     sources: {
       ...overview.sources,
-      basemap: {
+      [TILE_SOURCE]: {
         type: 'vector',
         tiles: [tiles.url],
         minzoom: tiles.minZoom,
@@ -61,8 +63,8 @@ export function mapStyle(
     },
     layers: [
       ...overview.layers,
-      ...groundLayers('basemap', flavorOf(scheme)).filter(({ type }) => type !== 'background'),
-      ...labelLayers('basemap', palette, lettering),
+      ...groundLayers(TILE_SOURCE, flavorOf(scheme)).filter(({ type }) => type !== 'background'),
+      ...labelLayers(TILE_SOURCE, palette, lettering),
     ],
   };
 }

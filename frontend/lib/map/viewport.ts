@@ -1,6 +1,8 @@
 import type { Bounds, Point } from '@buurtbaken/schemas/geo';
 
 export const ZOOM = { min: 5.5, neighborhood: 13.6, street: 16, max: 19 } as const;
+/** Keeps pins at the edge of fitted bounds clear of the chips and buttons on the map. */
+export const FIT_PADDING = { top: 104, right: 40, bottom: 88, left: 40 } as const;
 
 /** Where the map is told to look. */
 export type MapTarget = { center: Point; zoom: number } | { bounds: Bounds };
@@ -9,6 +11,10 @@ export type MapTarget = { center: Point; zoom: number } | { bounds: Bounds };
 export interface Viewport {
   bounds: Bounds;
   zoom: number;
+}
+
+export function clampZoom(zoom: number): number {
+  return Math.min(Math.max(zoom, ZOOM.min), ZOOM.max);
 }
 
 export function contains([west, south, east, north]: Bounds, { lat, lng }: Point): boolean {
