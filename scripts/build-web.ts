@@ -32,9 +32,21 @@ function fingerprint(): string {
   return hash.digest('hex');
 }
 
+/** Puts the style sheet in the page, so that the shell is painted without a second request. */
+function inlineStyles(): void {
+  const page = path.join(DIST, 'index.html');
+  const html = readFileSync(page, 'utf8')
+    .replaceAll(/<link rel="preload" href="[^"]+" as="style">/g, '')
+    .replaceAll(
+      /<link rel="stylesheet" href="\/app\/([^"]+)">/g,
+      (_, file: string) => `<style>${readFileSync(path.join(DIST, file), 'utf8')}</style>`,
+    );
+  writeFileSync(page, html);
+}
+
 /** The server sends these in place of the plain files. */
 function writeCompressedCopies(): void {
-  for (const name of globSync('**/*.{js,mjs,css,ttf}', { cwd: DIST })) {
+  for (const name of globSync('**/*.{html,js,mjs,ttf}', { cwd: DIST })) {
     const file = path.join(DIST, name);
     const content = readFileSync(file);
     const params = { [constants.BROTLI_PARAM_QUALITY]: 10 };
@@ -56,6 +68,7 @@ if (!(isFresh && options['if-stale'])) {
     DIST,
     ...(isQuick ? ['--no-minify'] : []),
   ]);
+  inlineStyles();
   if (!isQuick) writeCompressedCopies();
   writeFileSync(STAMP, sources);
 }

@@ -4,31 +4,20 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { CrashBoundary } from '@/components/crash/crash-boundary';
-import { DeletionOffer } from '@/components/privacy/deletion-offer';
 import { FeedbackLayer } from '@/components/ui/feedback-layer';
 import { watchConnection } from '@/services/connectivity';
 import { loadFonts } from '@/services/fonts';
 import { queryClient } from '@/services/query-client';
 import { persistQueries } from '@/services/query-persistence';
 import { restoreSession } from '@/services/session';
+import { tokenStore } from '@/services/token-store';
 import { useLanguage } from '@/store/language';
-import { isResident, useSession } from '@/store/session';
-import { WelcomeScreen } from './account/welcome-screen';
-import { lazyScreen } from './navigation/lazy-screen';
+import { preloadFirstStage, Stage } from './stage';
 
-const OnboardingScreen = lazyScreen<object>(() =>
-  import('./account/onboarding-screen').then((module) => module.OnboardingScreen),
-);
-
-const Navigator = lazyScreen<object>(() =>
-  import('./navigation/navigator').then((module) => module.Navigator),
-);
-
-function Stage(): ReactNode {
-  const user = useSession((session) => session.user);
-  if (!user) return <WelcomeScreen />;
-  if (user.deletionRequestedAt) return <DeletionOffer requestedAt={user.deletionRequestedAt} />;
-  return isResident(user) ? <Navigator /> : <OnboardingScreen />;
+async function prepare(): Promise<void> {
+  // The first screen's script is asked for first, and arrives while the rest is done.
+  const token = await tokenStore.read().catch(() => null);
+  await Promise.allSettled([preloadFirstStage(token !== null), loadFonts(), restoreSession()]);
 }
 
 export function App(): ReactNode {
@@ -38,7 +27,7 @@ export function App(): ReactNode {
   useEffect(() => watchConnection(), []);
   useEffect(() => persistQueries(), []);
   useEffect(() => {
-    void Promise.allSettled([loadFonts(), restoreSession()]).then(() => setIsReady(true));
+    void prepare().then(() => setIsReady(true));
   }, []);
 
   useEffect(() => {
@@ -46,11 +35,15 @@ export function App(): ReactNode {
     if (process.env.EXPO_OS === 'web') document.documentElement.lang = language;
   }, [language]);
 
+  // Until then the splash screen stays, or the shell of public/index.html.
+  if (!isReady) return null;
   return (
     <SafeAreaProvider initialMetrics={initialWindowMetrics}>
       <QueryClientProvider client={queryClient}>
         <View role="main" className="flex-1 bg-background">
-          <CrashBoundary>{isReady && <Stage />}</CrashBoundary>
+          <CrashBoundary>
+            <Stage />
+          </CrashBoundary>
           <FeedbackLayer />
         </View>
         <StatusBar style="auto" />

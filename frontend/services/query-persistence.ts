@@ -1,4 +1,4 @@
-import type { QueryKey } from '@tanstack/react-query';
+import type { Query, QueryKey } from '@tanstack/react-query';
 import Constants from 'expo-constants';
 import { CACHE_MAX_AGE_MS, queryClient } from './query-client';
 import { userStorage } from './user-storage';
@@ -19,6 +19,16 @@ interface Row {
 
 const storedKeys = (): string[] => userStorage.keys().filter((key) => key.startsWith(PREFIX));
 
+const written = new WeakMap<Query['state'], string>();
+
+/** Only a query that has changed is written out again. */
+function rowOf({ queryKey, state }: Query): string {
+  const row: Row = { version, queryKey, data: state.data, updatedAt: state.dataUpdatedAt };
+  const json = written.get(state) ?? JSON.stringify(row);
+  written.set(state, json);
+  return json;
+}
+
 /** One row per query, newest first until the room is used. `meta: { persist: false }` opts out. */
 function saveQueries(): void {
   const queries = queryClient
@@ -31,12 +41,11 @@ function saveQueries(): void {
 
   const kept = new Map<string, string>();
   let room = MAX_CHARACTERS.total;
-  for (const { queryHash, queryKey, state } of queries) {
-    const row: Row = { version, queryKey, data: state.data, updatedAt: state.dataUpdatedAt };
-    const json = JSON.stringify(row);
+  for (const query of queries) {
+    const json = rowOf(query);
     if (json.length > Math.min(room, MAX_CHARACTERS.row)) continue;
     room -= json.length;
-    kept.set(PREFIX + queryHash, json);
+    kept.set(PREFIX + query.queryHash, json);
   }
 
   for (const key of storedKeys()) if (!kept.has(key)) userStorage.removeItem(key);

@@ -50,11 +50,3 @@ export const SCREENS = FEATURES.flatMap(({ screens = {} }) =>
 );
 
 export const LISTENERS = FEATURES.flatMap(({ Listener }) => Listener ?? []);
-
-/** Fetches every screen's script, one by one, so that each opens at once and offline too. */
-export async function preloadScreens(): Promise<void> {
-  for (const { screen } of [...TABS, ...SCREENS]) {
-    // A screen that fails here tries again when it is opened.
-    await screen.preload?.().catch(() => undefined);
-  }
-}

@@ -11,7 +11,7 @@ import type { Preloadable } from './feature';
  */
 export function lazyScreen<Props extends object>(
   load: () => Promise<ComponentType<Props>>,
-): Preloadable<Props> {
+): Preloadable<Props> & { preload(): Promise<unknown> } {
   const cache: { Loaded?: ComponentType<Props> } = {};
 
   async function preload(): Promise<typeof cache> {

@@ -1,19 +1,19 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { Fragment, useEffect, type ReactElement, type ReactNode } from 'react';
+import { Fragment, type ReactElement, type ReactNode } from 'react';
 import { enableScreens } from 'react-native-screens';
 import { useLiveSession } from '@/hooks/use-live-session';
 import { useT } from '@/hooks/use-t';
 import { useTheme } from '@/hooks/use-theme';
 import type { StackParams, TabParams } from '@/lib/routes';
 import { navigationRef } from '@/services/navigation';
-import { LISTENERS, preloadScreens, SCREENS, TABS } from './features';
+import { LISTENERS, SCREENS, TABS } from './features';
 import { linking } from './linking';
 import { TabBar } from './tab-bar';
+import { usePreload } from './use-preload';
 
-/** Long enough for the first screen to have the network to itself. */
-const PRELOAD_DELAY_MS = 1500;
+const ALL_SCREENS = [...TABS, ...SCREENS].map(({ screen }) => screen);
 
 // Off by default on the web, where hidden tabs would then still take the keyboard's focus.
 if (process.env.EXPO_OS === 'web') enableScreens();
@@ -23,7 +23,6 @@ const Tab = createBottomTabNavigator<TabParams>();
 
 function Tabs(): ReactNode {
   const t = useT();
-  if (TABS.length === 0) return null;
   return (
     <Tab.Navigator tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
       {TABS.map(({ name, screen }) => (
@@ -64,12 +63,7 @@ function useNavigationTheme(): Theme {
 export function Navigator(): ReactNode {
   const t = useT();
   useLiveSession();
-
-  useEffect(() => {
-    if (process.env.EXPO_OS !== 'web') return undefined;
-    const timer = setTimeout(preloadScreens, PRELOAD_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, []);
+  usePreload(ALL_SCREENS);
 
   return (
     <NavigationContainer

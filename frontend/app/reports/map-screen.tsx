@@ -1,6 +1,7 @@
-import { useEffect, type ReactNode } from 'react';
+import { type ReactNode } from 'react';
 import { View } from 'react-native';
 import { lazyScreen } from '@/app/navigation/lazy-screen';
+import { usePreload } from '@/app/navigation/use-preload';
 import { TabHeader } from '@/components/frame/tab-header';
 import { FLOATING } from '@/components/map/map-button';
 import { RangeToggle } from '@/components/reports/report-filters';
@@ -34,10 +35,7 @@ export function MapScreen(): ReactNode {
       ? t('reports.countOf', { shown: reports.shown.length, total })
       : total;
 
-  useEffect(() => {
-    // Fetched ahead for offline use. After a failure, opening the list tries again.
-    if (hasPins) ReportsList.preload?.().catch(() => undefined);
-  }, [hasPins]);
+  usePreload(ReportsList);
 
   return (
     <View className={cn('flex-1 bg-background', isWide && 'flex-row')}>
