@@ -44,6 +44,10 @@ export function ActionButtons<Action extends AnyAction>({
       destructive: action === 'hide' || action === 'suspend',
     });
 
+  async function confirm(action: Action): Promise<void> {
+    if (await ask(action)) onConfirmed(action);
+  }
+
   if (actions.length === 0) return null;
   return (
     <View className="flex-row flex-wrap gap-2 border-t border-border pt-3">
@@ -55,7 +59,7 @@ export function ActionButtons<Action extends AnyAction>({
           className="max-w-full grow"
           label={labelOf(action)}
           loading={pending === action}
-          onPress={async () => (await ask(action)) && onConfirmed(action)}
+          onPress={() => void confirm(action)}
         />
       ))}
     </View>
