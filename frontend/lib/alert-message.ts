@@ -1,5 +1,7 @@
 import type { Alert } from '@buurtbaken/schemas/alerts';
+import { distanceMeters, type Point } from '@buurtbaken/schemas/geo';
 import type { PushMessage } from '@/services/push-service';
+import type { Format } from './format';
 import type { Translate } from './i18n';
 
 export const reportPath = (id: string): string => `reports/${id}`;
@@ -21,10 +23,15 @@ export function alertTitle({ title, isRemoved }: Alert, t: Translate): string {
   return isRemoved ? t('events.removed') : title;
 }
 
+/** The distance comes first, since a long name is cut off. */
+export function alertPlace({ point, place }: Alert, home: Point, format: Format): string {
+  return [point && format.distance(distanceMeters(home, point)), place].filter(Boolean).join(' · ');
+}
+
 /** Its id is the post's path, so that newer news replaces it and removing the post takes it back. */
-export function alertMessage(alert: Alert, t: Translate): PushMessage {
+export function alertMessage(alert: Alert, place: string, t: Translate): PushMessage {
   const path = alertPath(alert);
-  const title = [alertKind(alert, t), alert.place].filter(Boolean).join(' · ');
+  const title = [alertKind(alert, t), place].filter(Boolean).join(' · ');
   return {
     id: path,
     path,

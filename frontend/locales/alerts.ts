@@ -6,7 +6,7 @@ export const alerts = defineTexts({
       title: 'Notificaties',
       empty: 'Nog geen notificaties',
       emptyHint:
-        'Hier zie je meldingen binnen %{km} km van je huis, en nieuws over evenementen waar je naartoe gaat.',
+        'Hier zie je meldingen binnen %{km}\u00a0km van je huis, en nieuws over evenementen waar je naartoe gaat.',
       unread: 'Ongelezen',
       unreadCount: '%{count} ongelezen',
       readAll: 'Alles gelezen',
@@ -22,7 +22,7 @@ export const alerts = defineTexts({
     },
     notifications: {
       title: 'Notificaties instellen',
-      categories: 'Meldingen binnen %{km} km',
+      categories: 'Meldingen binnen %{km}\u00a0km',
       quietHours: 'Stille uren',
       quietHint: 'Meldingen en chatberichten komen dan binnen zonder geluid of banner.',
       from: 'Van',
@@ -46,7 +46,7 @@ export const alerts = defineTexts({
       title: 'Alerts',
       empty: 'No alerts yet',
       emptyHint:
-        "Reports within %{km} km of your home show up here, as does news about events you're going to.",
+        "Reports within %{km}\u00a0km of your home show up here, as does news about events you're going to.",
       unread: 'Unread',
       unreadCount: '%{count} unread',
       readAll: 'Mark all as read',
@@ -62,7 +62,7 @@ export const alerts = defineTexts({
     },
     notifications: {
       title: 'Notification settings',
-      categories: 'Reports within %{km} km',
+      categories: 'Reports within %{km}\u00a0km',
       quietHours: 'Quiet hours',
       quietHint: 'Alerts and chat messages then arrive without a sound or a banner.',
       from: 'From',

@@ -31,7 +31,8 @@ export const reportForm = defineTexts({
       day: 'Dag',
       time: 'Tijd',
       photos: 'Foto’s',
-      photosBusy: 'Wacht tot de foto’s zijn verstuurd, of haal ze weg.',
+      photosBusy:
+        'Een foto is nog niet verstuurd. Wacht even, probeer het opnieuw of haal hem weg.',
       post: 'Melding plaatsen',
       posted: 'Je melding staat op de kaart.',
       saved: 'Je melding is bijgewerkt.',
@@ -78,7 +79,7 @@ export const reportForm = defineTexts({
       day: 'Day',
       time: 'Time',
       photos: 'Photos',
-      photosBusy: 'Wait until the photos have been sent, or remove them.',
+      photosBusy: "A photo hasn't been sent yet. Wait, try again or remove it.",
       post: 'Post report',
       posted: 'Your report is on the map.',
       saved: 'Your report has been updated.',

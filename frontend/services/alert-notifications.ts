@@ -1,8 +1,11 @@
 import { alertInbox, type Alert } from '@buurtbaken/schemas/alerts';
 import { DAY_MS } from '@buurtbaken/schemas/time';
-import { alertMessage, alertPath } from '@/lib/alert-message';
+import { alertMessage, alertPath, alertPlace } from '@/lib/alert-message';
+import { createFormat } from '@/lib/format';
 import { translate } from '@/lib/i18n';
 import { createUserStore } from '@/store/create-user-store';
+import { currentLanguage } from '@/store/language';
+import { useSession } from '@/store/session';
 import { api } from './api';
 import { pushService } from './push';
 
@@ -18,9 +21,11 @@ const notified = createUserStore('notified-alerts', {
 /** Raises a notification once for each alert, whether it came live or from the inbox. */
 export async function notifyOfAlert(alert: Alert): Promise<void> {
   const { ids, paths } = notified.getState();
+  const home = useSession.getState().user?.home;
   const isOver = alert.type === 'report_new' && alert.isResolved;
-  if (alert.silent || alert.isRead || isOver || ids.includes(alert.id)) return;
-  const message = alertMessage(alert, translate);
+  if (!home || alert.silent || alert.isRead || isOver || ids.includes(alert.id)) return;
+  const place = alertPlace(alert, home, createFormat(currentLanguage(), new Date()));
+  const message = alertMessage(alert, place, translate);
   notified.setState({
     ids: [alert.id, ...ids].slice(0, REMEMBERED),
     paths: [...new Set([message.path, ...paths])],

@@ -4,6 +4,9 @@ import { isOnMap } from '@buurtbaken/schemas/report-rules';
 import type { ReportPin, ReportRange } from '@buurtbaken/schemas/reports';
 import { createUserStore } from './create-user-store';
 
+/** More than one hour brings, after which a report is no longer pointed out. */
+const NOTICED_KEPT = 50;
+
 interface ReportMapState {
   /** None stands for all. */
   categories: ReportCategory[];
@@ -12,6 +15,8 @@ interface ReportMapState {
   order: 'newest' | 'nearest';
   /** Where the map should go as soon as it is in sight. */
   spotlight: Point | null;
+  /** Reports that the map need not point out any more. */
+  noticedIds: string[];
 }
 
 export const useReportMap = createUserStore<ReportMapState>('report-map', {
@@ -20,6 +25,7 @@ export const useReportMap = createUserStore<ReportMapState>('report-map', {
   view: 'map',
   order: 'newest',
   spotlight: null,
+  noticedIds: [],
 });
 
 export function toggleCategory(category: ReportCategory): void {
@@ -27,6 +33,12 @@ export function toggleCategory(category: ReportCategory): void {
     categories: categories.includes(category)
       ? categories.filter((other) => other !== category)
       : [...categories, category],
+  }));
+}
+
+export function markNoticed(ids: readonly string[]): void {
+  useReportMap.setState(({ noticedIds }) => ({
+    noticedIds: [...new Set([...ids, ...noticedIds])].slice(0, NOTICED_KEPT),
   }));
 }
 

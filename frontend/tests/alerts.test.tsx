@@ -32,7 +32,7 @@ test('a live alert becomes a notification that opens the report, and goes with i
   expect(await screen.findByRole('button', { name: 'Alerts, 1 unread' })).toBeOnTheScreen();
   const [request] = notified();
   expect(request.content).toMatchObject({
-    title: expect.stringMatching(/^Fire · /),
+    title: expect.stringMatching(/^Fire · \d+.m · /),
     body: 'Smoke from a shed',
   });
 

@@ -2,7 +2,7 @@ import { isEmergencyCategory } from '@buurtbaken/schemas/report-categories';
 import type { Photo } from '@buurtbaken/schemas/photos';
 import { isFresh } from '@buurtbaken/schemas/report-rules';
 import type { Report, ReportSummary } from '@buurtbaken/schemas/reports';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { MessageButton } from '@/components/chat/message-button';
 import { Screen } from '@/components/frame/screen';
@@ -23,6 +23,7 @@ import { useT } from '@/hooks/use-t';
 import { reportPath } from '@/lib/alert-message';
 import type { ScreenProps } from '@/lib/routes';
 import { shareLink } from '@/services/share';
+import { markNoticed } from '@/store/report-map';
 
 function coverOf({ id, thumbnailUrl }: ReportSummary): Photo[] {
   return thumbnailUrl ? [{ id, url: thumbnailUrl, thumbnailUrl }] : [];
@@ -32,6 +33,10 @@ function coverOf({ id, thumbnailUrl }: ReportSummary): Photo[] {
 function ReportHead({ report }: { report: ReportSummary & Partial<Report> }): ReactNode {
   const t = useT();
   const isOngoing = isFresh(report, useNow());
+  useEffect(() => {
+    if (isOngoing) markNoticed([report.id]);
+  }, [isOngoing, report.id]);
+
   const emergency = report.status === 'active' && isEmergencyCategory(report.category) && (
     <EmergencyStrip
       title={t('report.inDoubt')}

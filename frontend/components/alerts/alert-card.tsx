@@ -1,5 +1,4 @@
 import type { Alert, AlertType } from '@buurtbaken/schemas/alerts';
-import { distanceMeters } from '@buurtbaken/schemas/geo';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import type { IconSource } from '@/components/ui/icon';
@@ -9,7 +8,7 @@ import { Pill } from '@/components/ui/pill';
 import { useFormat } from '@/hooks/use-format';
 import { useMe } from '@/hooks/use-me';
 import { useT } from '@/hooks/use-t';
-import { alertKind, alertTitle } from '@/lib/alert-message';
+import { alertKind, alertPlace, alertTitle } from '@/lib/alert-message';
 import { categoryLook } from '@/lib/report-looks';
 import type { Tone } from '@/lib/theme';
 
@@ -26,15 +25,11 @@ export function AlertCard({ alert, onPress }: { alert: Alert; onPress(): void })
   const t = useT();
   const format = useFormat();
   const { home } = useMe();
-  const { type, category, isRead, startsAt, point } = alert;
+  const { type, category, isRead, startsAt } = alert;
   const isOver = alert.isResolved && type !== 'report_resolved';
   const ownLook = type === 'report_new' && category ? categoryLook(category) : TYPE_LOOKS[type];
   const look = isOver ? { ...ownLook, tone: 'neutral' as const } : ownLook;
-  const whereAndWhen = [
-    startsAt && format.dateTime(startsAt),
-    alert.place,
-    point && format.distance(distanceMeters(home, point)),
-  ];
+  const whereAndWhen = [startsAt && format.dateTime(startsAt), alertPlace(alert, home, format)];
   return (
     <ListCard
       title={alertTitle(alert, t)}

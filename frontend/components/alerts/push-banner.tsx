@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '@/components/ui/icon-button';
 import { IconTile } from '@/components/ui/icon-tile';
 import { Tap } from '@/components/ui/tap';
-import { Text } from '@/components/ui/text';
+import { BAR_TEXT_SCALE, Text } from '@/components/ui/text';
 import { useT } from '@/hooks/use-t';
 import { categoryLook } from '@/lib/report-looks';
 import type { PushMessage } from '@/services/push-service';
@@ -40,10 +40,10 @@ export function PushBanner({ onOpen }: { onOpen(message: PushMessage): void }): 
         >
           <IconTile solid icon="bell" {...(message.category && categoryLook(message.category))} />
           <View className="flex-1">
-            <Text variant="subheading" numberOfLines={1}>
+            <Text variant="subheading" numberOfLines={1} maxFontSizeMultiplier={BAR_TEXT_SCALE}>
               {message.title}
             </Text>
-            <Text numberOfLines={2} className="text-sm">
+            <Text numberOfLines={2} maxFontSizeMultiplier={BAR_TEXT_SCALE} className="text-sm">
               {message.body}
             </Text>
           </View>

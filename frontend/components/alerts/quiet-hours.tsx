@@ -35,18 +35,18 @@ function HoursFields({
 
   return (
     <View className="gap-2 py-3">
-      <View className="flex-row gap-3">
+      <View className="flex-row flex-wrap gap-3">
         <TimeField
           label={t('notifications.from')}
           value={shown.from}
           onChange={(from) => edit({ from })}
-          className="flex-1"
+          className="min-w-36 flex-1"
         />
         <TimeField
           label={t('notifications.until')}
           value={shown.until}
           onChange={(until) => edit({ until })}
-          className="flex-1"
+          className="min-w-36 flex-1"
         />
       </View>
       {invalid && <ErrorLine text={t('notifications.twoTimes')} />}

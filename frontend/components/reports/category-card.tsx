@@ -35,10 +35,10 @@ export function CategoryCard({
         onPress={onChangeCategory}
       >
         <IconTile solid {...look} size={42} />
-        <Text variant="subheading" className="shrink grow">
-          {t(`categories.${category}.name`)}
+        <Text variant="subheading" className="shrink">
+          {t(`categories.${category}.short`)}
         </Text>
-        <Text tone="primary" className="font-bold text-sm">
+        <Text tone="primary" className="ml-auto font-bold text-sm">
           {t('reportForm.change')}
         </Text>
       </Tap>

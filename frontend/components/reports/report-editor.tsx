@@ -18,7 +18,6 @@ import { Sheet } from '@/components/ui/sheet';
 import type { SchemaForm } from '@/hooks/use-schema-form';
 import { useT } from '@/hooks/use-t';
 import type { ReportFormValues } from '@/lib/report-form';
-import { showToast } from '@/store/toast';
 import { CategoryCard } from './category-card';
 import { CategoryGrid } from './category-grid';
 import { EmergencyStrip } from './emergency';
@@ -92,10 +91,7 @@ export function ReportEditor({
           summarize
           form={form}
           label={submitLabel}
-          dimmed={isUploading}
-          onPress={
-            isUploading ? () => showToast(t('reportForm.photosBusy'), 'warning') : form.submit
-          }
+          obstacle={isUploading && t('reportForm.photosBusy')}
         />
       }
     >

@@ -1,7 +1,7 @@
 import { distanceMeters } from '@buurtbaken/schemas/geo';
 import { urgentReports } from '@buurtbaken/schemas/report-rules';
 import type { ReportPin } from '@buurtbaken/schemas/reports';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { FLOATING } from '@/components/map/map-button';
 import { Card } from '@/components/ui/card';
@@ -17,6 +17,7 @@ import { useKnownRows } from '@/hooks/use-reports';
 import { useT } from '@/hooks/use-t';
 import { cn } from '@/lib/cn';
 import { categoryLook } from '@/lib/report-looks';
+import { markNoticed, useReportMap } from '@/store/report-map';
 
 /** Puts danger near home into words on the map, whatever the filters or the view leave out. */
 export function UrgentReport({ pins }: { pins: readonly ReportPin[] }): ReactNode {
@@ -26,11 +27,11 @@ export function UrgentReport({ pins }: { pins: readonly ReportPin[] }): ReactNod
   const navigation = useAppNavigation();
   const { home } = useMe();
   const rows = useKnownRows();
-  const [closedIds, setClosedIds] = useState<string[]>([]);
+  const noticedIds = useReportMap((state) => state.noticedIds);
   const urgent = urgentReports(pins, home, now);
   const report = urgent
     .map(({ id }) => rows[id])
-    .find((row) => row && !row.isMine && !row.seenByMe && !closedIds.includes(row.id));
+    .find((row) => row && !row.isMine && !noticedIds.includes(row.id));
   if (!report) return null;
 
   const look = categoryLook(report.category);
@@ -43,10 +44,7 @@ export function UrgentReport({ pins }: { pins: readonly ReportPin[] }): ReactNod
     <Card className={cn('w-full max-w-md flex-row items-center gap-0 p-0 pr-1', FLOATING)}>
       <Tap
         className="flex-1 flex-row items-center gap-3 rounded-2xl p-2.5 pr-0"
-        onPress={() => {
-          setClosedIds([...closedIds, report.id]);
-          navigation.navigate('ReportDetail', { id: report.id });
-        }}
+        onPress={() => navigation.navigate('ReportDetail', { id: report.id })}
       >
         <IconTile solid {...look} size={40} />
         <View className="flex-1">
@@ -67,7 +65,7 @@ export function UrgentReport({ pins }: { pins: readonly ReportPin[] }): ReactNod
         icon="x"
         tone="muted"
         label={t('common.close')}
-        onPress={() => setClosedIds(urgent.map(({ id }) => id))}
+        onPress={() => markNoticed(urgent.map(({ id }) => id))}
       />
     </Card>
   );

@@ -50,7 +50,7 @@ export function WhenField({ value, onChange, error }: WhenFieldProps): ReactNode
             label={t('reportForm.time')}
             value={time}
             onChange={(chosen) => change(instantAt(day, chosen))}
-            className="min-w-28 flex-[2]"
+            className="min-w-36 flex-[2]"
           />
         </View>
       )}
