@@ -34,6 +34,10 @@ const NO_ROWS: ReportRows = {};
  */
 export function useReportPins(): UseQueryResult<ReportPins> {
   const now = useNow();
+  const select = useCallback(
+    (pins: ReportPins) => ({ ...pins, items: pins.items.filter((pin) => isOnMap(pin, '7d', now)) }),
+    [now],
+  );
   return useQuery({
     queryKey: reportKeys.pins,
     async queryFn({ signal }) {
@@ -42,13 +46,7 @@ export function useReportPins(): UseQueryResult<ReportPins> {
       return pins;
     },
     staleTime: LIVE_STALE_MS,
-    select: useCallback(
-      (pins: ReportPins) => ({
-        ...pins,
-        items: pins.items.filter((pin) => isOnMap(pin, '7d', now)),
-      }),
-      [now],
-    ),
+    select,
   });
 }
 

@@ -11,5 +11,5 @@ export async function refreshAlerts(): Promise<void> {
 }
 
 export function forgetAlertsOf(reportId: string): void {
-  dropFromPages<Alert>(inboxKey, (alert) => alert.reportId === reportId);
+  void dropFromPages<Alert>(inboxKey, (alert) => alert.reportId === reportId);
 }

@@ -108,7 +108,7 @@ export function applyNewReport(report: Report): void {
 export function unlistReport(id: string): void {
   changePins((pins) => pins.filter((pin) => pin.id !== id));
   storeRows([id], []);
-  dropFromPages<ReportSummary>(reportKeys.mine, (row) => row.id === id);
+  void dropFromPages<ReportSummary>(reportKeys.mine, (row) => row.id === id);
   forgetAlertsOf(id);
 }
 

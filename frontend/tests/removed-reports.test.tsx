@@ -53,7 +53,7 @@ async function expectNoTrace(id) {
   expect(screen.queryByText(TITLE, { includeHiddenElements: true })).toBeNull();
 }
 
-test.each(['deleted', 'hidden'])(
+test.each(Object.keys(REMOVALS))(
   'a report %s while the app is open leaves no trace',
   async (how) => {
     const post = await cachedReport();

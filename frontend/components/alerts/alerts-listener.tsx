@@ -18,14 +18,16 @@ export function AlertsListener(): ReactNode {
   const [openedAt] = useState(Date.now);
   const open = ({ path }: PushMessage): void => linkTo(`/${APP_PATH}/${path}`);
   const onOpen = useEffectEvent(open);
+  // After a failure, the next catch-up tries again.
+  const checkNotifications = (): unknown => catchUpOnNotifications(openedAt).catch(() => undefined);
 
   useReadOnOpen();
   useSocketEvent('alert:new', (alert) => Promise.all([notifyOfAlert(alert), refreshAlerts()]));
   useSocketEvent('report:removed', ({ id }) => pushService.dismiss(reportPath(id)));
   useSocketEvent('event:removed', refreshAlerts);
+  useSocketEvent('blocks:changed', checkNotifications);
   useCatchUp(refreshAlerts);
-  // After a failure, the next catch-up tries again.
-  useCatchUp(() => catchUpOnNotifications(openedAt).catch(() => undefined));
+  useCatchUp(checkNotifications);
 
   useEffect(() => pushService.onOpen((message) => onOpen(message)), []);
   useEffect(() => {
