@@ -8,6 +8,7 @@ import {
   visibleText,
 } from './support/actions.ts';
 import { expect, test } from './support/fixtures.ts';
+import { theMap } from './support/reports.ts';
 
 const card = (page, title) => page.getByRole('button', { name: title });
 const chip = (page, name) => page.getByRole('checkbox', { name, exact: true });
@@ -158,10 +159,7 @@ test('an organiser creates, edits, skips a date of, duplicates and cancels a ser
   await page.getByLabel('Start time').fill('10:00');
   await expect(page.getByLabel('End time')).toHaveValue('12:00');
   await page.getByLabel('Place', { exact: true }).fill('Buurthuis');
-  await page
-    .getByRole('region', { name: /pin|map/i })
-    .first()
-    .click();
+  await theMap(page).click();
   await page.getByLabel('Entry price').fill('€ 2');
   await expectAccessible(page);
   await expect(page.getByLabel('Uploading photo')).toHaveCount(0);

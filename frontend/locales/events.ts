@@ -38,7 +38,7 @@ export const events = defineTexts({
       underWay: 'Nu bezig',
       cancelled: 'Afgelast',
       hidden: 'Verborgen',
-      removed: 'Een evenement waar je naartoe ging, is verwijderd',
+      removed: 'Een evenement waar je heen zou gaan, is verwijderd',
       past: 'Voorbij',
       full: 'Vol',
       youAreGoing: 'Je gaat',

@@ -1,6 +1,7 @@
 import type {
   EventDetail,
   EventList,
+  EventScope,
   EventSummary,
   MyEventsView,
 } from '@buurtbaken/schemas/events';
@@ -52,6 +53,11 @@ export function findListed(id: string): EventSummary | undefined {
   return LIST_KEYS.flatMap((queryKey) => queryClient.getQueriesData<CachedList>({ queryKey }))
     .flatMap(([, list]) => eventsIn(list))
     .find((event) => event.id === id);
+}
+
+/** As much of a scope's plain list as has been fetched. */
+export function savedEvents(scope: EventScope): EventSummary[] {
+  return eventsIn(queryClient.getQueryData(eventKeys.list({ scope, sort: 'date' })));
 }
 
 /** Lists follow what an event itself says, which spares fetching each of their pages again. */

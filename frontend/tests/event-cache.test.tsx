@@ -1,6 +1,7 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { dayIn, organize } from '../../backend/tests/events/remote-events.ts';
 import { emptyTown, press, renderApp, resident, restartApp, setOffline } from './support/app';
+import { flagThrice } from './support/events';
 import { socket } from '@/services/socket';
 import { userStorage } from '@/services/user-storage';
 
@@ -26,12 +27,7 @@ async function eventSeenEverywhere() {
 
 const openFirstDate = () => press(new RegExp(`${new Date(dayIn(3)).getUTCDate()} .*Pokeravond`));
 
-async function hide({ home, event }) {
-  for (let flags = 0; flags < 3; flags++) {
-    const neighbor = await resident({ home });
-    await neighbor.post('/flags', { targetType: 'event', targetId: event.id, reason: 'Spam' });
-  }
-}
+const hide = ({ event, home }) => flagThrice(event, home);
 
 async function expectNoTrace() {
   await waitFor(() => expect(onDevice()).not.toContain('Pokeravond'));

@@ -3,7 +3,7 @@ import { addDays } from '@buurtbaken/schemas/time';
 import * as fc from 'fast-check';
 import { on } from '../../backend/tests/events/remote-events.ts';
 import { groupByDay } from '@/lib/events/day-groups';
-import { INITIAL_FILTERS, pickDay } from '@/lib/events/filters';
+import { INITIAL_FILTERS, narrowed, pickDay } from '@/lib/events/filters';
 import { blankValues, changesOf, copyValuesOf, eventForm, movedEnd } from '@/lib/events/form';
 import { splitLinks } from '@/lib/events/links';
 import { distinctResults, resultRows, withExtraRow } from '@/lib/events/list-rows';
@@ -132,6 +132,20 @@ it.each([
   [on('2028-06-03'), 'Za 3 jun 2028 · 19:00–21:00'],
 ])('a card words its dates (%#)', (times, text) => {
   expect(createEventWording(TRANSLATORS.nl, createFormat('nl', NOW)).when(times)).toBe(text);
+});
+
+it.each([
+  [{ dates: { from: '2027-06-05', to: '2027-06-05' } }, ['fair']],
+  [{ dates: 'today' }, ['jazz']],
+  [{ isFree: true }, ['fair']],
+  [{ categories: ['music', 'sport'] }, ['jazz']],
+  [{ search: ' CAFE ' }, ['jazz']],
+])('offline, the saved list is narrowed by %j', (filters, expected) => {
+  const saved = [
+    event('jazz', on('2027-06-01'), { title: 'Jazz', place: 'Het café', category: 'music' }),
+    { ...fair, title: 'Kermis', place: 'Markt', category: 'children', isFree: true },
+  ];
+  expect(ids(narrowed(saved, { ...INITIAL_FILTERS, ...filters }, NOW))).toEqual(expected);
 });
 
 describe('links in a description', () => {

@@ -3,6 +3,7 @@ import { openURL } from 'expo-linking';
 import { Linking, Platform, Share } from 'react-native';
 import { dayIn, on, organize } from '../../backend/tests/events/remote-events.ts';
 import { emptyTown, fill, press, renderApp, resident, restartApp, setOffline } from './support/app';
+import { flagThrice } from './support/events';
 import { blankValues, eventForm } from '@/lib/events/form';
 import { newId } from '@/lib/uuid';
 import { userStorage } from '@/services/user-storage';
@@ -62,13 +63,16 @@ describe('finding an event', () => {
     expect(await screen.findByRole('radio', { name: 'Regional' })).toBeChecked();
   });
 
-  it('shows the saved list after a restart without a network, and refuses to join', async () => {
+  it('shows and filters the saved list after a restart offline, and refuses to join', async () => {
     await renderApp(anna, 'events');
     await screen.findByText('Rommelmarkt');
     await waitFor(() => expect(userStorage.keys().join()).toContain('"list"'));
     await setOffline(true);
     await restartApp('events');
 
+    await press('Market', 'checkbox');
+    await gone('Jazz in het café');
+    await screen.findByText('1 event');
     await press(/Rommelmarkt/);
     await press("I'm going", 'switch');
     expect(screen.getByText('Marktplein')).toBeOnTheScreen();
@@ -191,6 +195,17 @@ describe('organising', () => {
     await fill('Number of places', '1');
     await press('Save');
     expect(await screen.findByText(/2 people are already going/)).toBeOnTheScreen();
+  });
+
+  it('can cancel an event that is under review, which frees its place', async () => {
+    const anna = await resident();
+    const event = await organize(anna);
+    await flagThrice(event, anna.home);
+    await renderApp(anna, `events/${event.id}`);
+    await press('Cancel event');
+    await screen.findByText('Cancel event?');
+    await fireEvent.press(screen.getAllByRole('button', { name: 'Cancel event' }).at(-1));
+    await waitFor(async () => expect((await anna.get('/events/quota')).used).toBe(0));
   });
 
   it('takes down the public page of a cancelled event', async () => {

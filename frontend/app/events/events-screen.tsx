@@ -1,6 +1,7 @@
-import { useEffect, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { lazyScreen } from '@/app/navigation/lazy-screen';
+import { usePreload } from '@/app/navigation/use-preload';
 import { CalendarSheet } from '@/components/events/discover/calendar-sheet';
 import { DateChips } from '@/components/events/discover/date-chips';
 import { RefineChips } from '@/components/events/discover/refine-chips';
@@ -33,10 +34,7 @@ export function EventsScreen(): ReactNode {
   const [isPickingDates, setIsPickingDates] = useState(false);
   const showsMap = prefersMap && !isWide;
 
-  useEffect(() => {
-    // Fetched ahead for offline use. After a failure, opening the calendar tries again.
-    MonthCalendar.preload?.().catch(() => undefined);
-  }, []);
+  usePreload(MonthCalendar);
 
   const chips = (
     <>

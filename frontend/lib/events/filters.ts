@@ -1,5 +1,16 @@
-import { rangeOfChip, type DateChip, type DayRange } from '@buurtbaken/schemas/event-rules';
-import type { EventCategory, EventScope, EventSort } from '@buurtbaken/schemas/events';
+import {
+  daysOfEvent,
+  rangeOfChip,
+  type DateChip,
+  type DayRange,
+} from '@buurtbaken/schemas/event-rules';
+import type {
+  EventCategory,
+  EventScope,
+  EventSort,
+  EventSummary,
+} from '@buurtbaken/schemas/events';
+import { searchForm } from '@buurtbaken/schemas/text';
 import type { Day } from '@buurtbaken/schemas/time';
 
 /** A chip stays a chip, so that "today" moves on at midnight. */
@@ -54,6 +65,21 @@ export function filterQuery({
     free: isFree ? 'true' : undefined,
     q: search.trim() || undefined,
   };
+}
+
+/** The server's filters for use without it. A card has no description, and typos find nothing. */
+export function narrowed(events: EventSummary[], filters: EventFilters, now: Date): EventSummary[] {
+  const { categories, isFree, search } = filters;
+  const range = rangeOf(filters.dates, now);
+  return events.filter((event) => {
+    const { from, to } = daysOfEvent(event);
+    return (
+      (!range || (from <= range.to && to >= range.from)) &&
+      (categories.length === 0 || categories.includes(event.category)) &&
+      (!isFree || event.isFree) &&
+      searchForm(`${event.title} ${event.place}`).includes(searchForm(search))
+    );
+  });
 }
 
 /** A first tap picks a day, a later day makes it a range, and the same day again clears it. */

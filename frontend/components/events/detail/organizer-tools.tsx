@@ -25,8 +25,11 @@ export function OrganizerTools({ event }: { event: EventDetail }): ReactNode {
 
   const isSeries = event.repeat !== null;
   const isUpcoming = statusAt(event, now) === 'upcoming';
+  const hasEnded = new Date(event.endsAt) <= now;
   const hasDatesToCome =
-    isUpcoming || event.otherDates.some((date) => statusAt(date, now) === 'upcoming');
+    isUpcoming ||
+    (event.moderation === 'under_review' && !hasEnded) ||
+    event.otherDates.some((date) => statusAt(date, now) === 'upcoming');
   const cancelLabel = t(isSeries ? 'events.manage.cancelSeries' : 'events.manage.cancel');
   const announcing = (text: string) => ({ onSuccess: () => showToast(text), onError: showError });
   const confirm = (title: string, message: string, confirmLabel: string): Promise<boolean> =>
@@ -81,7 +84,7 @@ export function OrganizerTools({ event }: { event: EventDetail }): ReactNode {
             onPress={skipDate}
           />
         )}
-        {event.skipped && new Date(event.endsAt) > now && (
+        {event.skipped && !hasEnded && (
           <MenuRow
             icon="rotate-ccw"
             tone="success"
