@@ -13,7 +13,7 @@ export const privacy = defineTexts({
         title: 'Je account verwijderen',
         erased:
           'Na %{days} dagen wissen we je e-mailadres, naam, woonlocatie, chatberichten, foto’s, feedback, aanmeldingen en scores. Je komende evenementen worden dan afgelast.',
-        kept: 'De tekst van je meldingen, oproepen en evenementen blijft staan, zonder je naam. Staat er iets persoonlijks in een melding of evenement? Pas dat dan eerst zelf aan.',
+        kept: 'De tekst van je meldingen, oproepen en evenementen blijft staan, zonder je naam. Staat er iets persoonlijks in? Bewerk of verwijder het dan eerst zelf.',
         subscription: 'Je abonnement stopt niet vanzelf. Zeg het eerst op.',
         action: 'Verwijdering aanvragen',
         confirmTitle: 'Je gegevens verwijderen?',
@@ -43,7 +43,7 @@ export const privacy = defineTexts({
         title: 'Delete your account',
         erased:
           'After %{days} days we erase your e-mail address, name, home location, chat messages, photos, feedback, attendance and scores. Your upcoming events are then cancelled.',
-        kept: 'The text of your reports, help posts and events stays, without your name. If a report or event has anything personal in it, edit it first.',
+        kept: 'The text of your reports, help posts and events stays, without your name. If any of it is personal, edit or delete it first.',
         subscription: "Your subscription won't end by itself. Cancel it first.",
         action: 'Request data deletion',
         confirmTitle: 'Delete your data?',

@@ -2,6 +2,7 @@ import { ERROR_STATUS } from '@buurtbaken/schemas/errors';
 import { ApiError } from '@/lib/api-error';
 import { errorText, fieldErrorText } from '@/lib/error-text';
 import { createFormat } from '@/lib/format';
+import { whereabouts } from '@/lib/place-name';
 import { LOCALE_FILES } from '@/locales';
 import { useLanguageChoice } from '@/store/language';
 
@@ -41,6 +42,15 @@ test('a limit says when the action is possible again', () => {
 
 test('a field error from a newer server still reads as a sentence', () => {
   expect(fieldErrorText({ code: 'yet_unknown' })).toBe("This isn't filled in correctly.");
+});
+
+test.each([
+  ['Wagenweg', 'Wijk 02 Overwhere', 'Overwhere, Purmerend, Noord-Holland'],
+  ['Overwhere', 'Wijk 02 Overwhere', 'Purmerend, Noord-Holland'],
+  ['Wagenweg', 'Wijk 02', 'Wijk 02, Purmerend, Noord-Holland'],
+])('%s in "%s" lies in %s', (name, districtName, text) => {
+  const place = { name, districtName, municipality: 'Purmerend', province: 'Noord-Holland' };
+  expect(whereabouts(place)).toBe(text);
 });
 
 describe('formatting', () => {

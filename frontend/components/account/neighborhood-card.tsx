@@ -8,6 +8,7 @@ import { Text } from '@/components/ui/text';
 import { useNeighborhood, useRegion } from '@/hooks/use-region';
 import { useT } from '@/hooks/use-t';
 import { contains, ZOOM } from '@/lib/map/viewport';
+import { districtOf } from '@/lib/place-name';
 
 const OVERVIEW_ZOOM = ZOOM.neighborhood - 0.7;
 
@@ -17,7 +18,7 @@ export function NeighborhoodCard({ place }: { place: Neighborhood }): ReactNode 
   const region = useRegion();
   const outline = useNeighborhood(place.id)?.outline;
   const facts = [
-    [t('home.district'), place.districtName],
+    [t('home.district'), districtOf(place)],
     [t('home.municipality'), place.municipality],
     [t('home.province'), place.province],
   ];

@@ -9,6 +9,7 @@ import { STATUS_ICONS } from './notice';
 import { Text } from './text';
 
 const SHOWN_MS = { success: 4000, warning: 7000, danger: 7000 };
+const READING_MS_PER_CHARACTER = 100;
 /** Above the tab bar and its "+", or a screen's footer. */
 const CLEARANCE = 148;
 
@@ -36,7 +37,8 @@ export function ToastView(): ReactNode {
 
   useEffect(() => {
     if (!toast) return undefined;
-    const timer = setTimeout(hideToast, SHOWN_MS[toast.tone]);
+    const readingMs = toast.text.length * READING_MS_PER_CHARACTER;
+    const timer = setTimeout(hideToast, Math.max(SHOWN_MS[toast.tone], readingMs));
     return () => clearTimeout(timer);
   }, [toast]);
 
