@@ -8,11 +8,38 @@ import { useT } from '@/hooks/use-t';
 import { askConfirmation } from '@/store/confirmation';
 import { LanguageRow } from './language-row';
 
+const MODERATION = {
+  label: 'moderation.title',
+  icon: 'shield',
+  tone: 'danger',
+  to: 'Moderation',
+} as const;
+
+const SETTINGS = [
+  { label: 'profile.subscription', icon: 'star', tone: 'warning', to: 'Subscription' },
+  { label: 'notifications.title', icon: 'bell', tone: 'violet', to: 'NotificationSettings' },
+  { label: 'profile.changeHome', icon: 'home', tone: 'primary', to: 'ChangeHome' },
+] as const;
+
+const MORE = [
+  { label: 'profile.feedback', icon: 'message-square', tone: 'teal', to: 'Feedback' },
+  { label: 'blocks.title', icon: 'user-x', tone: 'neutral', to: 'BlockedUsers' },
+  { label: 'profile.myData', icon: 'download', tone: 'neutral', to: 'MyData' },
+  { label: 'profile.deletion', icon: 'trash-2', tone: 'neutral', to: 'MyData' },
+  { label: 'about.title', icon: 'info', tone: 'neutral', to: 'About' },
+] as const;
+
+type Entry = typeof MODERATION | (typeof SETTINGS | typeof MORE)[number];
+
 export function AccountMenu(): ReactNode {
   const t = useT();
   const { navigate } = useAppNavigation();
   const me = useMe();
   const signOut = useSignOut();
+
+  const row = ({ label, to, ...look }: Entry): ReactNode => (
+    <MenuRow key={label} {...look} label={t(label)} onPress={() => navigate(to)} />
+  );
 
   async function signOutEverywhere(): Promise<void> {
     const isConfirmed = await askConfirmation({
@@ -27,65 +54,11 @@ export function AccountMenu(): ReactNode {
   return (
     <>
       <RowGroup>
-        {me.role === 'moderator' && (
-          <MenuRow
-            icon="shield"
-            tone="danger"
-            label={t('moderation.title')}
-            onPress={() => navigate('Moderation')}
-          />
-        )}
-        <MenuRow
-          icon="star"
-          tone="warning"
-          label={t('profile.subscription')}
-          onPress={() => navigate('Subscription')}
-        />
-        <MenuRow
-          icon="bell"
-          tone="violet"
-          label={t('notifications.title')}
-          onPress={() => navigate('NotificationSettings')}
-        />
-        <MenuRow
-          icon="home"
-          label={t('profile.changeHome')}
-          onPress={() => navigate('ChangeHome')}
-        />
+        {me.role === 'moderator' && row(MODERATION)}
+        {SETTINGS.map(row)}
         <LanguageRow />
       </RowGroup>
-      <RowGroup>
-        <MenuRow
-          icon="message-square"
-          tone="teal"
-          label={t('profile.feedback')}
-          onPress={() => navigate('Feedback')}
-        />
-        <MenuRow
-          icon="user-x"
-          tone="neutral"
-          label={t('blocks.title')}
-          onPress={() => navigate('BlockedUsers')}
-        />
-        <MenuRow
-          icon="download"
-          tone="neutral"
-          label={t('profile.myData')}
-          onPress={() => navigate('MyData')}
-        />
-        <MenuRow
-          icon="trash-2"
-          tone="neutral"
-          label={t('profile.deletion')}
-          onPress={() => navigate('MyData')}
-        />
-        <MenuRow
-          icon="info"
-          tone="neutral"
-          label={t('about.title')}
-          onPress={() => navigate('About')}
-        />
-      </RowGroup>
+      <RowGroup>{MORE.map(row)}</RowGroup>
       <Button
         variant="outline"
         icon="log-out"
