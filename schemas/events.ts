@@ -130,7 +130,6 @@ const eventFilter = z.object({
   category: commaSeparated(z.array(z.string()).pipe(z.array(eventCategory))).optional(),
   free: z.stringbool().optional(),
 });
-export type EventFilter = z.infer<typeof eventFilter>;
 
 export const eventPinQuery = eventFilter
   .extend({ from: day.optional(), to: day.optional() })

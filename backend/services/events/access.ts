@@ -11,7 +11,7 @@ import { isOpenTo } from '../visibility.ts';
 export type EventRow = Selectable<EventsTable> & Omit<Selectable<EventSeriesTable>, 'id'>;
 
 /** What the resident's Local and Regional lists hold between them. */
-export function isInAreaOf({ neighborhood }: Resident): RawBuilder<SqlBool> {
+function isInAreaOf({ neighborhood }: Resident): RawBuilder<SqlBool> {
   return sql`(s.municipality_id = ${neighborhood.municipalityId}
     or (s.scope = 'regional' and s.province = ${neighborhood.province}))`;
 }

@@ -81,7 +81,7 @@ export function OrganizerTools({ event }: { event: EventDetail }): ReactNode {
             trailing={null}
             label={t('events.manage.skip')}
             disabled={skip.isPending}
-            onPress={skipDate}
+            onPress={() => void skipDate()}
           />
         )}
         {event.skipped && !hasEnded && (
@@ -101,7 +101,7 @@ export function OrganizerTools({ event }: { event: EventDetail }): ReactNode {
             trailing={null}
             label={cancelLabel}
             disabled={cancel.isPending}
-            onPress={cancelEvent}
+            onPress={() => void cancelEvent()}
           />
         )}
       </RowGroup>
