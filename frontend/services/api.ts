@@ -20,8 +20,6 @@ interface RequestOptions {
 
 /** The schema for a reply that has no body, or whose body does not matter. */
 export const noContent = z.unknown().transform((): void => undefined);
-/** The schema for a reply that is not JSON, such as a calendar file. */
-export const plainText = z.string();
 
 const isErrorCode = (code: string): code is ErrorCode => code in ERROR_STATUS;
 
@@ -54,14 +52,17 @@ export function readReply<Reply>(
   { status, text, token }: RawReply,
 ): Reply {
   if (status <= 500) setOnline(true);
+  const currentToken = useSession.getState().token;
+  // A slow reply to someone who has signed out since must not reach the next user's cache.
+  if (token && currentToken && token !== currentToken) throw new ApiError('unauthorized');
   if (status < 300) {
-    const reply = schema.safeParse(Object.is(schema, plainText) ? text : parseJson(text));
+    const reply = schema.safeParse(parseJson(text));
     if (!reply.success) throw new ApiError('bad_reply');
     return reply.data;
   }
 
   const error = refusal(status, text);
-  if (token !== null && token === useSession.getState().token) {
+  if (token && currentToken) {
     if (error.code === 'unauthorized') void endSession({ hasExpired: true });
     if (error.code === 'suspended' && error.retryAt) updateUser({ suspendedUntil: error.retryAt });
   }

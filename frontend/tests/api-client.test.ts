@@ -60,17 +60,23 @@ test('a 401 ends the session', async () => {
   expect(useSession.getState()).toMatchObject({ token: null, user: null, hasExpired: true });
 });
 
-test('a late 401 for an earlier session leaves the new one alone', async () => {
-  const bo = await resident({ displayName: 'Bo' });
-  let answer;
-  jest.spyOn(globalThis, 'fetch').mockReturnValueOnce(new Promise((resolve) => (answer = resolve)));
-  const late = api.get('/me', user);
-  await startSession(bo);
-  answer({ status: 401, text: async () => '{"code":"unauthorized","message":""}' });
+test.each([200, 401])(
+  'a late %i for an earlier session leaves the new one alone',
+  async (status) => {
+    const bo = await resident({ displayName: 'Bo' });
+    let answer;
+    jest
+      .spyOn(globalThis, 'fetch')
+      .mockReturnValueOnce(new Promise((resolve) => (answer = resolve)));
+    const late = api.get('/me', user);
+    await startSession(bo);
+    const body = status === 200 ? anna.user : { code: 'unauthorized', message: '' };
+    answer({ status, text: async () => JSON.stringify(body) });
 
-  await expect(late).rejects.toMatchObject({ code: 'unauthorized' });
-  expect(useSession.getState().user.id).toBe(bo.id);
-});
+    await expect(late).rejects.toMatchObject({ code: 'unauthorized' });
+    expect(useSession.getState().user.id).toBe(bo.id);
+  },
+);
 
 test('a 403 for a suspension marks the account read-only until its end', async () => {
   const retryAt = '2099-01-08T12:00:00.000Z';
