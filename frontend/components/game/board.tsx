@@ -55,6 +55,8 @@ interface BoardProps {
   draft: string;
   /** How often the row that is being typed has been refused. */
   refusals: number;
+  /** Without a keyboard to keep in view, the page may scroll. */
+  isOver: boolean;
 }
 
 const heightOf = (rows: number, tileSize: number): number => rows * (tileSize + GAP) - GAP;
@@ -63,7 +65,7 @@ const heightOf = (rows: number, tileSize: number): number => rows * (tileSize + 
  * Takes the height that is left, and sizes its tiles to fit. On a short screen the empty rows give
  * way first, so that the guesses and the keyboard stay in view together.
  */
-export function Board({ guesses, draft, refusals }: BoardProps): ReactNode {
+export function Board({ guesses, draft, refusals, isOver }: BoardProps): ReactNode {
   const [height, setHeight] = useState(heightOf(GAME_MAX_GUESSES, TILE_SIZE.legible));
   const rowsInUse = Math.min(GAME_MAX_GUESSES, guesses.length + 1);
   const rowsThatFit = Math.floor((height + GAP) / (TILE_SIZE.legible + GAP));
@@ -73,7 +75,7 @@ export function Board({ guesses, draft, refusals }: BoardProps): ReactNode {
   return (
     <View
       className="flex-1"
-      style={{ minHeight: heightOf(rowsInUse, TILE_SIZE.min) }}
+      style={{ minHeight: heightOf(rowsInUse, isOver ? TILE_SIZE.legible : TILE_SIZE.min) }}
       onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
     >
       <View className="absolute inset-0 items-center justify-center" style={{ gap: GAP }}>

@@ -40,7 +40,7 @@ export function GameRound({ game }: { game: Game }): ReactNode {
 
   return (
     <>
-      <Board guesses={game.guesses} draft={draft} refusals={refusals} />
+      <Board guesses={game.guesses} draft={draft} refusals={refusals} isOver={!isPlaying} />
       {isPlaying ? (
         <>
           <Text
