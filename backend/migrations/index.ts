@@ -12,7 +12,7 @@ import { feedback } from './0011-feedback.ts';
 import { sessionRenewal } from './0012-session-renewal.ts';
 import { eventLists } from './0013-event-lists.ts';
 import { undoingDecisions } from './0014-undoing-decisions.ts';
-import { backupCodes } from './0020-backup-codes.ts';
+import { backupCodes } from './0015-backup-codes.ts';
 
 /** SQL statements, one per string. A released migration never changes: add a new one. */
 export const migrations: Record<string, readonly string[]> = {
@@ -30,5 +30,5 @@ export const migrations: Record<string, readonly string[]> = {
   '0012-session-renewal': sessionRenewal,
   '0013-event-lists': eventLists,
   '0014-undoing-decisions': undoingDecisions,
-  '0020-backup-codes': backupCodes,
+  '0015-backup-codes': backupCodes,
 };
