@@ -35,7 +35,7 @@ export function CategoryCard({
         onPress={onChangeCategory}
       >
         <IconTile solid {...look} size={42} />
-        <Text variant="subheading" className="shrink">
+        <Text variant="subheading" className="min-w-32 flex-1">
           {t(`categories.${category}.short`)}
         </Text>
         <Text tone="primary" className="ml-auto font-bold text-sm">
