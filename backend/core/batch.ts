@@ -27,27 +27,27 @@ export function batched<Key, Value>(
 }
 
 /**
- * A batched query that is built once. `select` reads what one request asks for from the row `ask`,
- * and `types` gives the SQL type of each of that row's columns. One failing ask fails all that
+ * A batched query that is built once. `select` must give exactly one row. It reads what a request
+ * asks for from the row `ask`, whose columns have the SQL `types`. One failing ask fails all that
  * share its trip, so check the values first.
  */
 export function sharedQuery<Ask, Row>(
   types: Record<keyof Ask, string>,
   select: RawBuilder<Row>,
-): (ctx: Context, ask: Ask) => Promise<Row[]> {
+): (ctx: Context, ask: Ask) => Promise<Row> {
   const columns = Object.entries<string>(types).map(([name, type]) => `"${name}" ${type}`);
   const query = sql`
-    select ask.ordinality, answer.*
+    select answer.*
     from rows from (json_to_recordset(${'[]'}) as (${sql.raw(columns.join())})) with ordinality ask,
-      lateral (${select}) answer`;
+      lateral (${select}) answer
+    order by ask.ordinality`;
   let compiled: CompiledQuery | undefined;
 
   return batched(async ({ db }, asks: readonly Ask[]) => {
     compiled ??= query.compile(db);
-    const { rows } = await db.executeQuery<Row & { ordinality: number }>(
+    const { rows } = await db.executeQuery<Row>(
       CompiledQuery.raw(compiled.sql, compiled.parameters.with(0, JSON.stringify(asks))),
     );
-    const answers = Map.groupBy(rows, ({ ordinality }) => ordinality);
-    return asks.map((_, at) => answers.get(at + 1) ?? []);
+    return rows;
   }, ASKS_PER_QUERY);
 }

@@ -80,7 +80,7 @@ function selectionIn(scope: EventScope, search?: SearchPlan): Selection {
 export function discoveryQuery<Own, Row>(
   ownTypes: Record<keyof Own, string>,
   select: (selection: Selection) => RawBuilder<Row>,
-): (ctx: Context, resident: Resident, query: EventPinQuery, own: Own) => Promise<Row[]> {
+): (ctx: Context, resident: Resident, query: EventPinQuery, own: Own) => Promise<Row> {
   const queryIn = (scope: EventScope, search?: SearchPlan) =>
     sharedQuery<Ask & Own, Row>({ ...ASK_TYPES, ...ownTypes }, select(selectionIn(scope, search)));
   const shared = { local: queryIn('local'), regional: queryIn('regional') };

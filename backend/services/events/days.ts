@@ -31,11 +31,10 @@ const readDays = discoveryQuery<{ first: string }, EventDays>(
     order by day) as days`,
 );
 
-export async function listEventDays(
+export function listEventDays(
   ctx: Context,
   resident: Resident,
   query: EventMonthQuery,
 ): Promise<EventDays> {
-  const [month] = await readDays(ctx, resident, query, { first: `${query.month}-01` });
-  return { days: month?.days ?? [] };
+  return readDays(ctx, resident, query, { first: `${query.month}-01` });
 }

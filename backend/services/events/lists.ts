@@ -12,8 +12,8 @@ import type { Offer } from './dates-on-offer.ts';
 import { pageByDate } from './paging.ts';
 import { BY_RANK, mostPopularFirst, nearestFirst, ringsAround } from './rankings.ts';
 import type { Ring } from './rankings.ts';
-import { completeSummary, selectSummaries } from './summaries.ts';
-import type { StoredSummary, SummaryQuery } from './summaries.ts';
+import { completeSummaries, selectSummaries } from './summaries.ts';
+import type { StoredSummaries, SummaryQuery } from './summaries.ts';
 
 /** A date cursor with the rank, and the last change in attendance that the first page knew of. */
 const rankCursor = z.tuple([cursorTime, id, z.int32(), z.int()]);
@@ -51,7 +51,7 @@ function listOf(
   dates: (offer: Offer) => RawBuilder<unknown>,
   order: Pick<SummaryQuery, 'orderBy' | 'extra'>,
 ) {
-  return discoveryQuery<Page, StoredSummary<number[] | null>>(PAGE_TYPES, ({ offer, matches }) =>
+  return discoveryQuery<Page, StoredSummaries<number[] | null>>(PAGE_TYPES, ({ offer, matches }) =>
     selectSummaries(ASKER, {
       from: withSeries(dates(offer), matches),
       limit: sql`ask.size`,
@@ -95,7 +95,7 @@ export async function listEvents(
     lastRank = BEFORE_ALL.rank,
     lastChange,
   ] = readCursor(sort === 'date' ? timeCursor : rankCursor, cursor) ?? [];
-  const rows = await LISTS[sort](ctx, resident, query, {
+  const stored = await LISTS[sort](ctx, resident, query, {
     size: limit + 1,
     lastStart,
     lastId,
@@ -103,8 +103,5 @@ export async function listEvents(
     lastChange,
     rings: sort === 'distance' ? ringsAround(resident.home, lastRank) : undefined,
   });
-  return pageByDate(
-    rows.map((row) => completeSummary(ctx, row)),
-    limit,
-  );
+  return pageByDate(completeSummaries(ctx, stored), limit);
 }

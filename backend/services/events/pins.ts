@@ -6,7 +6,7 @@ import type { Resident } from '../accounts/viewer.ts';
 import { ASKED_WINDOW, ASKER, discoveryQuery } from './asking.ts';
 import { BY_START, datesOnOffer, withSeries } from './dates-on-offer.ts';
 import { listJson } from './paging.ts';
-import { completeSummary, selectSummaries } from './summaries.ts';
+import { completeSummaries, selectSummaries } from './summaries.ts';
 
 /** Only a series that repeats or was imported can have another date to come. */
 const IS_SOONEST = sql`((s.repeat_every is null and s.source_id is null) or not exists (
@@ -32,9 +32,9 @@ export async function listEventPins(
   resident: Resident,
   query: EventPinQuery,
 ): Promise<string> {
-  const rows = await readPins(ctx, resident, query, {});
-  return listJson(
-    rows.slice(0, EVENT_PINS_PER_REPLY).map((row) => completeSummary(ctx, row)),
-    { nextCursor: null, capped: rows.length > EVENT_PINS_PER_REPLY },
-  );
+  const rows = completeSummaries(ctx, await readPins(ctx, resident, query, {}));
+  return listJson(rows.slice(0, EVENT_PINS_PER_REPLY), {
+    nextCursor: null,
+    capped: rows.length > EVENT_PINS_PER_REPLY,
+  });
 }

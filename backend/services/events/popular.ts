@@ -5,12 +5,12 @@ import type { Context } from '../../core/context.ts';
 import type { Resident } from '../accounts/viewer.ts';
 import { ASKED_WINDOW, ASKER, discoveryQuery } from './asking.ts';
 import { BY_START, LAZILY, offerIn, runningIn, withSeries } from './dates-on-offer.ts';
-import { completeSummary, selectSummaries, summaryOf } from './summaries.ts';
-import type { StoredSummary } from './summaries.ts';
+import { completeSummaries, selectSummaries, summaryOf } from './summaries.ts';
+import type { StoredSummaries } from './summaries.ts';
 
 const BY_NEIGHBORS = sql`e.neighbors desc, ${BY_START}`;
 
-const readPopular = discoveryQuery<{ nearby: string[]; region: string }, StoredSummary<number>>(
+const readPopular = discoveryQuery<{ nearby: string[]; region: string }, StoredSummaries<number>>(
   { nearby: 'text[]', region: 'text' },
   ({ offer, matches }) => {
     const inScope = sql<boolean>`(${offer.inScope} or ${offerIn('regional', sql`ask.region`).inScope})`;
@@ -42,10 +42,10 @@ const readPopular = discoveryQuery<{ nearby: string[]; region: string }, StoredS
 export async function listPopularEvents(ctx: Context, resident: Resident): Promise<PopularEvents> {
   const { id, province } = resident.neighborhood;
   const around = { nearby: [id, ...ctx.region.adjacentIds(id)], region: province };
-  const rows = await readPopular(ctx, resident, { scope: 'local' }, around);
+  const rows = completeSummaries(ctx, await readPopular(ctx, resident, { scope: 'local' }, around));
   return {
     items: rows.map((row) => ({
-      ...summaryOf(completeSummary(ctx, row)),
+      ...summaryOf(row),
       neighborCount: row.extra,
     })),
     nextCursor: null,

@@ -26,13 +26,13 @@ export interface Onlooker {
   now: Given<Date>;
 }
 
-/** A summary as far as the database knows it. */
-export interface StoredSummary<Extra> {
-  /** JSON text that lacks its closing brace. */
-  fields: string;
-  municipality: string;
-  image: PhotoRef | null;
-  extra: Extra;
+/** Summaries as far as the database knows them. One row of lists is far quicker to read than many. */
+export interface StoredSummaries<Extra> {
+  /** A line for each: JSON text that lacks its closing brace. */
+  lines: string | null;
+  municipalities: string[];
+  images: (PhotoRef | null)[];
+  extras: Extra[];
 }
 
 export interface SummaryRow<Extra> {
@@ -53,35 +53,41 @@ export function isoInstant(column: `${string}_at`): RawBuilder<string> {
 /** The database writes the JSON, most of it ahead in `card_fields`, and a list passes it on unread. */
 export function selectSummaries<Extra>(
   { id, home, now }: Onlooker,
-  { from, orderBy, limit, extra = sql`null` }: SummaryQuery,
-): RawBuilder<StoredSummary<Extra>> {
+  { from, orderBy, limit, extra = sql`null::int` }: SummaryQuery,
+): RawBuilder<StoredSummaries<Extra>> {
   const status = sql`case when s.visibility <> 'visible' then 'hidden'
     when e.state in ('cancelled', 'skipped') then 'cancelled'
     when e.ends_at <= ${now} then 'past' else 'upcoming' end`;
   const isGoing = sql`e.id = any(array(select event_id from event_attendances where user_id = ${id}))`;
   const distance = metersBetween({ lat: sql`s.lat`, lng: sql`s.lng` }, home);
-  return sql`
+  const summaries = sql`
     select concat('{"id":"', e.id, '",', s.card_fields, ',"status":"', ${status},
         '","startsAt":"', ${isoInstant('e.starts_at')}, '","endsAt":"', ${isoInstant('e.ends_at')},
         '","goingCount":', e.going_count, ',"isGoing":', (${isGoing})::text,
-        ',"distanceMeters":', case when s.has_pin then ${distance}::text else 'null' end) as fields,
+        ',"distanceMeters":', case when s.has_pin then ${distance}::text else 'null' end) as line,
       s.municipality_id as municipality, ${extra} as extra,
       (select json_build_object('id', photo.id, 'withheld', photo.withheld) from photos photo
         where photo.holder_id = s.id and photo.holder_type = 'event') as image
     from ${from} ${orderBy ? sql`order by ${orderBy}` : sql``}
     limit ${typeof limit === 'number' ? sql.lit(limit) : limit}`;
+  return sql`select string_agg(line, chr(10)) as lines, json_agg(municipality) as municipalities,
+    json_agg(image) as images, json_agg(extra) as extras from (${summaries}) summaries`;
 }
 
 /** Adds what only the server knows. */
-export function completeSummary<Extra>(
+export function completeSummaries<Extra>(
   ctx: Context,
-  { fields, municipality, image, extra }: StoredSummary<Extra>,
-): SummaryRow<Extra> {
-  const rest: Pick<EventSummary, 'municipality' | 'thumbnailUrl'> = {
-    municipality: municipalityOf(ctx, municipality)?.municipality ?? '',
-    thumbnailUrl: image && presentPhoto(ctx, image).thumbnailUrl,
-  };
-  return { json: `${fields},${JSON.stringify(rest).slice(1)}`, extra };
+  { lines, municipalities, images, extras }: StoredSummaries<Extra>,
+): SummaryRow<Extra>[] {
+  return (lines?.split('\n') ?? []).map((line, at) => {
+    const image = images[at];
+    const thumbnailUrl = image ? JSON.stringify(presentPhoto(ctx, image).thumbnailUrl) : 'null';
+    const name = JSON.stringify(municipalityOf(ctx, municipalities[at] ?? '')?.municipality ?? '');
+    return {
+      json: `${line},"municipality":${name},"thumbnailUrl":${thumbnailUrl}}`,
+      extra: extras[at] as Extra,
+    };
+  });
 }
 
 export function summaryOf({ json }: SummaryRow<unknown>): EventSummary {
@@ -95,5 +101,5 @@ export async function readSummaries<Extra = null>(
 ): Promise<SummaryRow<Extra>[]> {
   const onlooker = { id, home, now: ctx.clock.now() };
   const { rows } = await selectSummaries<Extra>(onlooker, query).execute(ctx.db);
-  return rows.map((row) => completeSummary(ctx, row));
+  return rows.flatMap((stored) => completeSummaries(ctx, stored));
 }

@@ -50,9 +50,9 @@ const VIEW_TYPES: Record<keyof View, string> = {
 const MAY_SEE = sql`${isListedFor({ blockedIds: sql`ask.blocked` }, 'reports')} and (ask.inside
   or ${reportIsInArea({ id: sql`ask.home`, center: { lat: sql`ask.lat`, lng: sql`ask.lng` } })})`;
 
-const readView = sharedQuery<View, { pins: string | null; count: number }>(
+const readView = sharedQuery<View, { pins: string; count: number }>(
   VIEW_TYPES,
-  sql`select string_agg(pin, ',') as pins, count(*) from (
+  sql`select coalesce(string_agg(pin, ','), '') as pins, count(*) from (
     select pin from reports
     where cell = any(ask.cells) and created_at > ask.now - make_interval(hours => ask.hours)
       and reports.lat between ask.south and ask.north and reports.lng between ask.west and ask.east
@@ -79,7 +79,7 @@ export async function listPins(ctx: Context, resident: Resident, query: PinQuery
   const area = areaBounds(ctx, resident.neighborhood);
   const box = query.bbox ? overlap(area, query.bbox) : area;
   const [west, south, east, north] = box;
-  const [found] = await readView(ctx, {
+  const { pins, count } = await readView(ctx, {
     home: id,
     lat: center.lat,
     lng: center.lng,
@@ -94,8 +94,7 @@ export async function listPins(ctx: Context, resident: Resident, query: PinQuery
     hours: REPORT_RANGE_HOURS[query.range],
     categories: query.category && [...new Set(query.category)],
   });
-  const pins = found?.pins ?? '';
-  const capped = (found?.count ?? 0) > PINS_PER_REPLY;
+  const capped = count > PINS_PER_REPLY;
   const items = capped ? pins.slice(0, pins.lastIndexOf(',{')) : pins;
   return `{"items":[${items}],"nextCursor":null,"capped":${capped}}`;
 }
