@@ -1,5 +1,6 @@
 import type { Photo, PhotoSize } from '@buurtbaken/schemas/photos';
 import { DAY_MS } from '@buurtbaken/schemas/time';
+import { LRUCache } from 'lru-cache';
 import type { Context } from '../../core/context.ts';
 import { notFound } from '../../core/errors.ts';
 import { isSameSecret, sign } from '../../core/secrets.ts';
@@ -28,12 +29,34 @@ function signatureOf(ctx: Context, { id, withheld }: PhotoRef, expires: number):
   return sign(ctx, 'photo', id, withheld, expires);
 }
 
+interface SignedPhoto {
+  withheld: boolean;
+  expires: number;
+  signingKey: string;
+  links: Readonly<Photo>;
+}
+
+/** A whole town asks for the same few links, and signing them is a sixth of a list's work. */
+const signed = new LRUCache<string, SignedPhoto>({ max: 10_000 });
+
 /** Links stay the same for a whole day, so that phones can cache the image. */
-export function presentPhoto(ctx: Context, photo: PhotoRef): Photo {
+export function presentPhoto(ctx: Context, photo: PhotoRef): Readonly<Photo> {
+  const { id, withheld } = photo;
+  const { signingKey } = ctx;
   const expires = ((Math.floor(ctx.clock.now().getTime() / DAY_MS) + 2) * DAY_MS) / 1000;
+  const known = signed.get(id);
+  if (
+    known?.expires === expires &&
+    known.withheld === withheld &&
+    known.signingKey === signingKey
+  ) {
+    return known.links;
+  }
   const query = `expires=${expires}&signature=${signatureOf(ctx, photo, expires)}`;
-  const link = (size: PhotoSize): string => `/photos/${photo.id}/${size}?${query}`;
-  return { id: photo.id, url: link('full'), thumbnailUrl: link('thumbnail') };
+  const link = (size: PhotoSize): string => `/photos/${id}/${size}?${query}`;
+  const links = { id, url: link('full'), thumbnailUrl: link('thumbnail') };
+  signed.set(id, { withheld, expires, signingKey, links });
+  return links;
 }
 
 export async function readLinkedPhoto(ctx: Context, link: PhotoLink): Promise<Buffer> {
