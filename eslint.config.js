@@ -57,6 +57,14 @@ export default defineConfig(
       'import/no-named-as-default-member': 'off',
       'import/no-duplicates': 'off',
       'no-duplicate-imports': ['error', { allowSeparateTypeImports: true }],
+      'no-restricted-imports': [
+        'error',
+        {
+          name: 'react-native',
+          importNames: ['FlatList', 'SectionList', 'VirtualizedList'],
+          message: 'Use FlashList: metro.config.js leaves these out of the web build.',
+        },
+      ],
     },
   },
   {
