@@ -1,11 +1,14 @@
 import { expectAccessible } from './support/actions.ts';
 import { expect, test } from './support/fixtures.ts';
-import { enlargeText } from './support/large-text.ts';
+import { enlargeText, unfixFontScale } from './support/large-text.ts';
 import { layoutFaults } from './support/layout.ts';
 import { demoAccountFor, SCREENS, untilLoaded } from './support/screens.ts';
 
 // Dutch has the longer words, and the other specs run in English.
 test.use({ locale: 'nl-NL', contextOptions: { reducedMotion: 'reduce' } });
+
+test.beforeEach(({ page }) => unfixFontScale(page));
+test.afterEach(({ page }) => page.unrouteAll({ behavior: 'ignoreErrors' }));
 
 /** Checks the screen on a common phone, and then on the smallest one, dark and with large text. */
 async function expectUsable(page) {

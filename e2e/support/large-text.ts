@@ -1,4 +1,16 @@
 /**
+ * On the web, React Native's `fontScale` is fixed at 1. Call this before the app opens, and layouts
+ * that make room for large text will follow `enlargeText` as they follow a phone's setting.
+ */
+export function unfixFontScale(page) {
+  return page.route('**/_expo/**/*.js', async (route) => {
+    const script = await (await route.fetch()).text();
+    const body = script.replaceAll(/fontScale: ?1\b/g, 'fontScale:window.textScale??1');
+    await route.fulfill({ contentType: 'text/javascript', body });
+  });
+}
+
+/**
  * Doubles the text as a phone's font setting does: sizes and line heights grow, while spacing and
  * icons stay. A browser's own setting would grow all of them, and so hide what gets cut off.
  */
@@ -35,6 +47,8 @@ export function enlargeText(page) {
       }
     }
 
+    window.textScale = SCALE;
+    window.visualViewport.dispatchEvent(new Event('resize'));
     enlarge();
     new MutationObserver(enlarge).observe(document.body, { childList: true, subtree: true });
   });
