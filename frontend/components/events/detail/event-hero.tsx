@@ -34,7 +34,7 @@ export function EventHero({
           className={cn(
             'w-full rounded-2xl',
             // The size of the photo that is on its way, so that nothing jumps.
-            event.thumbnailUrl ? 'aspect-[16/10]' : 'aspect-[5/2] sm:aspect-[3/1]',
+            event.thumbnailUrl ? 'aspect-video' : 'aspect-[5/2] sm:aspect-[3/1]',
           )}
         />
       )}
