@@ -3,10 +3,12 @@ import { EVIDENCE_DAYS } from '@buurtbaken/schemas/moderation';
 import { DAY_MS } from '@buurtbaken/schemas/time';
 import { expect, test } from 'vitest';
 import { removeOldEvidence } from '../../services/moderation/evidence.ts';
+import { chatPair, messagesAfter, textsOf } from '../chat/factories.ts';
+import { createEvent, titles } from '../events/factories.ts';
 import { helpDraft, helpIds, postHelp } from '../help/factories.ts';
 import { postReport, settle, UTRECHT } from '../reports/factories.ts';
 import { useTestApp } from '../support/test-app.ts';
-import { decide, flagTimes } from './factories.ts';
+import { decide, flag, flagTimes } from './factories.ts';
 
 const app = useTestApp();
 const moderator = () => app.resident({ role: 'moderator' });
@@ -36,6 +38,27 @@ test('a restored post is back for the neighbours, and flags do not hide it again
   expect(await pastOf(joost)).toMatchObject([{ state: 'visible', undoable: [] }]);
   await flagTimes(app, 3, 'help', post);
   expect(await helpIds(bram)).toEqual([post.id]);
+});
+
+test('a restored event is listed again', async () => {
+  const [anna, bram, joost] = [await app.resident(), await app.resident(), await moderator()];
+  const event = await createEvent(anna);
+  await flag(bram, 'event', event);
+  const { body: decision } = await decide(joost, 'hide');
+  expect(await titles(bram)).toEqual([]);
+
+  await undo(joost, decision, 'restore');
+  expect(await titles(bram)).toEqual([event.title]);
+});
+
+test('a restored message is back in its conversation', async () => {
+  const [{ anna, bram, id }, joost] = [await chatPair(app), await moderator()];
+  await flag(anna, 'message', (await bram.say('Hoi')).result);
+  const { body: decision } = await decide(joost, 'hide');
+  expect(await messagesAfter(anna, id)).toEqual([]);
+
+  await undo(joost, decision, 'restore');
+  expect(textsOf(await messagesAfter(anna, id))).toEqual(['Hoi']);
 });
 
 test('open apps nearby hear that a post was hidden and restored, and no others', async () => {
