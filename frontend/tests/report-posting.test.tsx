@@ -111,6 +111,16 @@ test('a spot outside the area is refused with the reason', async () => {
   expect(await myReports(anna)).toEqual([]);
 });
 
+test('an author who has moved house is not told off for an old pin', async () => {
+  const anna = await resident();
+  const { id } = await postReport(anna);
+  const user = await anna.patch('/me', { home: { lat: 52.09, lng: 5.12 } });
+  await renderApp({ ...anna, user }, `reports/${id}/edit`);
+
+  expect(await screen.findByText(/Voorbeeldam/)).toBeOnTheScreen();
+  expect(screen.queryByText(/outside your area/)).toBeNull();
+});
+
 test('without location permission there is no "Use current location"', async () => {
   Location.requestForegroundPermissionsAsync.mockResolvedValueOnce({ granted: false });
   await startReport(/^Traffic/);

@@ -30,7 +30,12 @@ function EditReportForm({ report }: { report: Report }): ReactNode {
   });
   const allowLeave = useLeaveGuard(useFormState({ control: form.control }).isDirty);
   return (
-    <ReportEditor form={form} title={t('reportForm.editTitle')} submitLabel={t('common.save')} />
+    <ReportEditor
+      form={form}
+      postedSpot={report}
+      title={t('reportForm.editTitle')}
+      submitLabel={t('common.save')}
+    />
   );
 }
 

@@ -34,6 +34,8 @@ interface ReportEditorProps {
   offer?: ReactNode;
   /** The pin is where the app put it, for want of a position. */
   isSpotGuessed?: boolean;
+  /** Where the report stands now, if it has been posted. */
+  postedSpot?: Point;
 }
 
 /** The screen on which a report is written, whether new or already posted. */
@@ -44,6 +46,7 @@ export function ReportEditor({
   notice,
   offer,
   isSpotGuessed,
+  postedSpot,
 }: ReportEditorProps): ReactNode {
   const t = useT();
   const { control } = form;
@@ -118,6 +121,7 @@ export function ReportEditor({
         point={{ lat: values.lat, lng: values.lng }}
         approximate={values.approximate ?? false}
         isGuessed={isSpotGuessed}
+        postedSpot={postedSpot}
         error={errors.lat?.message}
         onMove={move}
         onApproximate={(approximate) => set('approximate', approximate)}

@@ -23,6 +23,7 @@ interface WhereFieldProps {
   point: Point;
   approximate: boolean;
   isGuessed?: boolean;
+  postedSpot?: Point;
   error?: string;
   onMove(point: Point): void;
   onApproximate(approximate: boolean): void;
@@ -33,6 +34,7 @@ export function WhereField({
   point,
   approximate,
   isGuessed,
+  postedSpot,
   error,
   onMove,
   onApproximate,
@@ -44,7 +46,10 @@ export function WhereField({
   const pins = useReportPins().data?.items;
   const shown = approximate ? approximatePoint(point) : point;
   const place = useNeighborhoodAt(shown).data;
-  const isOutside = place && !isInArea(neighborhood, { ...shown, neighborhoodId: place.id });
+  // An author who has moved house may leave the pin where it is.
+  const isMoved = point.lat !== postedSpot?.lat || point.lng !== postedSpot.lng;
+  const isOutside =
+    isMoved && place && !isInArea(neighborhood, { ...shown, neighborhoodId: place.id });
   const dots = pins
     ?.filter((pin) => isOnMap(pin, '24h', now))
     .map((pin) => ({ lat: pin.lat, lng: pin.lng, color: tones[reportLook(pin).tone].solid }));
