@@ -26,12 +26,27 @@ async function expectUsable(page) {
 // One sign-in per account, since an address gets only a few codes an hour.
 const sessions = new Map();
 
-for (const [name, linkFor] of Object.entries(SCREENS)) {
+async function openScreen(name, { resident, open }) {
+  const email = demoAccountFor(name);
+  if (!sessions.has(email)) sessions.set(email, await resident({ email, language: 'nl' }));
+  return open(sessions.get(email), await SCREENS[name](sessions.get(email)));
+}
+
+for (const name of Object.keys(SCREENS)) {
   test(`${name} is accessible and cuts nothing off`, async ({ resident, open }) => {
-    const email = demoAccountFor(name);
-    if (!sessions.has(email)) sessions.set(email, await resident({ email, language: 'nl' }));
-    const user = sessions.get(email);
-    await expectUsable(await open(user, await linkFor(user)));
+    await expectUsable(await openScreen(name, { resident, open }));
+  });
+}
+
+for (const [kind, screen, opener] of [
+  ['question', 'Chat', /blokkeren$/],
+  ['sheet', 'HelpDetail', 'Rapporteren'],
+]) {
+  test(`A ${kind} is accessible and cuts nothing off`, async ({ resident, open }) => {
+    const page = await openScreen(screen, { resident, open });
+    await page.getByRole('button', { name: opener }).click();
+    await expect(page.getByRole('dialog')).toBeVisible();
+    await expectUsable(page);
   });
 }
 

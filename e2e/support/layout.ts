@@ -11,11 +11,21 @@ export function layoutFaults(page) {
     const ancestors = (element) => (element ? [element, ...ancestors(element.parentElement)] : []);
     const scrolls = (overflow) => overflow === 'auto' || overflow === 'scroll';
 
-    /** The first box that hides part of the text, unless scrolling can bring it in view. */
-    function isCutOff(element) {
-      const range = document.createRange();
-      range.selectNodeContents(element);
-      const text = range.getBoundingClientRect();
+    /** Word by word, since the space that ends a line may hang over the edge. */
+    function wordBoxes(element) {
+      const nodes = [...element.childNodes].filter((node) => node instanceof Text);
+      return nodes.flatMap((node) =>
+        [...node.data.matchAll(/\S+/g)].map(({ 0: word, index }) => {
+          const range = document.createRange();
+          range.setStart(node, index);
+          range.setEnd(node, index + word.length);
+          return range.getBoundingClientRect();
+        }),
+      );
+    }
+
+    /** Whether a box around it hides part of the text, and scrolling cannot bring that in view. */
+    function isHidden(text, element) {
       let [checksWidth, checksHeight] = [true, true];
       for (const parent of ancestors(element)) {
         const { overflowX, overflowY, textOverflow, webkitLineClamp } = getComputedStyle(parent);
@@ -35,6 +45,8 @@ export function layoutFaults(page) {
       }
       return false;
     }
+
+    const isCutOff = (element) => wordBoxes(element).some((word) => isHidden(word, element));
 
     const texts = [...document.querySelectorAll('[dir=auto]')].filter(
       (element) => inSight(element) && element.textContent.trim(),

@@ -15,24 +15,24 @@ export function ConfirmDialog(): ReactNode {
   const decline = (): void => question.answer(false);
   return (
     <Overlay label={question.title} onClose={decline} className="justify-center px-5 pb-12">
-      <Card className="w-full max-w-sm shrink gap-5 rounded-3xl p-5">
-        <ScrollView className="grow-0" contentContainerClassName="gap-2">
+      <Card className="w-full max-w-sm shrink rounded-3xl p-0">
+        <ScrollView className="grow-0" contentContainerClassName="gap-2 p-5">
           <Text variant="heading">{question.title}</Text>
           {question.message ? <Text>{question.message}</Text> : null}
+          {/* The safe answer comes first, so that it is the one that gets the focus. */}
+          <View className="flex-col-reverse gap-2 pt-3">
+            <Button
+              variant="outline"
+              label={question.cancelLabel ?? t('common.cancel')}
+              onPress={decline}
+            />
+            <Button
+              variant={question.destructive ? 'danger' : 'primary'}
+              label={question.confirmLabel}
+              onPress={() => question.answer(true)}
+            />
+          </View>
         </ScrollView>
-        {/* The safe answer comes first, so that it is the one that gets the focus. */}
-        <View className="flex-col-reverse gap-2">
-          <Button
-            variant="outline"
-            label={question.cancelLabel ?? t('common.cancel')}
-            onPress={decline}
-          />
-          <Button
-            variant={question.destructive ? 'danger' : 'primary'}
-            label={question.confirmLabel}
-            onPress={() => question.answer(true)}
-          />
-        </View>
       </Card>
     </Overlay>
   );
