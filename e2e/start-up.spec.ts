@@ -7,7 +7,7 @@ import {
 } from '../scripts/harness/script-weight.ts';
 import { button } from './support/actions.ts';
 import { expect, test } from './support/fixtures.ts';
-import { drag, middleOf, pins, postReport } from './support/reports.ts';
+import { drag, middleOf, north, pins, postReport, theMap } from './support/reports.ts';
 
 test.describe('within the script budget', () => {
   test.skip(process.env.WEB_BUILD === 'quick', 'A quick build is not minified.');
@@ -55,6 +55,19 @@ test('streets that could not be fetched offline come with the connection, under 
 
   await drag(page, await middleOf(pins(page)), { x: -60 });
   await expect.poll(async () => (await middleOf(pins(page))).x).toBeLessThan(before.x - 40);
+});
+
+test('a pin that gets the keyboard focus comes into view', async ({ resident, open }) => {
+  const anna = await resident();
+  await postReport(anna, north(anna.home, 1400));
+  const page = await open(anna);
+  await theMap(page).locator('canvas').focus();
+  await expect(pins(page)).toBeAttached();
+  await expect(pins(page)).not.toBeInViewport({ ratio: 1 });
+
+  await page.keyboard.press('Tab');
+  await expect(pins(page)).toBeFocused();
+  await expect(pins(page)).toBeInViewport({ ratio: 1 });
 });
 
 test('a shell is painted before any script arrives', async ({ page }) => {

@@ -10,8 +10,7 @@ import {
   type SyntheticEvent,
 } from 'react';
 import { cn } from '@/lib/cn';
-import { pixelOf, pointAt, viewportOf, type Camera, type Pixel } from '@/lib/map/camera';
-import { contains } from '@/lib/map/viewport';
+import { isInTheClear, pixelOf, pointAt, type Camera, type Pixel } from '@/lib/map/camera';
 import type { CanvasMarker } from './canvas-props';
 import { useWebTap } from './use-web-tap';
 import type { WebView } from './web-view';
@@ -67,11 +66,11 @@ export function WebMarker({ view, marker }: WebMarkerProps): ReactElement {
     if (isFromKeyboard || !isDrag(event)) onPress?.();
   }
 
+  /** The keyboard's focus must not hide beyond the edge, or under the chips and buttons. */
   function bringIntoView({ currentTarget }: FocusEvent): void {
     const camera = view.camera.getState();
-    if (!camera || !currentTarget.matches(':focus-visible')) return;
-    if (!contains(viewportOf(camera).bounds, point))
-      view.moveTo({ center: point, zoom: camera.zoom });
+    if (!camera || !onPress || !currentTarget.matches(':focus-visible')) return;
+    if (!isInTheClear(camera, point)) view.moveTo({ center: point, zoom: camera.zoom });
   }
 
   const dragging = onMove && {

@@ -43,6 +43,13 @@ export function pointAt({ center, zoom, width, height }: Camera, { x, y }: Pixel
   return fromWorld({ x: middle.x + x - width / 2, y: middle.y + y - height / 2 }, zoom);
 }
 
+/** In view, and clear of what floats along the edges. */
+export function isInTheClear(camera: Camera, point: Point): boolean {
+  const { x, y } = pixelOf(camera, point);
+  const { top, right, bottom, left } = FIT_PADDING;
+  return x >= left && x <= camera.width - right && y >= top && y <= camera.height - bottom;
+}
+
 export function viewportOf(camera: Camera): Viewport {
   const { lat: north, lng: west } = pointAt(camera, { x: 0, y: 0 });
   const { lat: south, lng: east } = pointAt(camera, { x: camera.width, y: camera.height });
