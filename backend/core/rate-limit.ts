@@ -40,6 +40,13 @@ export async function spend(ctx: Context, limit: RateLimit, subject: string): Pr
   return uses;
 }
 
+export async function startAnew(ctx: Context, limit: RateLimit, subject: string): Promise<void> {
+  await ctx.db
+    .deleteFrom('rateLimits')
+    .where('key', '=', counterKey(ctx, limit, subject))
+    .execute();
+}
+
 /** Gives back a use that turned out not to count. */
 export async function refund(ctx: Context, limit: RateLimit, subject: string): Promise<void> {
   await ctx.db

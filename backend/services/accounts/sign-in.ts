@@ -11,7 +11,7 @@ import type { Insertable } from 'kysely';
 import { transaction } from '../../core/context.ts';
 import type { Context } from '../../core/context.ts';
 import { Refusal } from '../../core/errors.ts';
-import { refund, spend } from '../../core/rate-limit.ts';
+import { refund, spend, startAnew } from '../../core/rate-limit.ts';
 import type { RateLimit } from '../../core/rate-limit.ts';
 import { randomDigits, sign } from '../../core/secrets.ts';
 import type { CodesTable } from '../../core/tables/accounts.ts';
@@ -113,7 +113,7 @@ const checkBackupCode: CodeCheck = async (tx, verification) => {
 async function admit(tx: Context, email: string, language: Language): Promise<Session> {
   for (const table of ['signInCodes', 'backupCodes'] as const)
     await tx.db.deleteFrom(table).where('emailHash', '=', emailHashOf(tx, email)).execute();
-  await refund(tx, UNUSED_CODES, email);
+  await startAnew(tx, UNUSED_CODES, email);
   const user = await tx.db
     .insertInto('users')
     .values({ email, language, createdAt: tx.clock.now() })

@@ -85,7 +85,7 @@ test('a backup code works once, for its own address, and for ten minutes', async
   expect(replies.map(({ status }) => status).sort()).toEqual([200, 400]);
   expect((await verify(earlier)).status).toBe(400);
 
-  await askCode();
+  for (let round = 0; round < 2; round += 1) await askCode();
   app.clock.advance(10 * MINUTE_MS);
   expect((await verify(backupCode())).body.code).toBe('invalid_code');
 });
@@ -95,6 +95,15 @@ test('one address gets five unused codes, while signing in often is fine', async
     expect((await verify(await askCode())).status).toBe(200);
   for (let round = 0; round < 5; round += 1) await askCode();
   expect((await app.client().post('/auth/code', { email })).status).toBe(429);
+});
+
+test('after a refused mail and a sign-in, a second device can ask for a code', async () => {
+  for (let round = 0; round < 4; round += 1) await askCode();
+  const code = await askCode();
+  expect((await app.client().post('/auth/code', { email })).status).toBe(429);
+  await verify(code);
+
+  expect((await verify(await askCode())).status).toBe(200);
 });
 
 test('replies are the same for a known and an unknown address', async () => {
