@@ -3,7 +3,7 @@ import type { Context } from '../../core/context.ts';
 import { publish, room } from '../../core/realtime.ts';
 import type { Visibility } from '../../core/tables/platform.ts';
 import { withholdPhotos } from '../photos/attachments.ts';
-import { findEvents, isUpcoming } from './access.ts';
+import { findEvents, isCalledOff, isUpcoming } from './access.ts';
 import type { EventRow } from './access.ts';
 import { notifyAttendees } from './notices.ts';
 
@@ -30,13 +30,12 @@ async function announceRemoval(tx: Context, event: EventRow): Promise<void> {
 }
 
 /** The notice that these dates were off would now read as the organiser's cancellation. */
-async function announceReturn(tx: Context, dates: readonly EventRow[]): Promise<void> {
+async function withdrawNotices(tx: Context, dates: readonly EventRow[]): Promise<void> {
   await tx.db
     .deleteFrom('alerts')
     .where('type', '=', 'event_cancelled')
     .where(sql<boolean>`event_id = any(${dates.map(({ id }) => id)}::uuid[])`)
     .execute();
-  await notifyAttendees(tx, 'event_changed', dates);
 }
 
 /** Guests hear of a moderator's decision. They do not hear of a review, which may come to nothing. */
@@ -53,5 +52,11 @@ export async function setEventVisibility(
   const toCome = dates.filter((date) => isUpcoming(tx, date));
   if (before && visibility !== 'visible') await announceRemoval(tx, before);
   if (visibility === 'hidden') await notifyAttendees(tx, 'event_cancelled', toCome);
-  else if (before?.visibility === 'hidden') await announceReturn(tx, toCome);
+  else if (before?.visibility === 'hidden') {
+    await withdrawNotices(
+      tx,
+      dates.filter((date) => !isCalledOff(date)),
+    );
+    await notifyAttendees(tx, 'event_changed', toCome);
+  }
 }

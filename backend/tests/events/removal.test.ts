@@ -38,6 +38,20 @@ describe('an event that a moderator hides', () => {
     await expect.poll(() => socket.received('alert:new')).toMatchObject([notice]);
   });
 
+  test('a date that passed while it was hidden does not read as cancelled afterwards', async () => {
+    const event = await createEvent(await app.resident(), WEEKLY);
+    const bram = await attendee(app, event);
+    await hide(event);
+    await app.runJobs();
+    app.clock.set('2027-03-15T09:00:00+01:00');
+
+    const joost = await app.resident({ role: 'moderator' });
+    const [decision] = (await joost.get('/moderation/decisions')).body.items;
+    await joost.post(`/moderation/decisions/${decision.id}/undo`, { action: 'restore' });
+
+    expect(await alertTypes(app, bram)).toEqual([]);
+  });
+
   test('when it is shown again, no notice says that it is off', async () => {
     const event = await createEvent(await app.resident());
     const bram = await attendee(app, event);
