@@ -3,6 +3,7 @@ import { act, cleanup, screen, waitFor } from '@testing-library/react-native';
 import { registerTaskAsync } from 'expo-background-task';
 import * as Notifications from 'expo-notifications';
 import { tasks } from 'expo-task-manager';
+import { AppState } from 'react-native';
 import { socket } from '@/services/socket';
 import { useSession } from '@/store/session';
 import { emptyTown, press, renderApp, resident, restartApp, setOffline } from './support/app';
@@ -62,6 +63,23 @@ test('an alert missed in a gap of the connection is raised, unless its report is
   );
   await press('Alerts, 2 unread');
   expect(await screen.findByRole('button', { name: /barbecue.*Resolved/ })).toBeOnTheScreen();
+});
+
+test('coming back to the app counts the alerts that were missed, and rings for none', async () => {
+  const { anna, alertAnna } = await neighbours();
+  await renderApp(anna);
+  await untilLive();
+  await setOffline(true);
+  await alertAnna('Smoke from a garage');
+
+  await act(() => AppState.addEventListener.mock.calls.forEach(([, tell]) => tell('active')));
+  await setOffline(false);
+  await screen.findByRole('button', { name: 'Alerts, 1 unread' });
+  await untilLive();
+  await alertAnna('Smoke from a shed');
+
+  await screen.findByRole('button', { name: 'Alerts, 2 unread' });
+  expect(notified().map(({ content }) => content.body)).toEqual(['Smoke from a shed']);
 });
 
 test('opening a report from the map reads its alert, and no other', async () => {
