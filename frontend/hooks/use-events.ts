@@ -99,8 +99,9 @@ async function fetchEvent(id: string, signal: AbortSignal): Promise<EventDetail>
   }
 }
 
-export function useEvent(id: string): UseQueryResult<EventDetail> {
+export function useEvent(id: string, { enabled = true } = {}): UseQueryResult<EventDetail> {
   return useQuery({
+    enabled,
     queryKey: eventKeys.detail(id),
     queryFn: ({ signal }) => fetchEvent(id, signal),
   });

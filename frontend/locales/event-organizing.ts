@@ -35,6 +35,8 @@ export const eventOrganizing = defineTexts({
         editTitle: 'Evenement bewerken',
         publish: 'Evenement plaatsen',
         created: 'Je evenement staat in de agenda.',
+        publishedAfterAll:
+          'Dit evenement is toch geplaatst. Opnieuw plaatsen werkt het alleen bij.',
         saved: 'Je wijzigingen zijn opgeslagen.',
         seriesNotice: 'Wijzigingen gelden voor alle komende datums van deze reeks.',
         attendeesNotice: 'Verander je de tijd of de plek, dan krijgt iedereen die gaat bericht.',
@@ -119,6 +121,7 @@ export const eventOrganizing = defineTexts({
         editTitle: 'Edit event',
         publish: 'Publish event',
         created: 'Your event is published.',
+        publishedAfterAll: 'This event was published after all. Publishing again only updates it.',
         saved: 'Your changes have been saved.',
         seriesNotice: 'Changes apply to every upcoming date in this series.',
         attendeesNotice: 'If you change the time or place, everyone who is going will be told.',

@@ -170,6 +170,7 @@ describe('organising', () => {
 
     await restartApp('events/new');
     await setOffline(false);
+    expect(await screen.findByText(/was published after all/)).toBeOnTheScreen();
     await fill('Title', 'Straatfeest');
     await press('Publish event');
     await screen.findByRole('heading', { name: 'Straatfeest' });

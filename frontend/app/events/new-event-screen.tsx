@@ -7,7 +7,7 @@ import { QuotaMeter } from '@/components/events/quota-meter';
 import { Screen } from '@/components/frame/screen';
 import { Notice } from '@/components/ui/notice';
 import { QueryView } from '@/components/ui/query-view';
-import { useEventQuota } from '@/hooks/use-events';
+import { useEvent, useEventQuota } from '@/hooks/use-events';
 import { useNow } from '@/hooks/use-now';
 import { useT } from '@/hooks/use-t';
 import { blankValues, copyValuesOf } from '@/lib/events/form';
@@ -20,6 +20,8 @@ function DraftForm({ quota }: { quota: EventQuota }): ReactNode {
   const t = useT();
   const now = useNow();
   const [restored, setRestored] = useState(() => useEventDraft.getState().draft);
+  // The reply to an earlier attempt may have been lost.
+  const published = useEvent(restored?.id ?? '', { enabled: restored?.wasSent === true }).data;
 
   function startOver(): void {
     keepDraft(null);
@@ -36,7 +38,7 @@ function DraftForm({ quota }: { quota: EventQuota }): ReactNode {
         restored && (
           <Notice
             icon="edit-3"
-            text={t('reportForm.restored')}
+            text={t(published ? 'events.form.publishedAfterAll' : 'reportForm.restored')}
             action={{ label: t('reportForm.startOver'), onPress: startOver }}
           />
         )
