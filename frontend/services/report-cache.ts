@@ -112,10 +112,19 @@ export function unlistReport(id: string): void {
   forgetAlertsOf(id);
 }
 
-/** An open detail is asked for again, since its author and moderators may still see it. */
+/** An open detail is asked for again, since moderators may still see it. */
 export function forgetReport(id: string): void {
   unlistReport(id);
   void queryClient.resetQueries({ queryKey: reportKeys.detail(id) });
+}
+
+/** News from the socket. An author still sees their hidden report, and may be typing in it. */
+export function applyRemoval(id: string): void {
+  const queryKey = reportKeys.detail(id);
+  const open = queryClient.getQueryCache().find<Report>({ queryKey, type: 'active' });
+  if (!open?.state.data?.isMine) return forgetReport(id);
+  unlistReport(id);
+  void queryClient.invalidateQueries({ queryKey });
 }
 
 /** Changes a report wherever it is cached, ahead of the server's answer. */

@@ -2,7 +2,7 @@ import { cleanup, screen, waitFor } from '@testing-library/react-native';
 import { dismissNotificationAsync } from 'expo-notifications';
 import { socket } from '@/services/socket';
 import { userStorage } from '@/services/user-storage';
-import { press, renderApp, resident, restartApp, setOffline } from './support/app';
+import { fill, press, renderApp, resident, restartApp, setOffline } from './support/app';
 import { deleteOpenReport, postReport } from './support/reports';
 
 const TITLE = 'Man at number twelve';
@@ -72,6 +72,19 @@ test.each(Object.keys(REMOVALS))(
     await expectNoTrace(post.id);
   },
 );
+
+test('an author keeps what they are typing when their report is hidden', async () => {
+  const anna = await resident();
+  const { id } = await postReport(anna, { title: TITLE });
+  await renderApp(anna, `reports/${id}/edit`);
+  await waitFor(() => expect(socket.connected).toBe(true));
+  await fill('Title', 'Man in our street');
+
+  await REMOVALS.hidden({ id });
+
+  await waitFor(() => expect(cachesHolding('"status":"hidden"')).not.toEqual([]));
+  expect(await screen.findByDisplayValue('Man in our street')).toBeOnTheScreen();
+});
 
 test('a report that its author deletes leaves the cached profile too', async () => {
   const anna = await resident();

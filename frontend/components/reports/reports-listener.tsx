@@ -4,7 +4,7 @@ import { useRegion } from '@/hooks/use-region';
 import { useCatchUp, useSocketEvent } from '@/hooks/use-socket';
 import { storeTilesAround } from '@/services/offline-tiles';
 import { queryClient } from '@/services/query-client';
-import { applyPin, forgetReport, reportKeys } from '@/services/report-cache';
+import { applyPin, applyRemoval, reportKeys } from '@/services/report-cache';
 
 /** Keeps the cached reports, and the tiles beneath them, current on every screen. */
 export function ReportsListener(): null {
@@ -12,7 +12,7 @@ export function ReportsListener(): null {
   const { lat, lng } = useMe().neighborhood.center;
 
   useSocketEvent('report:changed', applyPin);
-  useSocketEvent('report:removed', ({ id }) => forgetReport(id));
+  useSocketEvent('report:removed', ({ id }) => applyRemoval(id));
   useCatchUp(() => queryClient.invalidateQueries({ queryKey: reportKeys.all }));
 
   useEffect(() => {
