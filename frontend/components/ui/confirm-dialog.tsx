@@ -16,7 +16,11 @@ export function ConfirmDialog(): ReactNode {
   return (
     <Overlay label={question.title} onClose={decline} className="justify-center px-5 pb-12">
       <Card className="w-full max-w-sm shrink rounded-3xl p-0">
-        <ScrollView className="grow-0" contentContainerClassName="gap-2 p-5">
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          className="grow-0"
+          contentContainerClassName="gap-2 p-5"
+        >
           <Text variant="heading">{question.title}</Text>
           {question.message ? <Text>{question.message}</Text> : null}
           {/* The safe answer comes first, so that it is the one that gets the focus. */}
