@@ -1,5 +1,4 @@
 import type { Query, QueryKey } from '@tanstack/react-query';
-import Constants from 'expo-constants';
 import { CACHE_MAX_AGE_MS, queryClient } from './query-client';
 import { userStorage } from './user-storage';
 
@@ -8,10 +7,11 @@ const SAVE_DELAY_MS = 250;
 // Android reads no row over 2 MB and keeps 6 MB in all; browsers keep about 5 MB.
 const MAX_CHARACTERS = { row: 1_000_000, total: 2_400_000 };
 const MAX_ROWS = 150;
-const version = Constants.expoConfig?.version;
+/** The release that last changed a reply so that older copies no longer fit. Those are dropped. */
+const FORMAT = '0.1.0';
 
 interface Row {
-  version: string | undefined;
+  version: string;
   queryKey: QueryKey;
   data: unknown;
   updatedAt: number;
@@ -23,7 +23,7 @@ const written = new WeakMap<Query['state'], string>();
 
 /** Only a query that has changed is written out again. */
 function rowOf({ queryKey, state }: Query): string {
-  const row: Row = { version, queryKey, data: state.data, updatedAt: state.dataUpdatedAt };
+  const row: Row = { version: FORMAT, queryKey, data: state.data, updatedAt: state.dataUpdatedAt };
   const json = written.get(state) ?? JSON.stringify(row);
   written.set(state, json);
   return json;
@@ -56,7 +56,7 @@ function saveQueries(): void {
 export function restoreQueries(): void {
   for (const key of storedKeys()) {
     const row = JSON.parse(userStorage.getItem(key) ?? '{}') as Row;
-    if (row.version === version && Date.now() - row.updatedAt < CACHE_MAX_AGE_MS) {
+    if (row.version === FORMAT && Date.now() - row.updatedAt < CACHE_MAX_AGE_MS) {
       queryClient.setQueryData(row.queryKey, row.data, { updatedAt: row.updatedAt });
     }
   }
