@@ -40,7 +40,8 @@ function handOver() {
 
 /** A restart in place keeps the process id, but would cut a process manager's channel. */
 function needsRestart() {
-  const isLean = process.env.NODE_OPTIONS?.includes(YOUNG_HEAP_FLAG);
+  const { NODE_OPTIONS = '', MALLOC_MMAP_THRESHOLD_ } = process.env;
+  const isLean = NODE_OPTIONS.includes(YOUNG_HEAP_FLAG) && MALLOC_MMAP_THRESHOLD_ !== undefined;
   return process.platform === 'linux' && !process.channel && !isLean;
 }
 
