@@ -55,6 +55,8 @@ export function ResultList({ results, header, onChange }: ResultListProps): Reac
       keyOf={(row) => row.key}
       getItemType={(row) => row.type}
       renderItem={renderRow}
+      // Three screens ahead, so that a fast scroll does not outrun the next page.
+      onEndReachedThreshold={3}
       header={<View className="-mx-3 -mb-1 -mt-2.5">{header}</View>}
       empty={<NoResults filters={shown} onChange={onChange} />}
       footer={
