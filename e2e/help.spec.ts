@@ -15,7 +15,7 @@ test('a resident asks for help, a neighbour answers, and the post is fulfilled',
   await annas.getByLabel('Needed by').fill('2099-06-05');
   await expectAccessible(annas);
   await button(annas, 'Post').click();
-  await expect(visibleText(annas, 'Needed by Friday 5 June')).toBeVisible();
+  await expect(visibleText(annas, /Needed by Friday,? 5 June 2099/)).toBeVisible();
   await expectAccessible(annas);
 
   const brams = await open(await resident({ displayName: 'Bram' }), 'help');
