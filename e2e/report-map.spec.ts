@@ -15,6 +15,8 @@ import {
 const EMPTY = 'No reports nearby in the last 24 hours.';
 /** By then the map's worker has been fetched, which it could not be offline. */
 const firstTile = (page) => page.waitForResponse('/tiles/**');
+/** The web app fetches its other screens one by one, shortly after it has started. */
+const lastScreenScript = (page) => page.waitForResponse(/my-data-screen/);
 const chip = (page, name) => page.getByRole('checkbox', { name }).filter({ visible: true });
 
 test('acceptance check 1: a new user sees the empty message and no pins', async ({
@@ -37,7 +39,7 @@ test('acceptance check 10: offline, cached pins and the banner show and posting 
 }) => {
   const anna = await resident();
   await postReport(await resident({ displayName: 'Bram' }), { description: 'Since midnight.' });
-  await Promise.all([firstTile(page), open(anna)]);
+  await Promise.all([firstTile(page), lastScreenScript(page), open(anna)]);
   await pins(page, 'Loud music').click();
   await expect(visibleText(page, 'Bram')).toBeVisible();
   await button(page, 'Back').click();
