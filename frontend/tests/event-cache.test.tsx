@@ -1,7 +1,7 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { dayIn, organize } from '../../backend/tests/events/remote-events.ts';
 import { emptyTown, press, renderApp, resident, restartApp, setOffline } from './support/app';
-import { flagThrice } from './support/events';
+import { flagThrice } from './support/flags';
 import { socket } from '@/services/socket';
 import { userStorage } from '@/services/user-storage';
 
@@ -27,7 +27,7 @@ async function eventSeenEverywhere() {
 
 const openFirstDate = () => press(new RegExp(`${new Date(dayIn(3)).getUTCDate()} .*Pokeravond`));
 
-const hide = ({ event, home }) => flagThrice(event, home);
+const hide = ({ event, home }) => flagThrice('event', event, home);
 
 async function expectNoTrace() {
   await waitFor(() => expect(onDevice()).not.toContain('Pokeravond'));

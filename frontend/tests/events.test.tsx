@@ -3,7 +3,7 @@ import { openURL } from 'expo-linking';
 import { Linking, Platform, Share } from 'react-native';
 import { dayIn, on, organize } from '../../backend/tests/events/remote-events.ts';
 import { emptyTown, fill, press, renderApp, resident, restartApp, setOffline } from './support/app';
-import { flagThrice } from './support/events';
+import { flagThrice } from './support/flags';
 import { blankValues, eventForm } from '@/lib/events/form';
 import { newId } from '@/lib/uuid';
 import { userStorage } from '@/services/user-storage';
@@ -201,7 +201,7 @@ describe('organising', () => {
   it('can cancel an event that is under review, which frees its place', async () => {
     const anna = await resident();
     const event = await organize(anna);
-    await flagThrice(event, anna.home);
+    await flagThrice('event', event, anna.home);
     await renderApp(anna, `events/${event.id}`);
     await press('Cancel event');
     await screen.findByText('Cancel event?');

@@ -1,5 +1,6 @@
 import { cleanup, fireEvent, screen, within } from '@testing-library/react-native';
 import { fill, press, renderApp, resident } from './support/app';
+import { demoModerator } from './support/server';
 
 /** Presses a button on the card with this title, and answers its question with yes. */
 async function choose(title, name, question) {
@@ -28,7 +29,7 @@ test('a flag reaches the moderator, whose suspension makes the author read-only 
   await press('Send to a moderator');
   await screen.findByText('Thank you. A moderator will take a look.');
 
-  const moderator = await resident({ email: 'moderator@example.test' });
+  const moderator = await demoModerator();
   await cleanup();
   await renderApp(moderator, 'moderation');
   const item = within(await screen.findByLabelText(title));

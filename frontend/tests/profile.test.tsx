@@ -4,6 +4,7 @@ import { HOME_CHANGES_PER_DAY } from '@buurtbaken/schemas/users';
 import { refreshMe } from '@/hooks/use-me';
 import { askConfirmation } from '@/store/confirmation';
 import { fill, press, renderApp, resident, setOffline } from './support/app';
+import { demoModerator } from './support/server';
 
 test('a free resident has the buttons of the spec, but no badge and no moderation', async () => {
   await renderApp(await resident(), 'profile');
@@ -21,7 +22,7 @@ test('a free resident has the buttons of the spec, but no badge and no moderatio
 });
 
 test('a moderator finds the queue in the profile', async () => {
-  await renderApp(await resident({ email: 'moderator@example.test' }), 'profile');
+  await renderApp(await demoModerator(), 'profile');
   await press('Moderation');
   expect(await screen.findByRole('heading', { name: 'Moderation' })).toBeOnTheScreen();
 });

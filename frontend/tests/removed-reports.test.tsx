@@ -3,6 +3,7 @@ import { dismissNotificationAsync } from 'expo-notifications';
 import { socket } from '@/services/socket';
 import { userStorage } from '@/services/user-storage';
 import { fill, press, renderApp, resident, restartApp, setOffline } from './support/app';
+import { flagThrice } from './support/flags';
 import { deleteOpenReport, postReport } from './support/reports';
 
 const TITLE = 'Man at number twelve';
@@ -16,12 +17,7 @@ const cachesHolding = (text) =>
 const REMOVALS = {
   deleted: ({ author, id }) => author.delete(`/reports/${id}`),
   blocked: ({ reader, author }) => reader.put(`/blocks/${author.id}`),
-  async hidden({ id }) {
-    for (let count = 0; count < 3; count++) {
-      const flagger = await resident();
-      await flagger.post('/flags', { targetType: 'report', targetId: id, reason: 'Names someone' });
-    }
-  },
+  hidden: (post) => flagThrice('report', post),
 };
 
 let leftOver;

@@ -30,6 +30,10 @@ export async function resident(options = {}) {
   return remoteUser(process.env.EXPO_PUBLIC_SERVER_URL, await askDesk('session', profile));
 }
 
+export async function demoModerator() {
+  return remoteUser(process.env.EXPO_PUBLIC_SERVER_URL, await askDesk('moderator'));
+}
+
 export const signInCode = (email) => askDesk('code', { email });
 
 /** Uploads a small photo as this resident. */

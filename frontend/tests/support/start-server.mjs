@@ -17,7 +17,10 @@ export default async function startServer() {
   const dataDir = mkdtempSync(path.join(tmpdir(), 'buurtbaken-app-tests-'));
   const server = await spawnServer({ DATA_DIR: dataDir, DATABASE_URL: 'memory:' });
   const towns = emptyTowns(server);
+  let moderator;
   const services = {
+    // Signed in once, since a second code for the same address ends the first.
+    '/moderator': () => (moderator ??= createSession(server, { email: 'moderator@example.test' })),
     '/town': async () => (await towns.next()).value,
     '/session': (options) => createSession(server, options),
     '/code': ({ email }) => printedCode(server, email),
