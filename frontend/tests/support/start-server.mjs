@@ -32,7 +32,8 @@ export default async function startServer() {
       (result) => ({ result }),
       (error) => ({ failure: error.message }),
     );
-    response.end(JSON.stringify(answer));
+    // A worker that is busy compiling would not notice that an idle connection has timed out.
+    response.setHeader('connection', 'close').end(JSON.stringify(answer));
   });
   await once(desk.listen(0, '127.0.0.1'), 'listening');
 
