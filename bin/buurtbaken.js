@@ -10,12 +10,13 @@ const NEEDED_MAJOR = 24;
 const YOUNG_HEAP_FLAG = '--max-semi-space-size';
 
 /**
- * Settings that save about 160 MB, and that only count when a process starts. Without the first,
- * Node sizes its young heap to the machine; without the second, glibc keeps what photos have used.
- * The operator's own values win.
+ * Settings that save about 160 MB, and that only count when a process starts. Without them,
+ * Node sizes its young heap to the machine, and glibc keeps what photos have used, in a pool for
+ * each thread. The operator's own values win.
  */
 const leanEnvironment = {
   MALLOC_MMAP_THRESHOLD_: '131072',
+  MALLOC_ARENA_MAX: '2',
   ...process.env,
   NODE_OPTIONS: `${YOUNG_HEAP_FLAG}=8 ${process.env.NODE_OPTIONS ?? ''}`,
 };

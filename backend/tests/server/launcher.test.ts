@@ -28,6 +28,7 @@ describe.runIf(process.platform === 'linux')('the command', () => {
       PORT: '8080',
       NODE_OPTIONS: '--max-semi-space-size=8 --no-deprecation',
       MALLOC_MMAP_THRESHOLD_: '131072',
+      MALLOC_ARENA_MAX: '2',
     });
   });
 
