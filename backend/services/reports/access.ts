@@ -15,15 +15,23 @@ export function reportIsOpenTo(resident: Resident): RawBuilder<SqlBool> {
 
 /**
  * The report, or a 404 if the resident may not see it. Inside a transaction it stays locked, so
- * that it cannot be hidden, resolved or deleted before the commit.
+ * that it cannot be hidden, resolved or deleted before the commit. A caller that leaves the row as
+ * it is can share the lock.
  */
-export async function openReport(ctx: Context, resident: Resident, id: string): Promise<ReportRow> {
+export async function openReport(
+  ctx: Context,
+  resident: Resident,
+  id: string,
+  lock: 'own' | 'shared' = 'own',
+): Promise<ReportRow> {
   const report = await ctx.db
     .selectFrom('reports')
     .selectAll()
     .where('id', '=', id)
     .where(reportIsOpenTo(resident))
-    .$if(ctx.db.isTransaction, (query) => query.forNoKeyUpdate())
+    .$if(ctx.db.isTransaction, (query) =>
+      lock === 'own' ? query.forNoKeyUpdate() : query.forShare(),
+    )
     .executeTakeFirst();
   if (!report) throw notFound('report');
   return report;

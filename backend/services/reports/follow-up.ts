@@ -15,7 +15,8 @@ import { readReport } from './reading.ts';
 /** "Seen too". Saying it again changes nothing. */
 export function confirmReport(ctx: Context, resident: Resident, id: string): Promise<Report> {
   return transaction(ctx, async (tx) => {
-    const report = await openReport(tx, resident, id);
+    // The first witnesses answer while the report's alerts are still being stored.
+    const report = await openReport(tx, resident, id, 'shared');
     if (report.authorId === resident.id) {
       throw new Refusal('own_report', 'You cannot confirm your own report.');
     }

@@ -166,6 +166,28 @@ test('no alert follows a removal that overtakes its job', async () => {
   expect(socket.received('alert:new')).toEqual([]);
 });
 
+test.runIf(POSTGRES_URL)('"Seen too" does not wait until the alerts are stored', async () => {
+  const [author, witness] = [await app.resident(), await app.resident()];
+  const { id } = await postReport(author);
+  await transaction(app.ctx, async (tx) => {
+    await alertNeighborsJob.run(tx, { reportId: id });
+    const { body } = await witness.post(`/reports/${id}/confirmations`);
+    expect(body).toMatchObject({ seenCount: 1 });
+  });
+});
+
+test.runIf(POSTGRES_URL)('"Seen too" waits for a removal that is under way', async () => {
+  const [author, witness] = [await app.resident(), await app.resident()];
+  const { id } = await postReport(author);
+  let confirming;
+  await transaction(app.ctx, async (tx) => {
+    await hide({ ctx: tx }, { id });
+    confirming = witness.post(`/reports/${id}/confirmations`);
+    await expect.poll(() => isWaitedFor(tx)).toBe(true);
+  });
+  expect((await confirming).status).toBe(404);
+});
+
 test('an alert says that its report has since been resolved', async () => {
   const neighbor = await app.resident();
   const { author, url } = await alerted({ category: 'fire' });
