@@ -21,8 +21,9 @@ export async function restoreSession(): Promise<void> {
     userStorage.open(),
     useLanguageChoice.persist.rehydrate(),
   ]);
+  if (!token) return;
   const user = userSchema.safeParse(JSON.parse(userStorage.getItem(USER_KEY) ?? 'null')).data;
-  if (!token || !user) return;
+  if (!user) return;
   reloadUserStores();
   restoreQueries();
   useSession.setState({ token, user });

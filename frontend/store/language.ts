@@ -1,15 +1,15 @@
 import type { Language } from '@buurtbaken/schemas/users';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { getLocales } from 'expo-localization';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
+import { deviceLanguages } from '@/services/device-languages';
 
 const SPOKEN: Record<string, Language> = { nl: 'nl', fy: 'nl', en: 'en' };
 
 /** Someone who lists neither language is more likely to read English than Dutch. */
 const deviceLanguage: Language =
-  getLocales()
-    .map(({ languageCode }) => SPOKEN[languageCode ?? ''])
+  deviceLanguages()
+    .map((code) => SPOKEN[code])
     .find(Boolean) ?? 'en';
 
 /** The language picked in the profile; without one the app follows the device. */

@@ -1,8 +1,9 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { Fragment, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { enableScreens } from 'react-native-screens';
+import { StackContext, type StackHandle } from '@/components/frame/stack-context';
 import { useLiveSession } from '@/hooks/use-live-session';
 import { useT } from '@/hooks/use-t';
 import { useTheme } from '@/hooks/use-theme';
@@ -37,16 +38,22 @@ function Tabs(): ReactNode {
   );
 }
 
-/** A notification can point the open screen at another post, which must not inherit its state. */
-function startAfreshPerPost({
+function screenLayout({
   route,
+  navigation,
   children,
 }: {
   route: { params?: object };
+  navigation: StackHandle;
   children: ReactElement;
 }): ReactElement {
+  // A notification can point the open screen at another post, which must not inherit its state.
   const id = route.params && 'id' in route.params ? String(route.params.id) : undefined;
-  return <Fragment key={id}>{children}</Fragment>;
+  return (
+    <StackContext key={id} value={navigation}>
+      {children}
+    </StackContext>
+  );
 }
 
 function useNavigationTheme(): Theme {
@@ -74,7 +81,7 @@ export function Navigator(): ReactNode {
         formatter: (options) => [options?.title, t('common.appName')].filter(Boolean).join(' · '),
       }}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={startAfreshPerPost}>
+      <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={screenLayout}>
         <Stack.Screen name="Tabs" component={Tabs} />
         {SCREENS.map(({ name, screen }) => (
           <Stack.Screen key={name} name={name} component={screen} />

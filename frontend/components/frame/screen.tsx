@@ -1,4 +1,3 @@
-import { NavigationContext } from '@react-navigation/native';
 import { use, useEffect, type ComponentRef, type ReactNode, type Ref } from 'react';
 import { BackHandler, Platform, RefreshControl, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -10,6 +9,7 @@ import { useReturnFocus } from '@/hooks/use-return-focus';
 import { useT } from '@/hooks/use-t';
 import { cn } from '@/lib/cn';
 import { KEYBOARD_SCROLLING } from '@/lib/keyboard-scrolling';
+import { StackContext } from './stack-context';
 import { StatusNotices } from './status-notices';
 
 const COLUMN = 'w-full max-w-readable self-center';
@@ -48,7 +48,7 @@ export function Screen({
 }: ScreenProps): ReactNode {
   const t = useT();
   const insets = useSafeAreaInsets();
-  const navigation = use(NavigationContext);
+  const navigation = use(StackContext);
   const goBack = onBack ?? navigation?.goBack;
   const pull = usePullToRefresh(onRefresh);
   useReturnFocus();
