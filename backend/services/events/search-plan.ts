@@ -52,10 +52,10 @@ async function frequencyOf(ctx: Context, all: Haystack, reading: Reading): Promi
 
 /** The series on offer that hold a reading, up to one more than `MAX_FOUND_SERIES`. */
 async function findSeries(ctx: Context, all: Haystack, reading: Reading): Promise<string[]> {
-  const candidates = reading.usesIndex
+  const candidates = reading.lookup
     ? sql`(select * from event_series s
-        where ${AREAS} @> array[${all.area}::text] and ${reading.condition} offset 0) s
-      where ${all.offer.inScope} and ${all.matches}
+        where ${AREAS} @> array[${all.area}::text] and ${reading.lookup} offset 0) s
+      where ${reading.condition} and ${all.offer.inScope} and ${all.matches}
         and (select bool_or(state = 'scheduled' and ends_at > ${ctx.clock.now()})
           from events where series_id = s.id)`
     : everyDate(ctx, { ...all, matches: sql`${all.matches} and ${reading.condition}` });

@@ -12,27 +12,42 @@ const TYPO_IN_COMPOUND_LETTERS = 6;
 /** One way to read a word of a search, as a condition on the series. */
 export interface Reading {
   condition: RawBuilder<SqlBool>;
-  usesIndex: boolean;
+  /** A wider or equal condition that the text index answers quickly, where there is one. */
+  lookup?: RawBuilder<SqlBool>;
 }
 
 export function searchTextOf(event: { title: string; place: string; description: string }): string {
   return searchForm(`${event.title} ${event.place} ${event.description}`);
 }
 
-/** A regular expression for the word with one letter missing, extra, wrong or swapped. */
-function withOneTypo(letters: string[]): string {
-  const spellings = letters.flatMap((letter, at) => {
+/** A word around one of its letters. */
+interface Split {
+  before: string;
+  letter: string;
+  after: string;
+  /** The whole word, with this letter and the next changed round. */
+  swapped: string;
+}
+
+function splitsOf(word: string): Split[] {
+  const letters = [...word];
+  return letters.map((letter, at) => {
     const before = letters.slice(0, at).join('');
     const [next = '', ...rest] = letters.slice(at + 1);
-    const after = rest.join('');
-    return [
-      `${before}[^ ]?${next}${after}`,
-      `${before}${letter}.${next}${after}`,
-      `${before}${next}${letter}${after}`,
-    ];
+    const end = rest.join('');
+    return { before, letter, after: next + end, swapped: before + next + letter + end };
   });
-  const start = letters.length < TYPO_IN_COMPOUND_LETTERS ? '(^| )' : '';
-  const end = letters.length === TYPO_LETTERS.min ? '( |$)' : '';
+}
+
+/** A regular expression for the word with one letter missing, extra, wrong or swapped. */
+function withOneTypo(splits: Split[]): string {
+  const spellings = splits.flatMap(({ before, letter, after, swapped }) => [
+    `${before}[^ ]?${after}`,
+    `${before}${letter}.${after}`,
+    swapped,
+  ]);
+  const start = splits.length < TYPO_IN_COMPOUND_LETTERS ? '(^| )' : '';
+  const end = splits.length === TYPO_LETTERS.min ? '( |$)' : '';
   return `${start}(${[...new Set(spellings)].join('|')})${end}`;
 }
 
@@ -41,19 +56,26 @@ function contains(part: string): RawBuilder<SqlBool> {
   return sql`s.search_text like ${`%${part}%`}`;
 }
 
-function resembles(word: string): Reading {
-  const letters = [...word];
-  const middle = Math.floor(letters.length / 2);
+function asTyped(word: string): Reading {
+  const condition = contains(word);
+  return { condition, lookup: word.length >= INDEXED_LETTERS ? condition : undefined };
+}
+
+function withTypo(word: string): Reading {
+  const splits = splitsOf(word);
+  const pattern = withOneTypo(splits);
   // One typo leaves one of the halves whole, and looking for those is far cheaper than the regex.
-  const halves = [letters.slice(0, middle), letters.slice(middle + 1)];
-  const holdsHalf = sql.join(
-    halves.map((half) => contains(half.join(''))),
-    sql` or `,
-  );
+  const { before = '', after = '' } = splits[Math.floor(splits.length / 2)] ?? {};
+  const holdsHalf = sql`(${contains(before)} or ${contains(after)})`;
+  // A half such as "ing" is in most texts. All letters but one are in few.
+  const outlines = splits.flatMap((at) => [`%${at.before}%${at.after}%`, `%${at.swapped}%`]);
   return {
-    // The concatenation keeps the regex away from the index, which is slow to take it apart.
-    condition: sql`((${holdsHalf}) and s.search_text || '' ~ ${withOneTypo(letters)})`,
-    usesIndex: halves.every((half) => half.length >= INDEXED_LETTERS),
+    // The concatenation keeps the regex from the index, which is slow to take a long one apart.
+    condition: sql`(${holdsHalf} and s.search_text || '' ~ ${pattern})`,
+    lookup:
+      splits.length < TYPO_IN_COMPOUND_LETTERS
+        ? sql`s.search_text ~ ${pattern}`
+        : sql`s.search_text like any(${outlines}::text[])`,
   };
 }
 
@@ -61,9 +83,8 @@ function resembles(word: string): Reading {
 export function readingsOf(q: string): Reading[][] {
   const words = [...new Set(searchForm(q).split(' '))].filter(Boolean).slice(0, MAX_WORDS);
   return words.map((word) => {
-    const asTyped = { condition: contains(word), usesIndex: word.length >= INDEXED_LETTERS };
     const mayHoldTypo =
       word.length >= TYPO_LETTERS.min && word.length <= TYPO_LETTERS.max && !/\d/.test(word);
-    return mayHoldTypo ? [asTyped, resembles(word)] : [asTyped];
+    return mayHoldTypo ? [asTyped(word), withTypo(word)] : [asTyped(word)];
   });
 }

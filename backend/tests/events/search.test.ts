@@ -1,5 +1,8 @@
+import * as fc from 'fast-check';
+import { sql } from 'kysely';
 import { beforeEach, expect, test } from 'vitest';
 import { setEventVisibility } from '../../services/events/moderation.ts';
+import { readingsOf } from '../../services/events/search.ts';
 import { useTestApp } from '../support/test-app.ts';
 import { ALMERE, createEvents, startingAt, titles } from './factories.ts';
 
@@ -32,6 +35,33 @@ test.each([
   ['100%', 'Rommelmarkt'],
 ])('"%s" finds %s', async (q, title) => {
   expect(await titles(anna, { q })).toEqual([title]);
+});
+
+test('any word is found with a letter missing, extra, wrong or swapped, but not with two wrong', async () => {
+  const typos = [
+    (word, at) => word.toSpliced(at, 1),
+    (word, at) => word.toSpliced(at, 0, 'x'),
+    (word, at) => word.with(at, 'x'),
+    (word, at) => word.toSpliced(at, 2, ...word.slice(at, at + 2).reverse()),
+  ];
+  async function finds(typed, word) {
+    const [[asTyped, withTypo]] = readingsOf(typed.join(''));
+    const text = `de ${word.join('')} 2027`;
+    const { rows } = await sql`
+      select from (values (${text}::text)) s (search_text)
+      where ${asTyped.condition} or (${withTypo.lookup} and ${withTypo.condition})`.execute(
+      app.ctx.db,
+    );
+    return rows.length > 0;
+  }
+  const words = fc.array(fc.constantFrom(...'aeiknorst'), { minLength: 5, maxLength: 14 });
+  await fc.assert(
+    fc.asyncProperty(words, fc.constantFrom(...typos), fc.nat(), async (word, typo, spot) => {
+      expect(await finds(typo(word, spot % word.length), word)).toBe(true);
+      expect(await finds(word.with(1, 'x').with(3, 'x'), word)).toBe(false);
+    }),
+    { seed: 7, numRuns: 200 },
+  );
 });
 
 test('a word that is found as typed is not also taken for a typo', async () => {
