@@ -18,7 +18,8 @@ export const eventLists: readonly string[] = [
   // With the area in the same index, a common piece of a word no longer finds the whole country.
   `drop index event_series_by_text`,
   `create index event_series_by_text on event_series using gin (
-    (array[municipality_id, case scope when 'regional' then province end]), search_text gin_trgm_ops)`,
+    (array[municipality_id, case scope when 'regional' then province end]), search_text gin_trgm_ops,
+    to_tsvector('simple', search_text))`,
   `create index photos_of_events on photos (holder_id) include (id, withheld)
     where holder_type = 'event'`,
   `create index events_local_by_going on events (municipality_id, (-going_count), starts_at, id, ends_at)

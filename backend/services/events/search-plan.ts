@@ -52,15 +52,13 @@ async function frequencyOf(ctx: Context, all: Haystack, reading: Reading): Promi
 
 /** The series on offer that hold a reading, up to one more than `MAX_FOUND_SERIES`. */
 async function findSeries(ctx: Context, all: Haystack, reading: Reading): Promise<string[]> {
-  const candidates = reading.lookup
-    ? sql`(select * from event_series s
-        where ${AREAS} @> array[${all.area}::text] and ${reading.lookup} offset 0) s
-      where ${reading.condition} and ${all.offer.inScope} and ${all.matches}
-        and (select bool_or(state = 'scheduled' and ends_at > ${ctx.clock.now()})
-          from events where series_id = s.id)`
-    : everyDate(ctx, { ...all, matches: sql`${all.matches} and ${reading.condition}` });
   const { rows } = await sql<{ id: string }>`
-    select distinct s.id from ${candidates} limit ${sql.lit(MAX_FOUND_SERIES + 1)}`.execute(ctx.db);
+    select s.id from (select * from event_series s
+      where ${AREAS} @> array[${all.area}::text] and ${reading.lookup} offset 0) s
+    where ${reading.condition} and ${all.offer.inScope} and ${all.matches}
+      and (select bool_or(state = 'scheduled' and ends_at > ${ctx.clock.now()})
+        from events where series_id = s.id)
+    limit ${sql.lit(MAX_FOUND_SERIES + 1)}`.execute(ctx.db);
   return rows.map(({ id }) => id);
 }
 

@@ -3,17 +3,16 @@ import { sql } from 'kysely';
 import type { RawBuilder, SqlBool } from 'kysely';
 
 const MAX_WORDS = 6;
-/** The trigram index is no help with less. */
-const INDEXED_LETTERS = 3;
+/** A shorter word would be found inside too many others, as "dj" is in "liedjes". */
+const IN_COMPOUND_LETTERS = { asTyped: 3, withTypo: 6 };
 const TYPO_LETTERS = { min: 4, max: 30 };
-/** With a typo, a shorter word would be found inside too many others. */
-const TYPO_IN_COMPOUND_LETTERS = 6;
+const ALPHABET = [...'abcdefghijklmnopqrstuvwxyz'];
 
 /** One way to read a word of a search, as a condition on the series. */
 export interface Reading {
   condition: RawBuilder<SqlBool>;
-  /** A wider or equal condition that the text index answers quickly, where there is one. */
-  lookup?: RawBuilder<SqlBool>;
+  /** A wider or equal condition that the text index answers quickly. */
+  lookup: RawBuilder<SqlBool>;
 }
 
 export function searchTextOf(event: { title: string; place: string; description: string }): string {
@@ -39,43 +38,64 @@ function splitsOf(word: string): Split[] {
   });
 }
 
-/** A regular expression for the word with one letter missing, extra, wrong or swapped. */
-function withOneTypo(splits: Split[]): string {
-  const spellings = splits.flatMap(({ before, letter, after, swapped }) => [
-    `${before}[^ ]?${after}`,
-    `${before}${letter}.${after}`,
+/** The word with one letter extra, wrong, missing or swapped. `meant` is the right letter. */
+function corrections(splits: Split[], meant: string): string[] {
+  return splits.flatMap(({ before, letter, after, swapped }) => [
+    before + after,
+    before + meant + after,
+    before + letter + meant + after,
     swapped,
   ]);
-  const start = splits.length < TYPO_IN_COMPOUND_LETTERS ? '(^| )' : '';
-  const end = splits.length === TYPO_LETTERS.min ? '( |$)' : '';
-  return `${start}(${[...new Set(spellings)].join('|')})${end}`;
 }
 
-function contains(part: string): RawBuilder<SqlBool> {
-  // A search form holds only letters and digits, which mean nothing special to LIKE or a regex.
-  return sql`s.search_text like ${`%${part}%`}`;
+function inTwoWords(splits: Split[]): string[] {
+  return splits.slice(1).map(({ before, letter, after }) => `${before} ${letter}${after}`);
+}
+
+/** A search form holds only letters and digits, which mean nothing special in any pattern. */
+function isLike(...patterns: string[]): RawBuilder<SqlBool> {
+  return sql`s.search_text like any(${patterns}::text[])`;
 }
 
 function asTyped(word: string): Reading {
-  const condition = contains(word);
-  return { condition, lookup: word.length >= INDEXED_LETTERS ? condition : undefined };
+  const condition =
+    word.length < IN_COMPOUND_LETTERS.asTyped
+      ? isLike(`${word}%`, `% ${word}%`)
+      : isLike(`%${word}%`);
+  return { condition, lookup: condition };
 }
 
-function withTypo(word: string): Reading {
-  const splits = splitsOf(word);
-  const pattern = withOneTypo(splits);
+function holdsCorrection(
+  splits: Split[],
+  meant: string,
+  start = '',
+  end = '',
+): RawBuilder<SqlBool> {
+  const spellings = new Set([...corrections(splits, meant), ...inTwoWords(splits)]);
   // One typo leaves one of the halves whole, and looking for those is far cheaper than the regex.
   const { before = '', after = '' } = splits[Math.floor(splits.length / 2)] ?? {};
-  const holdsHalf = sql`(${contains(before)} or ${contains(after)})`;
-  // A half such as "ing" is in most texts. All letters but one are in few.
-  const outlines = splits.flatMap((at) => [`%${at.before}%${at.after}%`, `%${at.swapped}%`]);
+  // The concatenation keeps the regex from the index, which is slow to take a long one apart.
+  return sql`(${isLike(`%${before}%`, `%${after}%`)}
+    and s.search_text || '' ~ ${`${start}(${[...spellings].join('|')})${end}`})`;
+}
+
+function typoAnywhere(splits: Split[]): Reading {
   return {
-    // The concatenation keeps the regex from the index, which is slow to take a long one apart.
-    condition: sql`(${holdsHalf} and s.search_text || '' ~ ${pattern})`,
-    lookup:
-      splits.length < TYPO_IN_COMPOUND_LETTERS
-        ? sql`s.search_text ~ ${pattern}`
-        : sql`s.search_text like any(${outlines}::text[])`,
+    condition: holdsCorrection(splits, '[^ ]'),
+    // A half such as "ing" is in most texts. All letters but one are in few.
+    lookup: isLike(...splits.flatMap((at) => [`%${at.before}%${at.after}%`, `%${at.swapped}%`])),
+  };
+}
+
+/** Any piece of a short word is in most texts, so each correction is looked up whole. */
+function typoAtWordStart(splits: Split[]): Reading {
+  const isWholeWord = splits.length <= TYPO_LETTERS.min;
+  const words = new Set(ALPHABET.flatMap((meant) => corrections(splits, meant)));
+  const anyWord = [...words].map((word) => (isWholeWord ? word : `${word}:*`)).join('|');
+  return {
+    condition: holdsCorrection(splits, '[a-z]', '(^| )', isWholeWord ? '( |$)' : ''),
+    lookup: sql`(to_tsvector('simple', s.search_text) @@ ${anyWord}::tsquery
+      or ${isLike(...inTwoWords(splits).map((pair) => `%${pair}%`))})`,
   };
 }
 
@@ -83,8 +103,10 @@ function withTypo(word: string): Reading {
 export function readingsOf(q: string): Reading[][] {
   const words = [...new Set(searchForm(q).split(' '))].filter(Boolean).slice(0, MAX_WORDS);
   return words.map((word) => {
+    const splits = splitsOf(word);
     const mayHoldTypo =
-      word.length >= TYPO_LETTERS.min && word.length <= TYPO_LETTERS.max && !/\d/.test(word);
-    return mayHoldTypo ? [asTyped(word), withTypo(word)] : [asTyped(word)];
+      splits.length >= TYPO_LETTERS.min && splits.length <= TYPO_LETTERS.max && !/\d/.test(word);
+    const withTypo = splits.length < IN_COMPOUND_LETTERS.withTypo ? typoAtWordStart : typoAnywhere;
+    return mayHoldTypo ? [asTyped(word), withTypo(splits)] : [asTyped(word)];
   });
 }

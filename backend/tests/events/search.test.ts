@@ -68,6 +68,12 @@ test('a word that is found as typed is not also taken for a typo', async () => {
   expect(await titles(anna, { q: 'markt' })).toEqual(['Rommelmarkt']);
 });
 
+test('one or two letters find only the words that start with them', async () => {
+  await createEvents(app, [{ title: 'DJ-avond' }, { title: 'Liedjes zingen' }]);
+  expect(await titles(anna, { q: 'dj' })).toEqual(['DJ-avond']);
+  expect(await titles(anna, { q: 'zi' })).toEqual(['Liedjes zingen']);
+});
+
 test.each([
   'schaatsen',
   'yoga kerkplein',
@@ -92,12 +98,13 @@ test('in a full agenda, rare and far-off events are found as well as common ones
   const later = { ...startingAt('2028-03-04T12:00Z'), description: '' };
   const [, , , , , hidden] = await createEvents(app, [
     ...[1, 2, 3, 4].map(() => ({ title: 'Bingo', ...weekly })),
-    { title: 'Kantklossen en jazz', ...later },
+    { title: 'Kantklossen en jazz', ...later, description: 'Pop-up met dj, кава' },
     { title: 'Kantklosen, verborgen', ...later },
     { title: 'Kantklossen in Almere', ...later, ...ALMERE },
   ]);
   await setEventVisibility(app.ctx, hidden.seriesId, 'hidden');
-  for (const q of ['kantklossen', 'kantklosen', 'jazz', 'jzaz', 'jazz markt']) {
+  const typos = ['kantklosen', 'jzaz', 'jaxz', 'kamtk', 'popup', 'кваа'];
+  for (const q of ['kantklossen', 'jazz', 'dj', 'jazz markt', ...typos]) {
     expect(await titles(anna, { q }), q).toEqual(['Kantklossen en jazz']);
   }
   expect(await titles(anna, { q: 'kantklossen', to: '2027-12-31' })).toEqual([]);
