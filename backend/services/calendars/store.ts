@@ -6,6 +6,7 @@ import type { Placement } from '../events/content.ts';
 import { applyPlan, derivedId, inBatches, reviseDates } from '../events/dates.ts';
 import type { PlannedDate } from '../events/dates.ts';
 import { searchTextOf } from '../events/search.ts';
+import { withKnownIds } from './known-ids.ts';
 import { placeImported } from './placement.ts';
 import type { Calendar, CalendarDate } from './read.ts';
 import type { CalendarSource } from './sources.ts';
@@ -35,6 +36,7 @@ type ImportedSeries = Pick<EventRow, 'id' | (typeof IMPORTED)[number]>;
 
 interface ImportedDate extends PlannedDate {
   series: ImportedSeries;
+  mainSeriesId: string;
 }
 
 function toImported(
@@ -48,10 +50,11 @@ function toImported(
     description: content.description,
     place: content.place || source.name,
   };
+  const seriesId = (key: string): string => derivedId(ctx, 'series', source.id, uid, key);
   const series = {
     ...text,
     ...placeImported(ctx, source, home, content),
-    id: derivedId(ctx, 'series', source.id, uid, standsAlone ? slot : ''),
+    id: seriesId(standsAlone ? slot : ''),
     searchText: searchTextOf(text),
     category: source.category,
     scope: source.scope,
@@ -62,25 +65,8 @@ function toImported(
     sourceName: source.name,
     sourceUrl: content.url ?? source.website ?? null,
   };
-  return { id: derivedId(ctx, 'date', source.id, uid, slot), startsAt, endsAt, series };
-}
-
-/**
- * Some sources give an event a new UID on each export, or when its series is split. A new date with
- * the title and start of one that has vanished is that same date.
- */
-function withKnownIds(plan: ImportedDate[], before: EventRow[]): ImportedDate[] {
-  const plannedIds = new Set(plan.map(({ id }) => id));
-  const storedIds = new Set(before.map(({ id }) => id));
-  const vanished = Map.groupBy(
-    before.filter(({ id }) => !plannedIds.has(id)),
-    ({ title, startsAt }) => `${+startsAt} ${title}`,
-  );
-  return plan.map((date) => {
-    if (storedIds.has(date.id)) return date;
-    const old = vanished.get(`${+date.startsAt} ${date.series.title}`)?.shift();
-    return old ? { ...date, id: old.id } : date;
-  });
+  const id = derivedId(ctx, 'date', source.id, uid, slot);
+  return { id, startsAt, endsAt, series, mainSeriesId: seriesId('') };
 }
 
 async function writeSeries(tx: Context, plan: ImportedDate[], before: EventRow[]): Promise<void> {
@@ -91,22 +77,23 @@ async function writeSeries(tx: Context, plan: ImportedDate[], before: EventRow[]
   const changed = [...Map.groupBy(plan, ({ series }) => series.id)].flatMap(([id, dates]) => {
     const series = dates[0]?.series;
     const stored = storedSeries.get(id);
-    if (!series || (stored && IMPORTED.every((column) => stored[column] === series[column])))
-      return [];
+    const differences = IMPORTED.filter((column) => stored?.[column] !== series?.[column]);
+    if (!series || differences.length === 0) return [];
+    const isEdit = differences.some((column) => column !== 'sourceUid');
+    const editedAt = stored && (isEdit ? tx.clock.now() : stored.editedAt);
     // What a moderator hid does not come back by moving to a new series.
     const visibility = dates.some((date) => hiddenDates.has(date.id)) ? 'hidden' : 'visible';
-    return [{ ...series, visibility, createdAt: tx.clock.now() } as const];
+    return [{ ...series, visibility, editedAt, createdAt: tx.clock.now() } as const];
   });
-  const updates = IMPORTED.map((column) => [column, sql.ref(`excluded.${column}`)]);
+  const updates = [...IMPORTED, 'editedAt'].map((column) => [
+    column,
+    sql.ref(`excluded.${column}`),
+  ]);
   for (const batch of inBatches(changed)) {
     await tx.db
       .insertInto('eventSeries')
       .values(batch)
-      .onConflict((conflict) =>
-        conflict
-          .column('id')
-          .doUpdateSet({ ...Object.fromEntries(updates), editedAt: tx.clock.now() }),
-      )
+      .onConflict((conflict) => conflict.column('id').doUpdateSet(Object.fromEntries(updates)))
       .execute();
   }
   await reviseDates(

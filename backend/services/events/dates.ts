@@ -57,8 +57,10 @@ export function isSameTime(a: Times, b: Times): boolean {
 }
 
 async function writeDates(tx: Context, dates: PlannedDate[]): Promise<void> {
-  const rows = dates.map(({ series, ...date }) => ({
-    ...date,
+  const rows = dates.map(({ id, startsAt, endsAt, series }) => ({
+    id,
+    startsAt,
+    endsAt,
     seriesId: series.id,
     scope: series.scope,
     municipalityId: series.municipalityId,

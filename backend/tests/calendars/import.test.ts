@@ -17,6 +17,7 @@ import {
   pinAt,
   titles,
 } from '../events/factories.ts';
+import { decide, flagTimes, queueOf } from '../moderation/factories.ts';
 import { realDataPath, realDataTest } from '../support/real-data.ts';
 import { useTestApp } from '../support/test-app.ts';
 import { calendarOf, entry, periodOf } from './files.ts';
@@ -152,7 +153,51 @@ describe('importing again', () => {
     await setEventVisibility(app.ctx, event.seriesId, 'hidden');
     await importEntries({ DESCRIPTION: 'Nieuw' });
     await importEntries({ UID: 'nieuw' });
+    await importEntries({ UID: 'nieuw', DTSTART: '20270320T090000Z' });
     expect(await listed(bram)).toEqual([]);
+  });
+
+  test('a hidden series stays hidden when its source splits it', async () => {
+    const { bram, event } = await guestAt(WEEKLY);
+    await setEventVisibility(app.ctx, event.seriesId, 'hidden');
+    await importEntries(
+      { RRULE: 'FREQ=WEEKLY;COUNT=2' },
+      { UID: 'rest', DTSTART: '20270327T090000Z' },
+    );
+    expect(await listed(bram)).toEqual([]);
+  });
+});
+
+describe('an event that got a new UID', () => {
+  test.each([1, 3])('is still the one that its %i flags are about', async (flags) => {
+    const { bram, event } = await guestAt({});
+    await flagTimes(app, flags, 'event', event);
+    const before = await titles(bram);
+    await importEntries({ UID: 'nieuw' });
+    expect(await titles(bram)).toEqual(before);
+
+    const joost = await app.resident({ role: 'moderator' });
+    expect(await queueOf(joost)).toMatchObject([{ editedSince: false }]);
+    await decide(joost, 'hide');
+    expect(await titles(bram)).toEqual([]);
+  });
+
+  test('can be restored by a moderator', async () => {
+    const { event, reread } = await guestAt({});
+    const joost = await app.resident({ role: 'moderator' });
+    await flagTimes(app, 1, 'event', event);
+    const { body: decision } = await decide(joost, 'hide');
+    await importEntries({ UID: 'nieuw' });
+    await joost.post(`/moderation/decisions/${decision.id}/undo`, { action: 'restore' });
+    expect(await reread()).toMatchObject({ status: 'upcoming', isGoing: true, editedAt: null });
+  });
+
+  test('keeps its guests when its time changes afterwards', async () => {
+    const { bram, reread } = await guestAt(WEEKLY);
+    await importEntries({ ...WEEKLY, UID: 'nieuw' });
+    await importEntries({ ...WEEKLY, UID: 'nieuw', DTSTART: '20270313T100000Z' });
+    expect(await reread()).toMatchObject({ status: 'upcoming', isGoing: true });
+    expect(await alertTypes(app, bram)).toEqual(['event_changed']);
   });
 });
 
