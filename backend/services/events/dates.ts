@@ -111,7 +111,8 @@ export async function cancelDates(tx: Context, dates: readonly EventRow[]): Prom
   await notifyAttendees(
     tx,
     'event_cancelled',
-    dates.filter((date) => isUpcoming(tx, date)),
+    // The guests of a hidden event have been told already.
+    dates.filter((date) => isUpcoming(tx, date) && date.visibility !== 'hidden'),
   );
 }
 

@@ -38,6 +38,19 @@ describe('an event that a moderator hides', () => {
     await expect.poll(() => socket.received('alert:new')).toMatchObject([notice]);
   });
 
+  test('its guests are not told again when the organiser then cancels it', async () => {
+    const anna = await app.resident();
+    const event = await createEvent(anna);
+    const bram = await attendee(app, event);
+    await hide(event);
+    await app.runJobs();
+
+    expect((await anna.post(`/events/${event.id}/cancel`)).status).toBe(200);
+    expect(await alertTypes(app, bram)).toEqual(['event_cancelled']);
+    await transaction(app.ctx, (tx) => setEventVisibility(tx, event.seriesId, 'visible'));
+    expect(await alertTypes(app, bram)).toEqual(['event_cancelled']);
+  });
+
   test('a date that passed while it was hidden does not read as cancelled afterwards', async () => {
     const event = await createEvent(await app.resident(), WEEKLY);
     const bram = await attendee(app, event);
