@@ -16,6 +16,13 @@ function asMigration(statements: readonly string[]): Migration {
   };
 }
 
+export async function hasBeenMigrated(db: Kysely<Tables>): Promise<boolean> {
+  const { rows } = await sql`select 1 where to_regclass('kysely_migration') is not null`.execute(
+    db,
+  );
+  return rows.length > 0;
+}
+
 /** Kysely's migrator takes a lock, so servers may start together. */
 export async function migrate(db: Kysely<Tables>, migrations: Migrations): Promise<void> {
   const known = Object.entries(migrations).map(([name, steps]) => [name, asMigration(steps)]);

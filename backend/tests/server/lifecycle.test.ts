@@ -50,6 +50,19 @@ test('a command refuses to make a database of its own', () => {
 });
 
 test.runIf(POSTGRES_URL)(
+  'a command refuses a PostgreSQL that no server has used',
+  SLOW,
+  async () => {
+    const { url, drop } = await createPostgresDatabase();
+    onTestFinished(drop);
+    const env = { DATA_DIR: temporaryFolder(), DATABASE_URL: url };
+    const { status, stderr } = spawnSync(process.execPath, [CLI, 'sign-out', '--all'], { env });
+    expect(status).toBe(1);
+    expect(String(stderr)).toContain('No server has used the database');
+  },
+);
+
+test.runIf(POSTGRES_URL)(
   'a PostgreSQL database that cannot hold every text is refused',
   async () => {
     const { url, drop } = await createPostgresDatabase(
