@@ -1,5 +1,6 @@
 import { Command, InvalidArgumentError } from 'commander';
 import type { DigestOptions } from '../services/feedback/digest.ts';
+import { locate } from './arguments.ts';
 import { withContext } from './with-context.ts';
 
 function parseLimit(value: string): number {
@@ -10,7 +11,7 @@ function parseLimit(value: string): number {
 export const feedbackCommand: Command = new Command('feedback')
   .description('Print the feedback that residents sent, newest first')
   .option('--limit <count>', 'how many to print', parseLimit, 20)
-  .option('--screenshots <folder>', 'save their screenshots in this folder')
+  .option('--screenshots <folder>', 'save their screenshots in this folder', locate)
   .action(async (options: DigestOptions) => {
     const { feedbackDigest } = await import('../services/feedback/digest.ts');
     await withContext(async (ctx) => console.log(await feedbackDigest(ctx, options)));

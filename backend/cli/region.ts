@@ -1,8 +1,8 @@
-import { resolve } from 'node:path';
 import { Command, InvalidArgumentError } from 'commander';
 import { readSettings } from '../core/settings.ts';
 import type { InstallSummary } from '../services/regions/install/install.ts';
 import { formatCount, formatMegabytes } from '../services/regions/install/workspace.ts';
+import { locate } from './arguments.ts';
 
 const ZOOM_RANGE = { min: 10, max: 15 };
 
@@ -39,11 +39,6 @@ async function install(flags: Flags): Promise<void> {
   const { dataDir } = readSettings(process.env);
   const { installRegion } = await import('../services/regions/install/install.ts');
   const { DEFAULT_SOURCES } = await import('../services/regions/install/default-sources.ts');
-  const { isUrl } = await import('../services/regions/install/retrying-download.ts');
-  // npm runs a script in the project's root, and tells it where the command was typed.
-  const locate = (source: string): string =>
-    isUrl(source) ? source : resolve(process.env.INIT_CWD ?? '', source);
-
   const summary = await installRegion({
     dataDir,
     municipalities: flags.municipality,
