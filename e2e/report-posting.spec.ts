@@ -176,6 +176,20 @@ test('a burglary starts at the device, and its exact spot never leaves it', asyn
   expect(sent.join()).not.toContain(String(position.lat));
 });
 
+test('"Use current location" follows a resident who has walked on', async ({ resident, open }) => {
+  const anna = await resident();
+  const [before, after] = [300, 900].map((meters) => north(anna.neighborhood.center, meters));
+  const page = await open(anna, '', at(before));
+  const pinAt = ({ lat }) => page.waitForRequest((request) => request.url().includes(`lat=${lat}`));
+  await Promise.all([pinAt(before), startReport(page, 'Traffic', 'Van on the pavement')]);
+
+  await page.context().setGeolocation(at(after).geolocation);
+  await Promise.all([pinAt(after), button(page, 'Use current location').click()]);
+
+  const report = await anna.get(`/reports/${await sendReport(page)}`);
+  expect(distanceMeters(report, after)).toBeLessThan(2);
+});
+
 test('the keyboard moves the pin', async ({ resident, open }) => {
   const anna = await resident();
   const page = await open(anna);

@@ -40,7 +40,11 @@ export const pushService: PushService = {
     return (await Notifications.requestPermissionsAsync()).status;
   },
 
-  permission: async () => (await Notifications.getPermissionsAsync()).status,
+  async permission() {
+    const { status, canAskAgain } = await Notifications.getPermissionsAsync();
+    // Android says "denied" before it has ever asked.
+    return status === 'denied' && canAskAgain ? 'undetermined' : status;
+  },
 
   onReceive(listener) {
     const subscription = Notifications.addNotificationReceivedListener((notification) =>

@@ -170,3 +170,12 @@ test('where notifications are denied, the settings lead to those of the phone', 
 
   expect(await screen.findByRole('button', { name: 'Open settings' })).toBeOnTheScreen();
 });
+
+test('where the phone may still ask, the settings show its prompt', async () => {
+  Notifications.getPermissionsAsync.mockResolvedValueOnce({ status: 'denied', canAskAgain: true });
+  await renderApp(await resident(), 'profile/notifications');
+  await press('Turn on notifications');
+
+  await waitFor(() => expect(screen.queryByText(/switched off/)).toBeNull());
+  expect(Notifications.requestPermissionsAsync).toHaveBeenCalledTimes(1);
+});

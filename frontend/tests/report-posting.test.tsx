@@ -122,7 +122,7 @@ test('an author who has moved house is not told off for an old pin', async () =>
 });
 
 test('without location permission there is no "Use current location"', async () => {
-  Location.requestForegroundPermissionsAsync.mockResolvedValueOnce({ granted: false });
+  Location.requestForegroundPermissionsAsync.mockResolvedValueOnce({ status: 'denied' });
   await startReport(/^Traffic/);
   await press('Use current location');
 

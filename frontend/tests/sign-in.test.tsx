@@ -33,7 +33,7 @@ test('a new user gives a name, a location and notification permission, and reach
 });
 
 test('denying location permission leads to the postcode, and then to "Which place?"', async () => {
-  Location.requestForegroundPermissionsAsync.mockResolvedValueOnce({ granted: false });
+  Location.requestForegroundPermissionsAsync.mockResolvedValueOnce({ status: 'denied' });
   await reachHomeStep();
   await press('Use current location');
   await fill('Postcode', '3511ab');
@@ -50,7 +50,7 @@ test('a location that comes in after the resident chose to search does not take 
   await reachHomeStep();
   await press('Use current location');
   await press('Search for a place');
-  await act(async () => answerPrompt({ granted: false }));
+  await act(async () => answerPrompt({ status: 'denied' }));
 
   await screen.findByText("Buurtbaken isn't allowed to use your location.");
   expect(screen.getByText('Find your neighbourhood')).toBeOnTheScreen();
