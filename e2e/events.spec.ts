@@ -211,3 +211,23 @@ test('an organiser creates, edits, skips a date of, duplicates and cancels a ser
   await button(page, 'Back').click();
   await expect(card(page, 'Koffie en taart')).toHaveCount(1);
 });
+
+test('on a small phone, a refused end or last date comes into view', async ({ resident, open }) => {
+  const page = await open(await resident(), 'events/new', {
+    viewport: { width: 320, height: 568 },
+  });
+  const problem = visibleText(page, 'This must be after the start.');
+  await page.getByLabel('Title').fill('Koffieochtend');
+  await page.getByLabel('End time').fill('10:00');
+  await page.getByLabel('Place', { exact: true }).fill('Buurthuis');
+  await page.getByLabel('Entry price').fill('€ 2');
+  await button(page, 'Publish event').click();
+  await expect(problem).toBeInViewport();
+
+  await page.getByLabel('End time').fill('16:00');
+  await page.getByRole('radio', { name: 'Weekly' }).click();
+  await page.getByLabel('Repeat until').fill(dayIn(-1));
+  await page.getByLabel('Title').fill('Koffie en taart');
+  await button(page, 'Publish event').click();
+  await expect(problem).toBeInViewport();
+});

@@ -8,7 +8,7 @@ import {
   type ReactNode,
 } from 'react';
 import { useFormState } from 'react-hook-form';
-import { View, type ScrollView } from 'react-native';
+import type { ScrollView, View } from 'react-native';
 import { Screen } from '@/components/frame/screen';
 import { SubmitButton } from '@/components/ui/form';
 import { useKeepDraft } from '@/hooks/use-keep-draft';
@@ -22,6 +22,7 @@ import { WhenSection } from './when-section';
 import { WhereSection } from './where-section';
 
 const SCHEDULE_FIELDS = ['startsAt', 'endsAt', 'repeat'];
+const ROOM_ABOVE_FIELD = 16;
 
 interface EventFormProps<Saved> {
   title: string;
@@ -57,13 +58,15 @@ export function EventForm<Saved>({
   useKeepDraft(form, (values) => onChange?.(values));
 
   const scroll = useRef<ComponentRef<typeof ScrollView>>(null);
-  const whenTop = useRef(0);
+  const refusedPicker = useRef<ComponentRef<typeof View>>(null);
 
   // A refused text field takes the focus by itself; a picker has none to take.
   const revealSchedule = useEffectEvent(() => {
-    const refused = Object.keys(errors);
-    if (refused.length > 0 && refused.every((field) => SCHEDULE_FIELDS.includes(field)))
-      scroll.current?.scrollTo({ y: whenTop.current, animated: false });
+    const page = scroll.current?.getInnerViewRef();
+    if (!page || Object.keys(errors).some((field) => !SCHEDULE_FIELDS.includes(field))) return;
+    refusedPicker.current?.measureLayout(page, (_left, top) =>
+      scroll.current?.scrollTo({ y: top - ROOM_ABOVE_FIELD, animated: false }),
+    );
   });
   useEffect(() => revealSchedule(), [submitCount]);
 
@@ -87,14 +90,8 @@ export function EventForm<Saved>({
       }
     >
       {children}
-      <View
-        onLayout={({ nativeEvent: { layout } }) => {
-          whenTop.current = layout.y + layout.height;
-        }}
-      >
-        <WhatSection control={control} onUploadingChange={setIsUploading} />
-      </View>
-      <WhenSection control={control} isSavedSeries={isSavedSeries} />
+      <WhatSection control={control} onUploadingChange={setIsUploading} />
+      <WhenSection control={control} isSavedSeries={isSavedSeries} refusedRef={refusedPicker} />
       <WhereSection control={control} />
       <EntrySection control={control} />
     </Screen>

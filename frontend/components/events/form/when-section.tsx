@@ -1,7 +1,7 @@
 import { lastRepeatDay } from '@buurtbaken/schemas/event-rules';
 import { repeatInterval } from '@buurtbaken/schemas/events';
 import { addDays, dayOf, type Day } from '@buurtbaken/schemas/time';
-import { useState, type ReactNode } from 'react';
+import { useState, type ComponentRef, type ReactNode, type Ref } from 'react';
 import { useController } from 'react-hook-form';
 import { View } from 'react-native';
 import { Chip, ChipRow } from '@/components/ui/chip';
@@ -17,7 +17,10 @@ import { FormSection, type SectionProps } from './form-section';
 
 const SUGGESTED_SERIES_DAYS = 12 * 7;
 
+type ViewRef = Ref<ComponentRef<typeof View>>;
+
 interface ClockFieldsProps {
+  ref?: ViewRef;
   name: 'start' | 'end';
   value: WallClock;
   onChange(value: WallClock): void;
@@ -27,6 +30,7 @@ interface ClockFieldsProps {
 }
 
 function ClockFields({
+  ref,
   name,
   value,
   onChange,
@@ -38,7 +42,7 @@ function ClockFields({
   const format = useFormat();
   const dayLabel = t(`events.form.${name}Day`);
   return (
-    <View className="gap-1.5">
+    <View ref={ref} className="gap-1.5">
       <View className="flex-row flex-wrap gap-2.5">
         <View className="min-w-[144px] flex-[4]">
           {isDayFixed ? (
@@ -79,16 +83,20 @@ function Summary({ start, end }: Record<'start' | 'end', WallClock>): ReactNode 
   return <Text variant="caption" className="-mt-1.5">{`${dates} · ${times}`}</Text>;
 }
 
-export function WhenSection({
-  control,
-  isSavedSeries,
-}: SectionProps & { isSavedSeries: boolean }): ReactNode {
+interface WhenSectionProps extends SectionProps {
+  isSavedSeries: boolean;
+  /** Is given the first picker that has an error. */
+  refusedRef: ViewRef;
+}
+
+export function WhenSection({ control, isSavedSeries, refusedRef }: WhenSectionProps): ReactNode {
   const t = useT();
   const today = dayOf(useNow());
   const start = useController({ control, name: 'startsAt' });
   const end = useController({ control, name: 'endsAt' });
   const every = useController({ control, name: 'repeat.every' });
   const until = useController({ control, name: 'repeat.until' });
+  const refused = [start, end, until].find(({ fieldState }) => fieldState.error);
   // A browser empties a date or time while it is typed; the end follows the last whole start.
   const [wholeStart, setWholeStart] = useState(start.field.value);
 
@@ -108,6 +116,7 @@ export function WhenSection({
   return (
     <FormSection title={t('events.form.when')}>
       <ClockFields
+        ref={refused === start ? refusedRef : undefined}
         name="start"
         min={wholeStart.day < today ? wholeStart.day : today}
         isDayFixed={isSavedSeries}
@@ -116,6 +125,7 @@ export function WhenSection({
         error={start.fieldState.error?.message}
       />
       <ClockFields
+        ref={refused === end ? refusedRef : undefined}
         name="end"
         min={wholeStart.day}
         value={end.field.value}
@@ -139,15 +149,17 @@ export function WhenSection({
         </FieldFrame>
       )}
       {every.field.value !== 'never' && (
-        <DateField
-          label={t('events.form.until')}
-          hint={t('events.form.untilHint')}
-          min={wholeStart.day}
-          max={lastRepeatDay(wholeStart.day)}
-          value={until.field.value}
-          onChange={until.field.onChange}
-          error={until.fieldState.error?.message}
-        />
+        <View ref={refused === until ? refusedRef : undefined}>
+          <DateField
+            label={t('events.form.until')}
+            hint={t('events.form.untilHint')}
+            min={wholeStart.day}
+            max={lastRepeatDay(wholeStart.day)}
+            value={until.field.value}
+            onChange={until.field.onChange}
+            error={until.fieldState.error?.message}
+          />
+        </View>
       )}
     </FormSection>
   );
