@@ -294,3 +294,11 @@ test('a map without streets says why, and leads to the sample town in one tap', 
   await expect(page.getByText('Binnenstad', { exact: true })).toBeVisible();
   await expect(why).toHaveCount(0);
 });
+
+test("on a low screen, the map's buttons do not cover a message", async ({ resident, open }) => {
+  const page = await open(await resident(), '', { viewport: { width: 320, height: 504 } });
+  const message = page.getByRole('status').filter({ hasText: 'no streets' });
+
+  await button(message, 'Close').click();
+  await expect(message).toBeHidden();
+});

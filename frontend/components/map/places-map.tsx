@@ -127,7 +127,7 @@ export function PlacesMap({
         onLongPress={onLongPress}
       />
 
-      <View pointerEvents="box-none" className="absolute inset-x-0 top-1.5 gap-1.5">
+      <View pointerEvents="box-none" className="absolute inset-x-0 top-1.5 z-10 gap-1.5">
         {header}
         <View pointerEvents="box-none" className="items-center gap-2 px-3">
           {notice}

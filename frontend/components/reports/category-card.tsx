@@ -4,6 +4,7 @@ import {
   type ReportKind,
 } from '@buurtbaken/schemas/report-categories';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { Card } from '@/components/ui/card';
 import { Chip, ChipRow } from '@/components/ui/chip';
 import { IconTile } from '@/components/ui/icon-tile';
@@ -35,9 +36,9 @@ export function CategoryCard({
         onPress={onChangeCategory}
       >
         <IconTile solid {...look} size={42} />
-        <Text variant="subheading" className="min-w-32 flex-1">
-          {t(`categories.${category}.short`)}
-        </Text>
+        <View className="min-w-32 flex-1">
+          <Text variant="subheading">{t(`categories.${category}.short`)}</Text>
+        </View>
         <Text tone="primary" className="ml-auto font-bold text-sm">
           {t('reportForm.change')}
         </Text>

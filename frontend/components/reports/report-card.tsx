@@ -38,7 +38,7 @@ export function ReportCard({ pin, row, from, onOpen }: ReportCardProps): ReactNo
       }
       title={row?.title ?? category}
       text={row?.description}
-      thumbnailUrl={row?.thumbnailUrl}
+      thumbnailUrl={isLargeText ? null : row?.thumbnailUrl}
       pills={
         <>
           {row && row.moderation !== 'visible' ? (
