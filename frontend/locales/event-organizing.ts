@@ -75,7 +75,8 @@ export const eventOrganizing = defineTexts({
         capacity: 'Aantal plekken',
         capacityHint: 'Laat leeg als iedereen erbij kan.',
         isPublic: 'Openbare pagina',
-        isPublicHint: 'De gedeelde link werkt ook zonder account. Wie er gaan, staat er nooit op.',
+        isPublicHint:
+          'De gedeelde link werkt dan ook zonder account. Wie er gaan, staat er nooit op.',
       },
     },
     fields: {
@@ -160,7 +161,7 @@ export const eventOrganizing = defineTexts({
         capacity: 'Number of places',
         capacityHint: "Leave empty if there's room for everyone.",
         isPublic: 'Public page',
-        isPublicHint: 'The shared link works without an account. It never shows who is going.',
+        isPublicHint: 'Lets the shared link work without an account. It never shows who is going.',
       },
     },
     fields: {

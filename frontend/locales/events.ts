@@ -79,7 +79,7 @@ export const events = defineTexts({
         noMatchHint: 'In %{area} past niets bij je keuze.',
         anyDate: 'Toon alle dagen',
         clearFilters: 'Wis filters',
-        regional: 'Kijk in heel %{province}',
+        regional: 'Kijk in provincie %{province}',
         organize: 'Organiseer zelf iets',
       },
       mine: {
@@ -208,7 +208,7 @@ export const events = defineTexts({
         noMatchHint: 'Nothing in %{area} matches your choices.',
         anyDate: 'Show all dates',
         clearFilters: 'Clear filters',
-        regional: 'Look across %{province}',
+        regional: 'Look across %{province} province',
         organize: 'Organise an event',
       },
       mine: {

@@ -43,7 +43,7 @@ export const help = defineTexts({
         request: 'Hoi! Ik kan je hiermee helpen.',
         offer: 'Hoi! Ik maak graag gebruik van je aanbod.',
       },
-      end: { fulfilled: 'Het is geregeld', closed: 'Sluiten' },
+      end: { fulfilled: 'Het is geregeld', closed: 'Oproep sluiten' },
       confirmEnd: {
         fulfilled: 'Is het geregeld?',
         closed: 'Oproep sluiten?',

@@ -22,7 +22,7 @@ export const reportForm = defineTexts({
       guessed: 'Zet de pin op de juiste plek',
       approximate: 'Plek bij benadering',
       approximateHint:
-        'Buren zien alleen de omgeving, tot op zo’n 100\u00a0m. De precieze plek wordt nooit bewaard.',
+        'Staat dit aan, dan zien buren alleen de omgeving (zo’n 100\u00a0m) en bewaren we de precieze plek niet.',
       similarTitle: 'Is dit al gemeld?',
       similarHint: 'Tik op ‘Ook gezien’ als het om hetzelfde gaat. Zelf melden kan altijd.',
       when: 'Wanneer gebeurde het?',
@@ -70,7 +70,7 @@ export const reportForm = defineTexts({
       guessed: 'Move the pin to the right spot',
       approximate: 'Approximate location',
       approximateHint:
-        'Neighbours see only the area, to about 100\u00a0m. The exact spot is never stored.',
+        'When this is on, neighbours see only the area (about 100\u00a0m) and the exact spot is not stored.',
       similarTitle: 'Has this been reported already?',
       similarHint: "Tap 'Seen too' if it's the same thing. You can still post your own.",
       when: 'When did it happen?',
