@@ -138,6 +138,14 @@ test('a long title leaves room for the messages on the smallest phone', async ({
   await expect(exactly(page, 'Me')).toBeInViewport({ ratio: 1 });
 });
 
+test('after Send, the next message can be typed at once', async ({ resident, town, open }) => {
+  const { bram, link } = await chatPair(resident, town);
+  const page = await open(bram, link);
+  await say(page, 'Hi');
+  await expect(field(page)).toBeFocused();
+  await expect(field(page)).toHaveValue('');
+});
+
 test('a send across a block shows as failed, and works again after unblocking', async ({
   resident,
   town,

@@ -1,6 +1,6 @@
 import { newMessage } from '@buurtbaken/schemas/chat';
 import { fieldErrors } from '@buurtbaken/schemas/errors';
-import type { ReactNode } from 'react';
+import { useRef, type ComponentRef, type ReactNode } from 'react';
 import { TextInput, View, type TextInputKeyPressEvent } from 'react-native';
 import { ErrorLine, INPUT_CLASSES } from '@/components/ui/field-frame';
 import { IconButton } from '@/components/ui/icon-button';
@@ -19,6 +19,7 @@ export function Composer({ conversationId }: { conversationId: string }): ReactN
   const t = useT();
   const { colors } = useTheme();
   const { canWrite, attempt } = useWriteGuard();
+  const input = useRef<ComponentRef<typeof TextInput>>(null);
   const draft = useChatDrafts((drafts) => drafts[conversationId] ?? '');
   const setDraft = (text: string): void => useChatDrafts.setState({ [conversationId]: text });
 
@@ -30,6 +31,8 @@ export function Composer({ conversationId }: { conversationId: string }): ReactN
     attempt(() => {
       post(useOutbox, { ...message, id: newId() });
       setDraft('');
+      // A browser gives the focus to the button, which is now disabled.
+      if (IS_WEB) input.current?.focus();
     });
   }
 
@@ -46,6 +49,7 @@ export function Composer({ conversationId }: { conversationId: string }): ReactN
       {problem && problem.code !== 'required' && <ErrorLine text={fieldErrorText(problem)} />}
       <View className="flex-row items-end gap-2">
         <TextInput
+          ref={input}
           multiline
           // A phone grows the field by itself, and a browser through `field-sizing`.
           numberOfLines={IS_WEB ? 1 : undefined}
