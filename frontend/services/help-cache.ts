@@ -18,7 +18,7 @@ export function unlistHelpPost(id: string): Promise<void> {
   return dropFromPages<HelpPost>(helpKeys.lists, (post) => post.id === id);
 }
 
-/** For when a post was hidden, restored or deleted: the server says anew who may see it. */
+/** For a post that was closed, hidden, restored or deleted: the server says anew what to show. */
 export function forgetHelpPost({ id }: { id: string }): void {
   void queryClient.resetQueries({ queryKey: helpKeys.post(id) });
   void unlistHelpPost(id);

@@ -39,11 +39,14 @@ test('"I can help" opens a chat under the post, with a first line ready to send'
   ]);
 });
 
-test('a closed post offers no way to respond', async () => {
+test('a post that was closed meanwhile says so, and offers no way to respond', async () => {
   const anna = await resident();
   const post = await anna.post('/help-posts', ladder);
-  await anna.patch(`/help-posts/${post.id}`, { status: 'closed' });
   await renderApp(await resident(), `help/${post.id}`);
+  await screen.findByText('Open');
+  await anna.patch(`/help-posts/${post.id}`, { status: 'closed' });
+  await press('I can help');
+  await screen.findByText('This post is no longer open.');
   await screen.findByText('Closed');
   expect(screen.queryByRole('button', { name: 'I can help' })).toBeNull();
 });

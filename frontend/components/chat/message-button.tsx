@@ -11,6 +11,7 @@ interface MessageButtonProps extends Omit<ButtonProps, 'onPress'> {
   contextId: string;
   /** A first line, ready to be changed or sent, for a conversation that is still empty. */
   opener?: string;
+  onError?(error: Error): void;
 }
 
 /** Opens the user's conversation with the author of a post. */
@@ -18,6 +19,7 @@ export function MessageButton({
   contextType,
   contextId,
   opener,
+  onError,
   ...button
 }: MessageButtonProps): ReactNode {
   const navigation = useAppNavigation();
@@ -33,6 +35,7 @@ export function MessageButton({
             useChatDrafts.setState((drafts) => ({ [id]: drafts[id] || opener }));
           navigation.navigate('Chat', { id });
         },
+        onError,
       },
     );
   }

@@ -6,6 +6,8 @@ import { Button } from '@/components/ui/button';
 import { useEndHelpPost } from '@/hooks/use-help-posts';
 import { useT } from '@/hooks/use-t';
 import { useWriteGuard } from '@/hooks/use-write-guard';
+import { hasCode } from '@/lib/api-error';
+import { forgetHelpPost } from '@/services/help-cache';
 import { askConfirmation } from '@/store/confirmation';
 
 function OwnerActions({ post }: { post: HelpPost }): ReactNode {
@@ -40,7 +42,14 @@ function OwnerActions({ post }: { post: HelpPost }): ReactNode {
 
 function NeighborActions({ post }: { post: HelpPost }): ReactNode {
   const t = useT();
-  const context = { contextType: 'help', contextId: post.id, className: 'grow' } as const;
+  const context = {
+    contextType: 'help',
+    contextId: post.id,
+    className: 'grow',
+    onError(error: Error): void {
+      if (hasCode(error, 'help_closed', 'not_found')) forgetHelpPost(post);
+    },
+  } as const;
   return (
     <>
       <MessageButton {...context} label={t('help.message')} />
