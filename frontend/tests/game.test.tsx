@@ -1,5 +1,6 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import * as Haptics from 'expo-haptics';
+import { navigationRef } from '@/services/navigation';
 import { learnAnswer, NEVER_ANSWERS } from '../../backend/tests/game/support.ts';
 import { press, renderApp, resident, restartApp, setOffline } from './support/app';
 
@@ -37,6 +38,18 @@ test('a game survives a restart, and a win shows the streak, an ad and my rank',
   await press('Leaderboard', 'radio');
   await press('My neighbourhood', 'radio');
   expect(await screen.findByLabelText(/^Rank 1: You/)).toBeOnTheScreen();
+});
+
+test('the ad after a game does not cover a screen that a notification opens', async () => {
+  const answer = await learnAnswer(await resident({ displayName: 'Bo' }));
+  await startPlaying();
+  await guess(answer);
+  await screen.findByRole('button', { name: 'Continue' });
+
+  await act(async () => navigationRef.navigate('Chats'));
+  await screen.findByText('You have no chats yet.');
+  // A modal is drawn on top even when the screen that holds it is hidden.
+  expect(screen.queryByText('Advertisement', { includeHiddenElements: true })).toBeNull();
 });
 
 test('acceptance check 8: a short or unknown word is refused, and stays in its row', async () => {

@@ -23,10 +23,10 @@ function RemoveAdsButton({ onLeave }: { onLeave?(): void }): ReactNode {
 export function BlankBanner(): ReactNode {
   const t = useT();
   return (
-    <View
-      className={cn(FRAME, 'min-h-14 flex-row flex-wrap justify-between pl-4 pr-1 content-center')}
-    >
-      <Text variant="meta">{t('ads.label')}</Text>
+    <View className={cn(FRAME, 'min-h-14 flex-row flex-wrap content-center justify-between px-1')}>
+      <Text variant="meta" className="px-3 py-1">
+        {t('ads.label')}
+      </Text>
       <RemoveAdsButton />
     </View>
   );

@@ -58,7 +58,7 @@ export function GameRound({ game }: { game: Game }): ReactNode {
       ) : (
         <GameResult game={game} />
       )}
-      {ad === 'open' && <AdSlot kind="interstitial" onClose={() => setAd('none')} />}
+      {ad === 'open' && isFocused && <AdSlot kind="interstitial" onClose={() => setAd('none')} />}
     </>
   );
 }

@@ -9,11 +9,13 @@ import { PagedList } from '@/components/ui/paged-list';
 import { Avatar, PersonName } from '@/components/ui/person-name';
 import { Text } from '@/components/ui/text';
 import { useLeaderboard } from '@/hooks/use-game';
+import { useLargeText } from '@/hooks/use-large-text';
 import { useT } from '@/hooks/use-t';
 import { cn } from '@/lib/cn';
 
 function StandingRow({ standing, isMine }: { standing: Standing; isMine?: boolean }): ReactNode {
   const t = useT();
+  const isLargeText = useLargeText();
   const { rank, player, score } = standing;
   const name = isMine ? t('game.leaderboard.me') : (player?.displayName ?? '');
   return (
@@ -29,7 +31,7 @@ function StandingRow({ standing, isMine }: { standing: Standing; isMine?: boolea
       <Text tone={rank <= 3 ? 'primary' : 'muted'} className="min-w-6 text-center font-extrabold">
         {rank}
       </Text>
-      <Avatar person={player} size={36} />
+      {!isLargeText && <Avatar person={player} size={36} />}
       <View className="flex-1">
         <PersonName person={player} numberOfLines={isMine ? 1 : 2} />
         <Text variant="meta" numberOfLines={1}>
@@ -61,6 +63,7 @@ export function Leaderboard({ onPlay }: { onPlay(): void }): ReactNode {
         ))}
       </ChipRow>
       <PagedList
+        key={scope}
         query={query}
         items={items}
         keyOf={({ player, rank }) => player?.id ?? String(rank)}
@@ -74,16 +77,19 @@ export function Leaderboard({ onPlay }: { onPlay(): void }): ReactNode {
         }
         empty={<EmptyState icon="award" text={t('game.leaderboard.empty')} />}
       />
-      <View className="border-t border-border px-3 py-2">
-        {me && <StandingRow isMine standing={me} />}
-        {me === null && (
-          <Notice
-            icon="award"
-            text={t('game.leaderboard.unranked')}
-            action={{ label: t('game.play'), onPress: onPlay }}
-          />
-        )}
-      </View>
+      {me !== undefined && (
+        <View className="border-t border-border px-3 py-2">
+          {me ? (
+            <StandingRow isMine standing={me} />
+          ) : (
+            <Notice
+              icon="award"
+              text={t('game.leaderboard.unranked')}
+              action={{ label: t('game.play'), onPress: onPlay }}
+            />
+          )}
+        </View>
+      )}
     </>
   );
 }
