@@ -1,8 +1,10 @@
 import { organize } from '../backend/tests/events/remote-events.ts';
 import { button, expectAccessible, visibleText } from './support/actions.ts';
 import { expect, test } from './support/fixtures.ts';
+import { enlargeText } from './support/large-text.ts';
 
 const LISTS = ['Help', 'News', 'Events'];
+const isBillingRoute = ({ pathname }) => pathname === '/subscription';
 
 async function atTheLimit(resident) {
   const anna = await resident();
@@ -66,12 +68,31 @@ test('where billing is off, the screen says that subscriptions are not on sale',
   open,
   page,
 }) => {
-  await page.route(
-    ({ pathname }) => pathname === '/subscription',
-    (route) => route.fulfill({ json: { isSubscriber: false, expiresAt: null, onSale: false } }),
+  await page.route(isBillingRoute, (route) =>
+    route.fulfill({ json: { isSubscriber: false, expiresAt: null, onSale: false } }),
   );
   await open(await resident(), 'subscription');
 
   await expect(visibleText(page, 'Subscriptions are not on sale')).toBeVisible();
   await expect(button(page, 'Subscribe')).toHaveCount(0);
+});
+
+test('a price that fails to load can be retried, on the smallest phone with large text', async ({
+  resident,
+  open,
+  page,
+}) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await page.route(isBillingRoute, (route) =>
+    route.fulfill({ status: 429, json: { code: 'rate_limit', message: 'Too many requests.' } }),
+  );
+  await open(await resident(), 'subscription');
+  await expect(visibleText(page, 'Too many attempts in a row.')).toBeVisible();
+  await enlargeText(page);
+  await expect(page.getByRole('heading', { name: /^Get more/ })).toBeInViewport();
+  await expect(button(page, 'Try again')).toBeInViewport({ ratio: 1 });
+
+  await page.unroute(isBillingRoute);
+  await button(page, 'Try again').click();
+  await expect(button(page, 'Subscribe')).toBeVisible();
 });

@@ -10,6 +10,7 @@ import { Text } from '@/components/ui/text';
 import { useRegion } from '@/hooks/use-region';
 import { useT } from '@/hooks/use-t';
 import { openInAppBrowser } from '@/services/browser';
+import { showError } from '@/store/toast';
 
 const BUNDLED_CREDITS = [
   { use: 'words', text: 'OpenTaal (CC BY 3.0)', url: 'https://www.opentaal.org' },
@@ -48,7 +49,7 @@ export function AboutScreen(): ReactNode {
               label={text}
               hint={t(`about.uses.${use}`)}
               trailing="external-link"
-              onPress={() => openInAppBrowser(url)}
+              onPress={() => openInAppBrowser(url).catch(showError)}
             />
           ))}
         </RowGroup>

@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 import { Button } from '@/components/ui/button';
 import { Notice } from '@/components/ui/notice';
-import { QueryView } from '@/components/ui/query-view';
 import { Spinner } from '@/components/ui/spinner';
 import { BAR_TEXT_SCALE, Text } from '@/components/ui/text';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useIsSubscriber } from '@/hooks/use-is-subscriber';
 import { useBilling, useSubscriptionOffer } from '@/hooks/use-subscription';
 import { useT } from '@/hooks/use-t';
+import { errorText } from '@/lib/error-text';
 import { LOCALES } from '@/lib/format';
 import type { Price } from '@/services/billing';
 import { askConfirmation } from '@/store/confirmation';
@@ -31,6 +31,19 @@ function PriceTag({ amount, currency, days, isCharged }: Price): ReactNode {
           {t('subscription.noCharge')}
         </Text>
       )}
+    </>
+  );
+}
+
+/** The usual error state is too tall for a bar that does not scroll. */
+function PriceError({ error, onRetry }: { error: Error; onRetry(): unknown }): ReactNode {
+  const t = useT();
+  return (
+    <>
+      <Text maxFontSizeMultiplier={BAR_TEXT_SCALE} className="text-center text-sm">
+        {errorText(error)}
+      </Text>
+      <Button variant="secondary" icon="refresh-cw" label={t('common.retry')} onPress={onRetry} />
     </>
   );
 }
@@ -72,14 +85,14 @@ export function BillingActions(): ReactNode {
       />
     );
   }
+  if (offer.data === undefined) {
+    return offer.error ? <PriceError error={offer.error} onRetry={offer.refetch} /> : <Spinner />;
+  }
+  if (offer.data === null) return <Notice text={t('subscription.notOnSale')} />;
   return (
-    <QueryView query={offer} loading={<Spinner />}>
-      {(price) => (
-        <>
-          {price ? <PriceTag {...price} /> : <Notice text={t('subscription.notOnSale')} />}
-          {price && <Button label={t('subscription.buy')} loading={isPending} onPress={buy} />}
-        </>
-      )}
-    </QueryView>
+    <>
+      <PriceTag {...offer.data} />
+      <Button label={t('subscription.buy')} loading={isPending} onPress={buy} />
+    </>
   );
 }
