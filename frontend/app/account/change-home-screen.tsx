@@ -13,7 +13,7 @@ export function ChangeHomeScreen({ navigation }: ScreenProps<'ChangeHome'>): Rea
   async function move(home: HomeChoice): Promise<void> {
     const { neighborhood } = await change.mutateAsync({ home });
     showToast(t('profile.moved', { place: neighborhood?.name ?? '' }));
-    navigation.goBack();
+    if (navigation.isFocused()) navigation.goBack();
   }
 
   return <HomeChooser title={t('profile.changeHome')} onChoose={move} />;

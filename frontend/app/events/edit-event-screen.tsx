@@ -16,7 +16,7 @@ export function EditEventScreen({ route, navigation }: ScreenProps<'EditEvent'>)
 
   function showEvent(): void {
     showToast(t('events.form.saved'));
-    navigation.popTo('EventDetail', { id });
+    if (navigation.isFocused()) navigation.popTo('EventDetail', { id });
   }
 
   return (

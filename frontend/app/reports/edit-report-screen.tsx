@@ -25,7 +25,7 @@ function EditReportForm({ report }: { report: Report }): ReactNode {
       await editReport(report.id, reportChange.parse(requestOf(values)));
       showToast(t('reportForm.saved'));
       allowLeave();
-      navigation.popTo('ReportDetail', { id: report.id });
+      if (navigation.isFocused()) navigation.popTo('ReportDetail', { id: report.id });
     },
   });
   const allowLeave = useLeaveGuard(useFormState({ control: form.control }).isDirty);

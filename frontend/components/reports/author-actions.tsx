@@ -25,7 +25,7 @@ export function AuthorActions({ report: { id, status } }: { report: Report }): R
     if (!isConfirmed) return;
     await deleteReport(id);
     showToast(t('report.deleted'));
-    navigation.goBack();
+    if (navigation.isFocused()) navigation.goBack();
   }
 
   return (

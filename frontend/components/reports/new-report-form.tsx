@@ -55,7 +55,8 @@ export function NewReportForm({ initial, start, isPlaced, notice }: NewReportFor
 
   function leaveFor(reportId: string): void {
     discardDraft();
-    navigation.replace('ReportDetail', { id: reportId });
+    // After a slow reply another screen may be on top, and that one would be replaced.
+    if (navigation.isFocused()) navigation.replace('ReportDetail', { id: reportId });
   }
 
   async function leaveForSimilar(reportId: string): Promise<void> {

@@ -47,7 +47,7 @@ export function NewEventForm({
   function showEvent(saved: EventDetail): void {
     onDraftChange?.(null);
     showToast(t('events.form.created'));
-    navigation.replace('EventDetail', { id: saved.id });
+    if (navigation.isFocused()) navigation.replace('EventDetail', { id: saved.id });
   }
 
   return (
