@@ -168,3 +168,21 @@ test('a send across a block shows as failed, and works again after unblocking', 
   await button(brams, 'Try again').click();
   await expect(visibleText(brams, /Delivered/)).toHaveCount(2);
 });
+
+test('a report of a message outlasts the messages that follow it', async ({
+  resident,
+  town,
+  open,
+}) => {
+  const { anna, bram, link } = await chatPair(resident, town);
+  const [annas, brams] = [await open(anna, link), await open(bram, link)];
+  await say(brams, 'You old fool');
+  await exactly(annas, 'You old fool').click();
+  await button(annas, 'Report this message').click();
+  await annas.getByLabel('Details').fill('He will not stop');
+
+  for (let count = 0; count < 4; count++) await say(brams, `${'Ha\n'.repeat(20)}${count}`);
+  await expect(annas.getByText(/Ha\s3/)).toBeAttached();
+  await expect(annas.getByLabel('Details')).toHaveValue('He will not stop');
+  await expect(exactly(annas.getByRole('dialog'), 'You old fool')).toBeVisible();
+});

@@ -1,7 +1,6 @@
 import type { ErrorCode } from '@buurtbaken/schemas/errors';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { FlagButton } from '@/components/moderation/flag-button';
 import { Button } from '@/components/ui/button';
 import { Icon, type IconSource } from '@/components/ui/icon';
 import { Tap } from '@/components/ui/tap';
@@ -75,9 +74,10 @@ interface PartnerBubbleProps {
   /** A tap selects the message, which offers to flag it. */
   isSelected: boolean;
   onPress(): void;
+  onFlag(): void;
 }
 
-export function PartnerBubble({ row, isSelected, onPress }: PartnerBubbleProps): ReactNode {
+export function PartnerBubble({ row, isSelected, onPress, onFlag }: PartnerBubbleProps): ReactNode {
   const t = useT();
   const format = useFormat();
   return (
@@ -98,11 +98,12 @@ export function PartnerBubble({ row, isSelected, onPress }: PartnerBubbleProps):
         )}
       </Tap>
       {isSelected && (
-        <FlagButton
-          targetType="message"
-          targetId={row.id}
-          label={t('moderation.flagTitle.message')}
+        <Button
+          icon="flag"
+          variant="ghost"
           size="small"
+          label={t('moderation.flagTitle.message')}
+          onPress={onFlag}
         />
       )}
     </View>

@@ -1,14 +1,12 @@
 import type { Target } from '@buurtbaken/schemas/moderation';
 import { useState, type ReactNode } from 'react';
-import { Button, type ButtonProps } from '@/components/ui/button';
+import { Button } from '@/components/ui/button';
 import { useT } from '@/hooks/use-t';
 import { useWriteGuard } from '@/hooks/use-write-guard';
 import { FlagSheet } from './flag-sheet';
 
-type FlagButtonProps = Target & Partial<Omit<ButtonProps, 'onPress'>>;
-
 /** For content of others. Nobody can flag their own. */
-export function FlagButton({ targetType, targetId, ...button }: FlagButtonProps): ReactNode {
+export function FlagButton({ targetType, targetId }: Target): ReactNode {
   const t = useT();
   const { canWrite, attempt } = useWriteGuard();
   const [isOpen, setIsOpen] = useState(false);
@@ -20,7 +18,6 @@ export function FlagButton({ targetType, targetId, ...button }: FlagButtonProps)
         label={t('moderation.flag')}
         dimmed={!canWrite}
         onPress={() => attempt(() => setIsOpen(true))}
-        {...button}
       />
       {isOpen && (
         <FlagSheet targetType={targetType} targetId={targetId} onClose={() => setIsOpen(false)} />
