@@ -4,12 +4,16 @@ import { expect, test } from './support/fixtures.ts';
 
 const storedKeys = (page) => page.evaluate(() => Object.keys(localStorage));
 
-test('a link survives sign-in and a reload, and Back leads to the map', async ({
+test('a sign-in follows the link and reaches the other tabs, and Back leads to the map', async ({
   page,
+  context,
   server,
   resident,
 }) => {
   const anna = await resident();
+  const otherTab = await context.newPage();
+  await otherTab.goto('/app/profile');
+  await expect(otherTab.getByLabel('E-mail address')).toBeVisible();
   await page.goto('/app/profile/notifications');
   await page.getByLabel('E-mail address').fill(anna.email);
   await button(page, 'Send me a code').click();
@@ -17,6 +21,7 @@ test('a link survives sign-in and a reload, and Back leads to the map', async ({
   await page.getByLabel('Code').fill(await printedCode(server, anna.email));
   await button(page, 'Sign in').click();
   await expect(page).toHaveTitle('Notification settings · Buurtbaken');
+  await expect(otherTab.getByText(anna.email)).toBeVisible();
 
   await page.reload();
   await button(page, 'Back').click();
