@@ -1,5 +1,6 @@
 import { button, expectAccessible, visibleText } from './support/actions.ts';
 import { expect, test } from './support/fixtures.ts';
+import { enlargeText } from './support/large-text.ts';
 
 const TITLE = 'Looking to borrow a ladder';
 const card = (page) => page.getByRole('button', { name: new RegExp(TITLE) });
@@ -66,4 +67,21 @@ test('acceptance check 11: three flags hide a help post and put it in the queue'
   await expect(item).toBeHidden();
   await neighbors.reload();
   await expect(card(neighbors)).toBeVisible();
+});
+
+test('a suspended resident can still read on the smallest phone with large text', async ({
+  resident,
+  open,
+}) => {
+  const [anna, bram] = [await resident(), await resident({ displayName: 'Bram' })];
+  const post = await anna.post('/help-posts', { type: 'request', category: 'tools', title: TITLE });
+  const target = { targetType: 'help', targetId: post.id };
+  await bram.post('/flags', { ...target, reason: 'Spam' });
+  const moderator = await resident({ email: 'moderator@example.test' });
+  await moderator.post('/moderation/decisions', { ...target, action: 'suspend' });
+
+  const page = await open(anna, 'help', { viewport: { width: 320, height: 568 } });
+  await expect(visibleText(page, 'Your account is suspended.')).toBeVisible();
+  await enlargeText(page);
+  await expect(visibleText(page, 'Advertisement')).toBeInViewport({ ratio: 1 });
 });

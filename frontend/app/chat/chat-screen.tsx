@@ -34,7 +34,7 @@ function Footer({
 function ReconnectingNotice(): ReactNode {
   const t = useT();
   if (useIsChatConnected()) return null;
-  return <Notice tone="warning" icon="refresh-cw" title={t('chat.reconnecting')} />;
+  return <Notice pinned tone="warning" icon="refresh-cw" title={t('chat.reconnecting')} />;
 }
 
 export function ChatScreen({ route }: ScreenProps<'Chat'>): ReactNode {

@@ -18,6 +18,7 @@ export function StatusNotices(): ReactNode {
     <View className="w-full max-w-readable gap-2 self-center px-3 pt-2">
       {!isOnline && (
         <Notice
+          pinned
           tone="warning"
           icon="wifi-off"
           title={t('common.offline')}
@@ -26,6 +27,7 @@ export function StatusNotices(): ReactNode {
       )}
       {retryAt && (
         <Notice
+          pinned
           tone="warning"
           icon="lock"
           text={errorText(new ApiError('suspended', { retryAt }))}

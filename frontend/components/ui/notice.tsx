@@ -5,7 +5,7 @@ import { useTheme } from '@/hooks/use-theme';
 import { cn } from '@/lib/cn';
 import { Icon, type IconSource } from './icon';
 import { Tap } from './tap';
-import { Text } from './text';
+import { BAR_TEXT_SCALE, Text } from './text';
 
 export const STATUS_ICONS = {
   primary: 'info',
@@ -23,6 +23,8 @@ interface NoticeProps {
   action?: { label: string; onPress(): unknown };
   /** Beneath the text, such as a button. */
   children?: ReactNode;
+  /** For a notice that does not scroll away. */
+  pinned?: boolean;
   className?: string;
 }
 
@@ -33,9 +35,11 @@ export function Notice({
   icon = STATUS_ICONS[tone],
   action,
   children,
+  pinned,
   className,
 }: NoticeProps): ReactNode {
   const { tint, text: edge } = useTheme().tones[tone];
+  const scaling = pinned && { maxFontSizeMultiplier: BAR_TEXT_SCALE };
   const isAlert = tone === 'danger';
   useAnnouncement(isAlert ? [title, text].filter(Boolean).join('. ') : null);
   return (
@@ -54,12 +58,12 @@ export function Notice({
           <Icon icon={icon} tone={tone} />
           <View className="flex-1">
             {title ? (
-              <Text tone={tone} className="font-bold">
+              <Text tone={tone} className="font-bold" {...scaling}>
                 {title}
               </Text>
             ) : null}
             {text ? (
-              <Text tone="foreground" className="text-sm">
+              <Text tone="foreground" className="text-sm" {...scaling}>
                 {text}
               </Text>
             ) : null}
@@ -67,7 +71,7 @@ export function Notice({
         </View>
         {action && (
           <Tap onPress={action.onPress} className="-my-2 max-w-full justify-center rounded-lg">
-            <Text tone={tone} className="text-right font-bold text-sm underline">
+            <Text tone={tone} className="text-right font-bold text-sm underline" {...scaling}>
               {action.label}
             </Text>
           </Tap>
