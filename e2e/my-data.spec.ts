@@ -60,6 +60,7 @@ test('deletion asks first and signs out, and signing in again offers to cancel',
   await button(page, 'Yes, delete').click();
   await expect(page.getByText("You're signed out. Your data will be erased on")).toBeVisible();
   await expect(page.getByLabel('E-mail address')).toBeVisible();
+  await expect(page).toHaveURL('/app/');
 
   const back = await resident({ email: anna.email });
   const phone = await open(back);

@@ -2,6 +2,7 @@ import { deletionRequest, personalData, type DeletionRequest } from '@buurtbaken
 import { dayOf } from '@buurtbaken/schemas/time';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { api } from '@/services/api';
+import { forgetOpeningLink } from '@/services/opening-link';
 import { saveTextFile } from '@/services/save-file';
 import { endSession } from '@/services/session';
 import { showError } from '@/store/toast';
@@ -28,6 +29,7 @@ export function useRequestDeletion(
     mutationFn: () => api.post('/deletion-requests', deletionRequest),
     async onSuccess(request) {
       await endSession();
+      forgetOpeningLink();
       onRequested(request);
     },
     onError: showError,
