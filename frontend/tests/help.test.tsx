@@ -50,3 +50,9 @@ test('a post that was closed meanwhile says so, and offers no way to respond', a
   await screen.findByText('Closed');
   expect(screen.queryByRole('button', { name: 'I can help' })).toBeNull();
 });
+
+test('a link that was cut short leads to nothing, and does not blame a form', async () => {
+  await renderApp(await resident(), 'help/3f2a9c1e-77');
+  await screen.findByText("This has been removed, or isn't visible to you.");
+  expect(screen.queryByRole('button', { name: 'Try again' })).toBeNull();
+});

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useT } from '@/hooks/use-t';
-import { hasCode } from '@/lib/api-error';
+import { ApiError, hasCode } from '@/lib/api-error';
 import { errorText } from '@/lib/error-text';
 import { useIsOnline } from '@/store/connectivity';
 import { Card } from './card';
@@ -35,8 +35,10 @@ export function Skeleton({ cards = 3 }: { cards?: number }): ReactNode {
 
 export function ErrorState({ error, onRetry }: { error: unknown; onRetry(): unknown }): ReactNode {
   const t = useT();
-  if (hasCode(error, 'not_found', 'forbidden')) {
-    return <EmptyState icon="eye-off" tone="neutral" text={errorText(error)} />;
+  const isBrokenLink = hasCode(error, 'invalid_input') && 'id' in error.fields;
+  if (isBrokenLink || hasCode(error, 'not_found', 'forbidden')) {
+    const text = errorText(isBrokenLink ? new ApiError('not_found') : error);
+    return <EmptyState icon="eye-off" tone="neutral" text={text} />;
   }
   return (
     <EmptyState
