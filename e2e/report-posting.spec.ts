@@ -201,6 +201,27 @@ test('the keyboard moves the pin', async ({ resident, open }) => {
   expect(distanceMeters(report, north(anna.neighborhood.center, 38))).toBeLessThan(5);
 });
 
+test('an earlier day is taken as it is typed, and half a day is refused in sight', async ({
+  resident,
+  open,
+}) => {
+  const anna = await resident();
+  const page = await open(anna);
+  await startReport(page, 'Other', 'A tree has come down');
+  await page.getByRole('radio', { name: 'Earlier' }).click();
+  await page.getByLabel('Day').pressSequentially('01012026');
+  await expect(page.getByLabel('Day')).toHaveValue('2026-01-01');
+
+  await page.getByLabel('Time', { exact: true }).clear();
+  await page.getByLabel('Title').fill('A tree fell over');
+  await button(page, 'Post report').click();
+  await expect(page.getByText('Pick a date and a time.')).toBeInViewport({ ratio: 1 });
+
+  await page.getByLabel('Time', { exact: true }).fill('09:05');
+  const { happenedAt } = await anna.get(`/reports/${await sendReport(page)}`);
+  expect(happenedAt).toBe('2026-01-01T08:05:00.000Z');
+});
+
 test('the author edits text and photos, and the timeline says so', async ({ resident, open }) => {
   const anna = await resident();
   const first = await anna.upload((await photoFile()).buffer);

@@ -6,8 +6,16 @@ import {
   isEmergencyCategory,
   type ReportCategory,
 } from '@buurtbaken/schemas/report-categories';
-import { useState, type ReactNode } from 'react';
+import {
+  useEffect,
+  useEffectEvent,
+  useRef,
+  useState,
+  type ComponentRef,
+  type ReactNode,
+} from 'react';
 import { useFormState, useWatch, type FieldPathValue } from 'react-hook-form';
+import type { ScrollView } from 'react-native';
 import { Screen } from '@/components/frame/screen';
 import { PhotoPicker } from '@/components/photos/photo-picker';
 import { Field } from '@/components/ui/field';
@@ -51,10 +59,18 @@ export function ReportEditor({
   const t = useT();
   const { control } = form;
   const values = useWatch({ control, compute: (all: ReportFormValues) => all });
-  const { errors } = useFormState({ control });
+  const { errors, submitCount } = useFormState({ control });
   const [isChoosing, setIsChoosing] = useState(false);
   const [isUploading, setIsUploading] = useState(false);
   const { category } = values;
+
+  const scroll = useRef<ComponentRef<typeof ScrollView>>(null);
+  // A refused text field takes the focus by itself; the moment, which comes last, has none to take.
+  const revealMoment = useEffectEvent(() => {
+    if (Object.keys(errors).join() === 'happenedAt')
+      scroll.current?.scrollToEnd({ animated: false });
+  });
+  useEffect(() => revealMoment(), [submitCount]);
 
   function set<Name extends keyof ReportFormValues>(
     name: Name,
@@ -89,6 +105,7 @@ export function ReportEditor({
   return (
     <Screen
       title={title}
+      scrollRef={scroll}
       footer={
         <SubmitButton
           summarize

@@ -1,4 +1,3 @@
-import { day as validDay } from '@buurtbaken/schemas/common';
 import {
   newEvent,
   type EventCategory,
@@ -10,26 +9,13 @@ import {
 } from '@buurtbaken/schemas/events';
 import type { Point } from '@buurtbaken/schemas/geo';
 import type { Photo } from '@buurtbaken/schemas/photos';
-import {
-  addDays,
-  DAY_MS,
-  dayOf,
-  HOUR_MS,
-  inAmsterdam,
-  instantAt,
-  type Day,
-} from '@buurtbaken/schemas/time';
+import { addDays, DAY_MS, dayOf, HOUR_MS, instantAt, type Day } from '@buurtbaken/schemas/time';
 import * as z from 'zod';
+import { instantOf, wallClockOf, type WallClock } from '@/lib/wall-clock';
 
 const DEFAULT_START = '14:00';
 const DEFAULT_LENGTH_MS = 2 * HOUR_MS;
 const WEEK_DAYS = 7;
-
-/** As on Amsterdam's clocks. Either part is empty while it is being typed. */
-export interface WallClock {
-  day: Day;
-  time: string;
-}
 
 /** Named as in the API, so that the server's field errors land beside their field. */
 export interface EventFormValues {
@@ -48,20 +34,6 @@ export interface EventFormValues {
   price: string;
   capacity: string;
   isPublic: boolean;
-}
-
-function wallClockOf(instant: Date | string): WallClock {
-  return { day: dayOf(instant), time: inAmsterdam(instant).toFormat('HH:mm') };
-}
-
-/** A year that is still being typed, such as 0020, does not count. */
-export function isComplete(clock: WallClock): boolean {
-  return validDay.safeParse(clock.day).success && clock.time !== '';
-}
-
-/** Empty for as long as the clock is incomplete. */
-export function instantOf(clock: WallClock): string {
-  return isComplete(clock) ? instantAt(clock.day, clock.time).toISOString() : '';
 }
 
 /** Dutch groups thousands with a point, so "1.000" must not become one place. */

@@ -12,7 +12,8 @@ import { useEventWording } from '@/hooks/use-event-wording';
 import { useFormat } from '@/hooks/use-format';
 import { useNow } from '@/hooks/use-now';
 import { useT } from '@/hooks/use-t';
-import { instantOf, isComplete, movedEnd, type WallClock } from '@/lib/events/form';
+import { movedEnd } from '@/lib/events/form';
+import { instantOf, isComplete, type WallClock } from '@/lib/wall-clock';
 import { FormSection, type SectionProps } from './form-section';
 
 const SUGGESTED_SERIES_DAYS = 12 * 7;
