@@ -157,6 +157,30 @@ describe('organising', () => {
     expect(await screen.findByLabelText('Title')).toHaveDisplayValue('');
   });
 
+  it('repeats a draft whose start was left half typed', async () => {
+    await renderApp(await resident());
+    const values = { ...blankValues(new Date()), startsAt: { day: '', time: '14:00' } };
+    useEventDraft.setState({ draft: { id: newId(), values, wasSent: false } });
+    await restartApp('events/new');
+    await press('Weekly', 'radio');
+
+    expect(screen.getByLabelText('Repeat until')).not.toHaveTextContent(/Choose/);
+  });
+
+  it('drops the complaint about a last date once the event no longer repeats', async () => {
+    await renderApp(await resident());
+    const repeat = { every: 'week', until: dayIn(-1) };
+    const values = { ...blankValues(new Date()), title: 'Straatfeest', place: 'Plein', repeat };
+    useEventDraft.setState({ draft: { id: newId(), values, wasSent: false } });
+    await restartApp('events/new');
+    await press('Publish event');
+    await screen.findByText('Check the marked fields.');
+
+    await press('Once', 'radio');
+
+    await gone('Check the marked fields.');
+  });
+
   it('saves one event, as last typed, when the first reply was lost', async () => {
     const anna = await resident();
     await renderApp(anna, 'events/new');

@@ -95,11 +95,13 @@ export function WhenSection({ control, isSavedSeries, refusedRef }: WhenSectionP
   const today = dayOf(useNow());
   const start = useController({ control, name: 'startsAt' });
   const end = useController({ control, name: 'endsAt' });
-  const every = useController({ control, name: 'repeat.every' });
+  const every = useController({ control, name: 'repeat.every', rules: { deps: 'repeat.until' } });
   const until = useController({ control, name: 'repeat.until' });
   const refused = [start, end, until].find(({ fieldState }) => fieldState.error);
   // A browser empties a date or time while it is typed; the end follows the last whole start.
-  const [wholeStart, setWholeStart] = useState(start.field.value);
+  const [wholeStart, setWholeStart] = useState(
+    isComplete(start.field.value) ? start.field.value : { day: today, time: '' },
+  );
 
   function changeStart(next: WallClock): void {
     start.field.onChange(next);
