@@ -64,7 +64,10 @@ test('notification settings are saved as they are changed, and a test shows a ba
   await page.getByRole('switch', { name: /^Quiet hours/ }).click();
   await page.getByLabel('From').fill('07:00');
   await expect(page.getByText('Choose two different times.')).toBeVisible();
-  await page.getByLabel('From').fill('23:30');
+  await page.getByLabel('From').fill('23:00');
+  // Key by key, which a field that jumps back between two keys would turn into 23:00.
+  await page.getByLabel('From').press('ArrowRight');
+  await page.keyboard.type('30', { delay: 60 });
   await expectAccessible(page);
 
   await expect

@@ -25,7 +25,7 @@ type SettingsQuery = Pick<UseQueryResult<NotificationSettings>, 'data' | 'error'
 
 /** Changes show at once, are sent one by one, and fall away when they are refused. */
 export function useNotificationSettings(): SettingsQuery & {
-  change(change: NotificationSettingsChange): void;
+  change(change: NotificationSettingsChange, onSettled?: () => void): void;
 } {
   const queryClient = useQueryClient();
   const queryKey = notificationKeys.settings;
@@ -46,7 +46,12 @@ export function useNotificationSettings(): SettingsQuery & {
     filters: { mutationKey: queryKey, status: 'pending' },
     select: ({ state }) => state.variables as NotificationSettingsChange,
   });
-  return { data: data && Object.assign({}, data, ...unsaved), error, refetch, change: mutate };
+  return {
+    data: data && Object.assign({}, data, ...unsaved),
+    error,
+    refetch,
+    change: (change, onSettled) => mutate(change, { onSettled }),
+  };
 }
 
 export function usePushPermission(): { permission?: PushPermission; ask(): Promise<void> } {

@@ -14,23 +14,26 @@ type Hours = NonNullable<NotificationSettings['quietHours']>;
 
 const NIGHT: Hours = { from: '22:00', until: '07:00' };
 
+const isValid = (hours: Hours): boolean =>
+  notificationSettings.shape.quietHours.safeParse(hours).success;
+
 function HoursFields({
   hours,
   onChange,
 }: {
   hours: Hours;
-  onChange(hours: Hours): void;
+  onChange(hours: Hours, onSettled: () => void): void;
 }): ReactNode {
   const t = useT();
-  // Held here only while it cannot be saved.
-  const [invalid, setInvalid] = useState<Hours | null>(null);
-  const shown = invalid ?? hours;
+  // Held until the server has answered, since a browser's field starts over at any other value.
+  const [typed, setTyped] = useState<Hours | null>(null);
+  const shown = typed ?? hours;
 
   function edit(change: Partial<Hours>): void {
     const next = { ...shown, ...change };
-    const { success } = notificationSettings.shape.quietHours.safeParse(next);
-    setInvalid(success ? null : next);
-    if (success) onChange(next);
+    setTyped(next);
+    if (isValid(next))
+      onChange(next, () => setTyped((latest) => (latest === next ? null : latest)));
   }
 
   return (
@@ -49,14 +52,14 @@ function HoursFields({
           className="min-w-36 flex-1"
         />
       </View>
-      {invalid && <ErrorLine text={t('notifications.twoTimes')} />}
+      {!isValid(shown) && <ErrorLine text={t('notifications.twoTimes')} />}
     </View>
   );
 }
 
 interface QuietHoursProps {
   settings: NotificationSettings;
-  onChange(change: NotificationSettingsChange): void;
+  onChange(change: NotificationSettingsChange, onSettled?: () => void): void;
 }
 
 export function QuietHours({
@@ -75,7 +78,10 @@ export function QuietHours({
         onChange={(isOn) => onChange({ quietHours: isOn ? NIGHT : null })}
       />
       {quietHours && (
-        <HoursFields hours={quietHours} onChange={(hours) => onChange({ quietHours: hours })} />
+        <HoursFields
+          hours={quietHours}
+          onChange={(hours, onSettled) => onChange({ quietHours: hours }, onSettled)}
+        />
       )}
       {quietHours && (
         <SwitchRow
