@@ -76,6 +76,22 @@ test('going back says that the typed text is kept', async () => {
   expect(await screen.findByLabelText('Title')).toHaveDisplayValue('Van on the pavement');
 });
 
+test.each(['new', 'edit'])('the %s form asks before an unsent photo is left', async (form) => {
+  const anna = await resident();
+  if (form === 'new') await startReport(/^Traffic/, anna);
+  else await renderApp(anna, `reports/${(await postReport(anna)).id}/edit`);
+  await screen.findByLabelText('Title');
+  await setOffline(true);
+  await press('Take photo');
+  await press('Take the photo');
+  await screen.findByRole('button', { name: 'Upload photo again' });
+
+  await press('Back');
+  await press('Keep editing');
+
+  expect(screen.getByRole('button', { name: 'Upload photo again' })).toBeOnTheScreen();
+});
+
 test('a pin that is only a guess says so until it has been moved', async () => {
   const anna = await startReport(/^Traffic/);
   await screen.findByText('Move the pin to the right spot');

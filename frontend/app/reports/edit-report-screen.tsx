@@ -1,5 +1,5 @@
 import { reportChange, type Report } from '@buurtbaken/schemas/reports';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useFormState } from 'react-hook-form';
 import { Screen } from '@/components/frame/screen';
 import { ReportEditor } from '@/components/reports/report-editor';
@@ -28,10 +28,14 @@ function EditReportForm({ report }: { report: Report }): ReactNode {
       if (navigation.isFocused()) navigation.popTo('ReportDetail', { id: report.id });
     },
   });
-  const allowLeave = useLeaveGuard(useFormState({ control: form.control }).isDirty);
+  const [isUploading, setIsUploading] = useState(false);
+  const { isDirty } = useFormState({ control: form.control });
+  const allowLeave = useLeaveGuard(isDirty || isUploading);
   return (
     <ReportEditor
       form={form}
+      isUploading={isUploading}
+      onUploadingChange={setIsUploading}
       postedSpot={report}
       title={t('reportForm.editTitle')}
       submitLabel={t('common.save')}

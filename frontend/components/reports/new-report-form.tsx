@@ -1,11 +1,11 @@
 import type { Point } from '@buurtbaken/schemas/geo';
 import { similarReports } from '@buurtbaken/schemas/report-rules';
 import { reportChange } from '@buurtbaken/schemas/reports';
-import { useEffect, useRef, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useKeepDraft } from '@/hooks/use-keep-draft';
-import { askToDiscard } from '@/hooks/use-leave-guard';
+import { askToDiscard, useLeaveGuard } from '@/hooks/use-leave-guard';
 import { useNow } from '@/hooks/use-now';
 import { useReportPins } from '@/hooks/use-reports';
 import { useSchemaForm } from '@/hooks/use-schema-form';
@@ -34,6 +34,9 @@ export function NewReportForm({ initial, start, isPlaced, notice }: NewReportFor
   const now = useNow();
   const navigation = useAppNavigation();
   const pins = useReportPins().data?.items ?? [];
+  const [isUploading, setIsUploading] = useState(false);
+  // The draft keeps no unsent photo, and one from the camera exists nowhere else.
+  const allowLeave = useLeaveGuard(isUploading);
 
   const form = useSchemaForm({
     schema: reportForm,
@@ -55,12 +58,14 @@ export function NewReportForm({ initial, start, isPlaced, notice }: NewReportFor
 
   function leaveFor(reportId: string): void {
     discardDraft();
+    allowLeave();
     // After a slow reply another screen may be on top, and that one would be replaced.
     if (navigation.isFocused()) navigation.replace('ReportDetail', { id: reportId });
   }
 
   async function leaveForSimilar(reportId: string): Promise<void> {
-    if (!isWorthKeeping(getValues()) || (await askToDiscard())) leaveFor(reportId);
+    const hasInput = isUploading || isWorthKeeping(getValues());
+    if (!hasInput || (await askToDiscard())) leaveFor(reportId);
   }
 
   useKeepDraft(form, (values) =>
@@ -70,9 +75,9 @@ export function NewReportForm({ initial, start, isPlaced, notice }: NewReportFor
   useEffect(
     () =>
       navigation.addListener('beforeRemove', () => {
-        if (useReportDraft.getState().values) showToast(t('reportForm.draftKept'));
+        if (!isUploading && useReportDraft.getState().values) showToast(t('reportForm.draftKept'));
       }),
-    [navigation, t],
+    [navigation, t, isUploading],
   );
 
   const followed = useRef<Point>(initial);
@@ -87,6 +92,8 @@ export function NewReportForm({ initial, start, isPlaced, notice }: NewReportFor
   return (
     <ReportEditor
       form={form}
+      isUploading={isUploading}
+      onUploadingChange={setIsUploading}
       title={t('reports.add')}
       submitLabel={t('reportForm.post')}
       notice={notice}

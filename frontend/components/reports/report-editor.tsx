@@ -36,6 +36,9 @@ interface ReportEditorProps {
   title: string;
   submitLabel: string;
   form: SchemaForm<ReportFormValues>;
+  /** A photo is on its way or has failed, so the form does not hold it yet. */
+  isUploading: boolean;
+  onUploadingChange(isUploading: boolean): void;
   /** Above the fields. */
   notice?: ReactNode;
   /** Ahead of the title, so that it is seen before anything is typed. */
@@ -51,6 +54,8 @@ export function ReportEditor({
   title,
   submitLabel,
   form,
+  isUploading,
+  onUploadingChange,
   notice,
   offer,
   isSpotGuessed,
@@ -61,7 +66,6 @@ export function ReportEditor({
   const values = useWatch({ control, compute: (all: ReportFormValues) => all });
   const { errors, submitCount } = useFormState({ control });
   const [isChoosing, setIsChoosing] = useState(false);
-  const [isUploading, setIsUploading] = useState(false);
   const { category } = values;
 
   const scroll = useRef<ComponentRef<typeof ScrollView>>(null);
@@ -167,7 +171,7 @@ export function ReportEditor({
         value={values.photos}
         error={errors.photoIds?.message}
         onChange={setPhotos}
-        onPendingChange={setIsUploading}
+        onPendingChange={onUploadingChange}
       />
       <WhenField
         value={values.happenedAt ?? null}
