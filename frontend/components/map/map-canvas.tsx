@@ -79,6 +79,8 @@ export function MapCanvas({
   const map = useRef<MapRef>(null);
   const camera = useRef<CameraRef>(null);
   const [startTarget, setStartTarget] = useState(initialTarget);
+  const hasLoaded = useRef(false);
+  const earlyTarget = useRef<MapTarget>(null);
   const duration = useReducedMotion() ? 0 : MOVE_MS;
   const { data: lettering, isError } = useQuery({
     queryKey: ['map-glyphs'],
@@ -91,18 +93,26 @@ export function MapCanvas({
     if (isError) onFail();
   }, [isError, onFail]);
 
-  useImperativeHandle(ref, () => ({
-    moveTo(target) {
-      // The camera exists only once the map has been laid out.
-      if (!camera.current) setStartTarget(target);
-      else void camera.current.setStop({ ...cameraFor(target), duration, easing: 'ease' });
-    },
-  }));
+  function moveTo(target: MapTarget): void {
+    // The camera exists only once the map has been laid out.
+    if (!camera.current) return setStartTarget(target);
+    // Android drops a move until the style has loaded, so that one is made again.
+    earlyTarget.current = hasLoaded.current ? null : target;
+    void camera.current.setStop({ ...cameraFor(target), duration, easing: 'ease' });
+  }
+
+  useImperativeHandle(ref, () => ({ moveTo }));
 
   if (!lettering) return null;
 
   const takesGestures = mode !== 'still';
   const report = ({ bounds, zoom }: ViewState): void => onViewportChange?.({ bounds, zoom });
+
+  function onStyleLoaded(): void {
+    hasLoaded.current = true;
+    if (earlyTarget.current) moveTo(earlyTarget.current);
+    void map.current?.getViewState().then(report);
+  }
 
   return (
     <NativeMap
@@ -121,7 +131,7 @@ export function MapCanvas({
       touchZoom={takesGestures}
       doubleTapZoom={takesGestures}
       doubleTapHoldZoom={takesGestures}
-      onDidFinishLoadingStyle={() => void map.current?.getViewState().then(report)}
+      onDidFinishLoadingStyle={onStyleLoaded}
       onRegionDidChange={({ nativeEvent }) => report(nativeEvent)}
       onPress={({ nativeEvent }) => onPress?.(fromLngLat(nativeEvent.lngLat))}
       onLongPress={({ nativeEvent }) => onLongPress?.(fromLngLat(nativeEvent.lngLat))}

@@ -2,6 +2,9 @@
 import { createContext, use, useEffect, useImperativeHandle } from 'react';
 import { Pressable, View } from 'react-native';
 
+/** Until its style has loaded, Android's map ignores the camera's moves. */
+export const nativeMap = { isLoading: false };
+
 const ShowView = createContext(null);
 
 function viewOf({ center, bounds, zoom = 14 }) {
@@ -23,7 +26,7 @@ export function Map({ children, ref: _ref, ...props }) {
 
 export function Camera({ ref, initialViewState }) {
   const show = use(ShowView);
-  useImperativeHandle(ref, () => ({ setStop: async (stop) => show(stop) }));
+  useImperativeHandle(ref, () => ({ setStop: async (stop) => nativeMap.isLoading || show(stop) }));
   // eslint-disable-next-line react-hooks/exhaustive-deps -- the first view is used once
   useEffect(() => show(initialViewState), []);
   return null;
