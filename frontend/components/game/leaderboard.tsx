@@ -83,6 +83,7 @@ export function Leaderboard({ onPlay }: { onPlay(): void }): ReactNode {
             <StandingRow isMine standing={me} />
           ) : (
             <Notice
+              pinned
               icon="award"
               text={t('game.leaderboard.unranked')}
               action={{ label: t('game.play'), onPress: onPlay }}
