@@ -1,4 +1,6 @@
-import { screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { api } from '@/services/api';
+import { navigationRef } from '@/services/navigation';
 import { emptyTown, fill, press, renderApp, resident } from './support/app';
 
 const ladder = { type: 'request', category: 'tools', title: 'Ladder wanted' };
@@ -25,6 +27,28 @@ test('a post needs a title and a category, shows in its own segment, and can be 
   await press('Delete post');
   await press('Delete');
   await screen.findByText('Nobody nearby is offering help right now.');
+});
+
+test('leaving the form while a post is on its way keeps the tabs', async () => {
+  await renderApp(await resident({ home: await emptyTown() }), 'help');
+  await press('New help post');
+  await fill('Title', ladder.title);
+  await press('Tools', 'radio');
+  const send = api.post;
+  const network = Promise.withResolvers();
+  const write = jest
+    .spyOn(api, 'post')
+    .mockImplementationOnce((...request) => network.promise.then(() => send(...request)));
+  void fireEvent.press(screen.getByRole('button', { name: 'Post' }));
+  await waitFor(() => expect(write).toHaveBeenCalled());
+
+  await press('Back');
+  await press('Discard');
+  await act(network.resolve);
+  await screen.findByText(ladder.title);
+
+  expect(navigationRef.getRootState().routes.map(({ name }) => name)).toEqual(['Tabs']);
+  write.mockRestore();
 });
 
 test('"I can help" opens a chat under the post, with a first line ready to send', async () => {

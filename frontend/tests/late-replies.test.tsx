@@ -49,6 +49,17 @@ const WRITES = {
     done: 'Your changes have been saved.',
     prepare: async (anna) => renderApp(anna, `events/${(await organize(anna)).id}/edit`),
   },
+  'a block': {
+    method: 'put',
+    last: 'Block',
+    done: "You've blocked Bram.",
+    async prepare(anna) {
+      const report = await postReport(await resident({ displayName: 'Bram' }));
+      const context = { contextType: 'report', contextId: report.id };
+      await renderApp(anna, `chats/${(await anna.post('/conversations', context)).id}`);
+      await press('Block Bram');
+    },
+  },
   'a move': {
     method: 'patch',
     last: 'Yes, I live here',

@@ -34,7 +34,7 @@ export function NewHelpPostScreen({ navigation }: ScreenProps<'NewHelpPost'>): R
       const post = await create.mutateAsync(draft);
       useHelpSegment.setState({ type: post.type });
       allowLeave();
-      navigation.replace('HelpDetail', { id: post.id });
+      if (navigation.isFocused()) navigation.replace('HelpDetail', { id: post.id });
     },
   });
   const { control } = form;

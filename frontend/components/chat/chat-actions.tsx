@@ -19,7 +19,7 @@ interface ChatActionsProps {
 export function ChatActions({ conversationId, partner }: ChatActionsProps): ReactNode {
   const t = useT();
   const navigation = useAppNavigation();
-  const block = useBlock(() => navigation.popTo('Chats'));
+  const block = useBlock(() => navigation.isFocused() && navigation.popTo('Chats'));
   const { attempt } = useWriteGuard();
   const last = itemsOf(useMessages(conversationId).data).find(
     ({ senderId }) => senderId === partner.id,
