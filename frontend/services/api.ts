@@ -33,8 +33,6 @@ function parseJson(text: string): unknown {
 
 function refusal(status: number, text: string): ApiError {
   const body = errorBody.safeParse(parseJson(text)).data;
-  // The app makes no malformed ids, so this one came from a link that was cut short.
-  if (body?.fields?.id?.code === 'invalid') return new ApiError('not_found');
   if (body && isErrorCode(body.code)) return new ApiError(body.code, body);
   // A proxy answered in the server's place.
   if (status === 413) return new ApiError('too_large');
