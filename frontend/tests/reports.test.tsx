@@ -1,6 +1,7 @@
 import { OfflineManager } from '@maplibre/maplibre-react-native';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Share } from 'react-native';
+import { navigationRef } from '@/services/navigation';
 import { userStorage } from '@/services/user-storage';
 import { fill, press, renderApp, resident, restartApp, setOffline } from './support/app';
 import { deleteOpenReport, loner, myReports, north, OFFLINE, postReport } from './support/reports';
@@ -100,6 +101,9 @@ describe('a report', () => {
 
     await press('Post an update');
     await fill("What's new?", 'The police have been by.');
+    // A browser's Back passes by the sheet.
+    await act(() => navigationRef.goBack());
+    await press('Keep editing');
     await press('Post');
     // The last word heads the report, and is in its timeline.
     await waitFor(() => expect(screen.getAllByText('The police have been by.')).toHaveLength(2));

@@ -5,7 +5,7 @@ import * as z from 'zod';
 import { Field } from '@/components/ui/field';
 import { SubmitButton } from '@/components/ui/form';
 import { Sheet } from '@/components/ui/sheet';
-import { askToDiscard } from '@/hooks/use-leave-guard';
+import { askToDiscard, useLeaveGuard } from '@/hooks/use-leave-guard';
 import { useSchemaForm } from '@/hooks/use-schema-form';
 import { useT } from '@/hooks/use-t';
 import { newId } from '@/lib/uuid';
@@ -39,10 +39,11 @@ export function FollowUpSheet({ type, reportId, onClose }: FollowUpSheetProps): 
       showToast(t(`report.${type}.done`));
     },
   });
-  const typed = useWatch({ control: form.control, name: 'text' });
+  const hasText = useWatch({ control: form.control, name: 'text' }).trim() !== '';
+  useLeaveGuard(hasText);
 
   async function close(): Promise<void> {
-    if (typed.trim() === '' || (await askToDiscard())) onClose();
+    if (!hasText || (await askToDiscard())) onClose();
   }
 
   return (
