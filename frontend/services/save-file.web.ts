@@ -8,3 +8,6 @@ export async function saveTextFile({ name, text, mimeType }: TextFile): Promise<
   // Safari reads the address only after the click has returned.
   setTimeout(() => URL.revokeObjectURL(link.href), 10_000);
 }
+
+/** A download leaves no copy with the app. */
+export function forgetSavedFiles(): void {}

@@ -5,6 +5,7 @@ import { useLanguageChoice } from '@/store/language';
 import { useSession } from '@/store/session';
 import { queryClient } from './query-client';
 import { restoreQueries } from './query-persistence';
+import { forgetSavedFiles } from './save-file';
 import { tokenStore } from './token-store';
 import { userStorage } from './user-storage';
 
@@ -37,11 +38,12 @@ export async function startSession({ token, user }: Session): Promise<void> {
   useSession.setState({ token, user, hasExpired: false });
 }
 
-/** Forgets the user on this device, with every cached list and draft. */
+/** Forgets the user on this device, with every cached list, draft and copy of their data. */
 export async function endSession({ hasExpired = false } = {}): Promise<void> {
   useSession.setState({ token: null, user: null, hasExpired });
   useConfirmation.getState().question?.answer(false);
   await Promise.all([tokenStore.clear(), userStorage.wipe()]);
   queryClient.clear();
   reloadUserStores();
+  forgetSavedFiles();
 }

@@ -1,18 +1,12 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { openBrowserAsync } from 'expo-web-browser';
+import { endSession } from '@/services/session';
 import { fill, press, renderApp, resident, setOffline } from './support/app';
 
-const mockFiles = new Map();
 jest.mock('expo-web-browser', () => ({ openBrowserAsync: jest.fn(async () => ({})) }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => undefined) }));
-jest.mock('expo-file-system', () => ({
-  Paths: { cache: 'file:///cache' },
-  File: function File(folder, name) {
-    const uri = `${folder}/${name}`;
-    return { uri, write: async (text) => void mockFiles.set(uri, text) };
-  },
-}));
 
 test('an article opens in the in-app browser, and Zeeland has the coverage banner', async () => {
   await renderApp(await resident({ email: 'resident@example.test' }), 'news');
@@ -54,13 +48,16 @@ test('feedback whose screenshot failed says why it waits, and goes without it', 
   expect(await screen.findByText('Thanks for your feedback')).toBeOnTheScreen();
 });
 
-test('my data goes to the share sheet as a file', async () => {
+test('my data goes to the share sheet as a file, which is gone after signing out', async () => {
   const anna = await resident();
   await renderApp(anna, 'my-data');
   await press('Download my data');
   await waitFor(() => expect(shareAsync).toHaveBeenCalled());
   const [uri] = shareAsync.mock.calls[0];
-  expect(JSON.parse(mockFiles.get(uri)).account.email).toBe(anna.email);
+  expect(JSON.parse(await new File(uri).text()).account.email).toBe(anna.email);
+
+  await act(() => endSession());
+  expect(new File(uri).exists).toBe(false);
 });
 
 test('someone who signs in during the fourteen days can let the deletion stand', async () => {
