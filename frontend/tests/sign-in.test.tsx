@@ -40,6 +40,9 @@ test('denying location permission leads to the postcode, and then to "Which plac
   await press('Continue');
 
   expect(await screen.findByText('Which place?')).toBeOnTheScreen();
+
+  await press('Back');
+  expect(await screen.findByLabelText('Postcode')).toHaveDisplayValue(/^3511 ?AB$/);
 });
 
 test('a location that comes in after the resident chose to search does not take over', async () => {

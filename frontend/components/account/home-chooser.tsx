@@ -23,6 +23,7 @@ interface HomeChooserProps extends StepFrame {
 export function HomeChooser({ onChoose, ...first }: HomeChooserProps): ReactNode {
   const t = useT();
   const [trail, setTrail] = useState<Step[]>([]);
+  const [lastPostcode, setLastPostcode] = useState('');
   const step = trail.at(-1) ?? { name: 'options' };
   const frame = trail.length > 0 ? { ...first, onBack: () => setTrail(trail.slice(0, -1)) } : first;
 
@@ -60,11 +61,12 @@ export function HomeChooser({ onChoose, ...first }: HomeChooserProps): ReactNode
       )}
       {step.name === 'postcode' && (
         <PostcodeForm
-          onFound={(postcode, { candidates, ...place }) =>
-            candidates.length > 0
-              ? go({ name: 'whichPlace', candidates, postcode })
-              : confirm(place, { postcode })
-          }
+          initial={lastPostcode}
+          onFound={(postcode, { candidates, ...place }) => {
+            setLastPostcode(postcode);
+            if (candidates.length > 0) go({ name: 'whichPlace', candidates, postcode });
+            else confirm(place, { postcode });
+          }}
         />
       )}
       {'candidates' in step && (

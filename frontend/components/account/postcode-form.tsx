@@ -11,14 +11,15 @@ import { useT } from '@/hooks/use-t';
 const schema = z.object({ postcode });
 
 interface PostcodeFormProps {
+  initial: string;
   onFound(postcode: string, result: LookupResult): void;
 }
 
-export function PostcodeForm({ onFound }: PostcodeFormProps): ReactNode {
+export function PostcodeForm({ initial, onFound }: PostcodeFormProps): ReactNode {
   const t = useT();
   const form = useSchemaForm({
     schema,
-    defaultValues: { postcode: '' },
+    defaultValues: { postcode: initial },
     onSubmit: async (query) => onFound(query.postcode, await lookUpPlace(query)),
   });
   return (
