@@ -29,7 +29,7 @@ export function SubmitButton<Input extends FieldValues, Output>({
   const failure = errors.root?.message ?? summary;
   return (
     <View className="gap-3">
-      {failure ? <Notice tone="danger" text={failure} /> : null}
+      {failure ? <Notice pinned tone="danger" text={failure} /> : null}
       <Button
         loading={isSubmitting || loading}
         dimmed={Boolean(obstacle)}
