@@ -22,8 +22,6 @@ interface ScreenProps {
   footer?: ReactNode;
   /** False when the content scrolls by itself; it then gets no padding. */
   scroll?: boolean;
-  /** False while a map inside is being dragged. */
-  scrollEnabled?: boolean;
   scrollRef?: Ref<ComponentRef<typeof ScrollView>>;
   /** Lets a phone refresh by pulling down. */
   onRefresh?(): unknown;
@@ -39,7 +37,6 @@ export function Screen({
   actions,
   footer,
   scroll = true,
-  scrollEnabled,
   scrollRef,
   onRefresh,
   onBack,
@@ -93,7 +90,6 @@ export function Screen({
         {scroll ? (
           <ScrollView
             ref={scrollRef}
-            scrollEnabled={scrollEnabled}
             keyboardShouldPersistTaps="handled"
             {...KEYBOARD_SCROLLING}
             refreshControl={
