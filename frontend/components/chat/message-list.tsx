@@ -2,7 +2,6 @@ import type { Conversation } from '@buurtbaken/schemas/chat';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
-import { FlagSheet } from '@/components/moderation/flag-sheet';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { QueryView, StaleNotice } from '@/components/ui/query-view';
@@ -25,7 +24,12 @@ const KEEP_AT_BOTTOM = {
   animateAutoScrollToBottom: false,
 };
 
-export function MessageList({ conversation }: { conversation: Conversation }): ReactNode {
+interface MessageListProps {
+  conversation: Conversation;
+  onFlag(message: ChatRow): void;
+}
+
+export function MessageList({ conversation, onFlag }: MessageListProps): ReactNode {
   const t = useT();
   const format = useFormat();
   const { id: myId } = useMe();
@@ -38,8 +42,6 @@ export function MessageList({ conversation }: { conversation: Conversation }): R
   const history = itemsOf(query.data);
   const rows = chatRows({ myId, history, outgoing, deliveredPosition });
   const [selectedId, setSelectedId] = useState<string | null>(null);
-  // Kept outside its row, which the list reuses once newer messages push it out of view.
-  const [flagged, setFlagged] = useState<ChatRow>();
   useReadMark(conversation, history[0]?.position);
 
   // What the user sends comes into view, however far up they had scrolled.
@@ -70,7 +72,7 @@ export function MessageList({ conversation }: { conversation: Conversation }): R
             row={row}
             isSelected={selectedId === id}
             onPress={() => setSelectedId(selectedId === id ? null : id)}
-            onFlag={() => attempt(() => setFlagged(row))}
+            onFlag={() => onFlag(row)}
           />
         )}
       </View>
@@ -114,14 +116,6 @@ export function MessageList({ conversation }: { conversation: Conversation }): R
           ) : null
         }
       />
-      {flagged && (
-        <FlagSheet
-          targetType="message"
-          targetId={flagged.id}
-          quote={flagged.text}
-          onClose={() => setFlagged(undefined)}
-        />
-      )}
     </>
   );
 }
