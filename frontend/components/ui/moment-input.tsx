@@ -1,4 +1,4 @@
-import { dayOf, inAmsterdam, instantAt, TIME_ZONE } from '@buurtbaken/schemas/time';
+import { dayOf, instantAt, TIME_ZONE } from '@buurtbaken/schemas/time';
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { useState, type ReactNode } from 'react';
 import { Keyboard, Platform, View } from 'react-native';
@@ -6,6 +6,7 @@ import { useFormat } from '@/hooks/use-format';
 import { useT } from '@/hooks/use-t';
 import { cn } from '@/lib/cn';
 import { LOCALES } from '@/lib/format';
+import { wallClockOf } from '@/lib/wall-clock';
 import { useLanguage } from '@/store/language';
 import { Button } from './button';
 import { INPUT_CLASSES } from './field-frame';
@@ -44,7 +45,8 @@ export function MomentInput({
 
   function choose(moment: Date): void {
     setDraft(null);
-    onChange(isDate ? dayOf(moment) : inAmsterdam(moment).toFormat('HH:mm'));
+    const { day, time } = wallClockOf(moment);
+    onChange(isDate ? day : time);
   }
 
   function open(): void {
