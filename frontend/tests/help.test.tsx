@@ -1,7 +1,7 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { api } from '@/services/api';
+import { screen } from '@testing-library/react-native';
 import { navigationRef } from '@/services/navigation';
 import { emptyTown, fill, press, renderApp, resident } from './support/app';
+import { startSlowWrite } from './support/slow-write';
 
 const ladder = { type: 'request', category: 'tools', title: 'Ladder wanted' };
 
@@ -34,21 +34,14 @@ test('leaving the form while a post is on its way keeps the tabs', async () => {
   await press('New help post');
   await fill('Title', ladder.title);
   await press('Tools', 'radio');
-  const send = api.post;
-  const network = Promise.withResolvers();
-  const write = jest
-    .spyOn(api, 'post')
-    .mockImplementationOnce((...request) => network.promise.then(() => send(...request)));
-  void fireEvent.press(screen.getByRole('button', { name: 'Post' }));
-  await waitFor(() => expect(write).toHaveBeenCalled());
+  const finishWrite = await startSlowWrite(screen.getByRole('button', { name: 'Post' }), 'post');
 
   await press('Back');
   await press('Discard');
-  await act(network.resolve);
+  await finishWrite();
   await screen.findByText(ladder.title);
 
   expect(navigationRef.getRootState().routes.map(({ name }) => name)).toEqual(['Tabs']);
-  write.mockRestore();
 });
 
 test('"I can help" opens a chat under the post, with a first line ready to send', async () => {

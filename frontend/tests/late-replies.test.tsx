@@ -1,9 +1,9 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { organize } from '../../backend/tests/events/remote-events.ts';
-import { api } from '@/services/api';
 import { navigationRef } from '@/services/navigation';
 import { fill, press, renderApp, resident } from './support/app';
 import { postReport } from './support/reports';
+import { startSlowWrite } from './support/slow-write';
 
 /** Each brings the app to the last tap of a write that ends by leaving its screen. */
 const WRITES = {
@@ -76,20 +76,13 @@ test.each(Object.entries(WRITES))(
   async (_name, { method, prepare, last, done }) => {
     await prepare(await resident());
     const button = (await screen.findAllByRole('button', { name: last })).at(-1);
-    const send = api[method];
-    const network = Promise.withResolvers();
-    const write = jest
-      .spyOn(api, method)
-      .mockImplementationOnce((...request) => network.promise.then(() => send(...request)));
-    void fireEvent.press(button);
-    await waitFor(() => expect(write).toHaveBeenCalled());
+    const finishWrite = await startSlowWrite(button, method);
 
     await act(() => navigationRef.goBack());
     await press(/^Alerts/);
-    await act(network.resolve);
+    await finishWrite();
     await screen.findByText(done);
 
     expect(navigationRef.getRootState().routes.map(({ name }) => name)).toEqual(['Tabs', 'Alerts']);
-    write.mockRestore();
   },
 );
