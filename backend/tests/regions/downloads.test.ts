@@ -46,7 +46,7 @@ describe('paged areas', () => {
       else response.end(areaPage(url));
     });
     const { lines } = await installFrom(server);
-    expect(lines.filter((line) => line.includes('429'))).toHaveLength(1);
+    expect(lines.filter((line) => line.includes('answered 429'))).toHaveLength(1);
   });
 
   test('do without a level that the server lacks', async () => {
